@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { calendarDate, emailAddress, identifier, listOf, requiredText, text } from './primitives';
+
+const newPassword = z.string('Required').min(8, 'At least 8 characters').max(128, 'At most 128 characters');
+const linkToken = requiredText(200);
+
+export const registrationSchema = z.object({
+  email: emailAddress,
+  password: newPassword,
+  birthDate: calendarDate,
+  displayName: text(80).nullish(),
+});
+export type Registration = z.input<typeof registrationSchema>;
+
+export const credentialsSchema = z.object({
+  email: emailAddress,
+  password: z.string('Required').min(1, 'Required').max(128, 'At most 128 characters'),
+});
+export type Credentials = z.input<typeof credentialsSchema>;
+
+export const emailOnlySchema = z.object({ email: emailAddress });
+
+export const passwordResetSchema = z.object({ token: linkToken, password: newPassword });
+export type PasswordReset = z.input<typeof passwordResetSchema>;
+
+export const profileSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string().nullable(),
+  /** Null for an administrator made on the command line. */
+  birthDate: z.string().nullable(),
+  role: z.enum(['visitor', 'staff', 'admin']),
+  wineryIds: z.array(z.string()),
+  createdAt: z.string(),
+});
+export type UserProfile = z.infer<typeof profileSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: profileSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const memberSchema = profileSchema.pick({ id: true, email: true, displayName: true });
+export type Member = z.infer<typeof memberSchema>;
+
+export const inviteInputSchema = z.object({
+  email: emailAddress,
+  wineryIds: listOf(identifier, 50, 'wineries').min(1, 'Choose a winery'),
+});
+export type InviteInput = z.input<typeof inviteInputSchema>;
+
+export const inviteAcceptanceSchema = z.object({ token: linkToken });
+
+/** A single-use link. `mailed` is false where the server has no mail, or could not send it. */
+export const issuedLinkSchema = z.object({
+  token: z.string(),
+  link: z.string(),
+  expiresAt: z.string(),
+  mailed: z.boolean(),
+});
+export type IssuedLink = z.infer<typeof issuedLinkSchema>;
+
+/** `mailAvailable` speaks of the server, never of whether the address has an account. */
+export const resetRequestResultSchema = z.object({ mailAvailable: z.boolean() });
+export type ResetRequestResult = z.infer<typeof resetRequestResultSchema>;

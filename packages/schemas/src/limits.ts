@@ -1,0 +1,17 @@
+export const LIMITS = {
+  requestBytes: 1024 * 1024,
+  importBytes: 50 * 1024 * 1024,
+  roomsPerWinery: 20,
+  seasonsPerRoom: 12,
+  closedDatesPerRoom: 400,
+  recordsPerSection: 500,
+  photosPerWinery: 20,
+  photoBytes: 700 * 1024,
+  photoEdgePixels: 1280,
+  stopsPerTrail: 100,
+  messagesPerHour: 20,
+  pageSize: 50,
+  largestPage: 500,
+  nearbyKm: 100,
+  minimumAge: 21,
+} as const;

@@ -1,0 +1,12 @@
+import * as z from 'zod';
+import { LIMITS } from './limits';
+
+export const photoInputSchema = z.object({
+  data: z
+    .string('Required')
+    .min(1, 'Required')
+    .max(Math.ceil(LIMITS.photoBytes / 3) * 4, `A photo can be at most ${LIMITS.photoBytes / 1024} KB`),
+});
+
+export const photoSchema = z.object({ id: z.string(), ownerId: z.string(), width: z.int(), height: z.int() });
+export type Photo = z.infer<typeof photoSchema>;

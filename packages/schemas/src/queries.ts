@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { LIMITS } from './limits';
+import { instant, latitude, longitude, text } from './primitives';
+import { wineryStatusSchema } from './winery';
+
+const paging = {
+  limit: z
+    .int('Must be a whole number')
+    .min(1, 'At least 1')
+    .max(LIMITS.largestPage, `At most ${LIMITS.largestPage}`)
+    .optional(),
+  cursor: text(200).optional(),
+};
+
+export const wineryQuerySchema = z.object({
+  lat: latitude.optional(),
+  lng: longitude.optional(),
+  q: text(100).optional(),
+  openNow: z.boolean().optional(),
+  hasFood: z.boolean().optional(),
+  eventsThisMonth: z.boolean().optional(),
+  at: instant.optional(),
+  ...paging,
+});
+export type WineryQuery = z.infer<typeof wineryQuerySchema>;
+
+export const managedQuerySchema = z.object({
+  q: text(100).optional(),
+  status: wineryStatusSchema.optional(),
+  ...paging,
+});
+export type ManagedQuery = z.infer<typeof managedQuerySchema>;

@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import { openingSchema, scheduleSchema } from './hours';
+import { LIMITS } from './limits';
+import { identifier, latitude, listOf, loadedVersion, longitude, requiredText, text } from './primitives';
+import { recordSchema } from './sections';
+
+export const SUGGESTED_TAGS = ['hidden gem', 'local favourite'] as const;
+
+const webAddress = z.url({ protocol: /^https?$/, hostname: /\./ });
+const website = text(300)
+  .overwrite((typed) => (typed === '' || /^[a-z][a-z\d+-]*:(?!\d)/i.test(typed) ? typed : `https://${typed}`))
+  .refine((address) => address === '' || webAddress.safeParse(address).success, 'Enter a web address');
+
+const profile = {
+  name: requiredText(80),
+  description: text(2000).default(''),
+  address: text(200).default(''),
+  town: text(120).default(''),
+  postalCode: text(20).default(''),
+  phone: text(40).nullish(),
+  website: website.nullish(),
+  tags: listOf(requiredText(40), 20, 'tags').default([]),
+};
+
+export const wineryInputSchema = z
+  .object({
+    ...profile,
+    ...loadedVersion,
+    /** Without coordinates a placed pin stays where it is; otherwise the address is geocoded. */
+    lat: latitude.nullish(),
+    lng: longitude.nullish(),
+    /** Left out, the photos stay as they are. */
+    photoIds: listOf(identifier, LIMITS.photosPerWinery, 'photos').nullish(),
+  })
+  .refine(({ lat, lng }) => (lat == null) === (lng == null), {
+    path: ['lat'],
+    message: 'Give both latitude and longitude, or neither',
+  });
+export type WineryInput = z.input<typeof wineryInputSchema>;
+
+export const wineryStatusSchema = z.enum(['draft', 'published', 'hidden']);
+export type WineryStatus = z.infer<typeof wineryStatusSchema>;
+
+export const winerySchema = z.object({
+  id: z.string(),
+  ...profile,
+  lat: latitude,
+  lng: longitude,
+  /** The pin marks the town or postal code, not the door. */
+  approximate: z.boolean(),
+  timezone: z.string(),
+  photoIds: z.array(z.string()),
+  /** For staff only: those of `photoIds` that an administrator has hidden. */
+  hiddenPhotoIds: z.array(z.string()).optional(),
+  status: wineryStatusSchema,
+  updatedAt: z.string(),
+});
+export type Winery = z.infer<typeof winerySchema>;
+
+export const wineryDetailSchema = winerySchema.extend({
+  opening: openingSchema,
+  rooms: z.array(recordSchema('rooms')),
+  wines: z.array(recordSchema('wines')),
+  clubs: z.array(recordSchema('clubs')),
+  events: z.array(recordSchema('events')),
+  food: z.array(recordSchema('food')),
+  activities: z.array(recordSchema('activities')),
+  offers: z.array(recordSchema('offers')),
+});
+export type WineryDetail = z.infer<typeof wineryDetailSchema>;
+
+/** A list row, with all that the phone needs to label, search and filter it offline. */
+export const winerySummarySchema = winerySchema
+  .pick({
+    id: true,
+    name: true,
+    address: true,
+    town: true,
+    postalCode: true,
+    lat: true,
+    lng: true,
+    approximate: true,
+    timezone: true,
+    tags: true,
+    status: true,
+  })
+  .extend({
+    rooms: z.array(recordSchema('rooms')),
+    wineNames: z.array(z.string()),
+    hasFood: z.boolean(),
+    eventTimes: z.array(z.object({ startsAt: z.string(), endsAt: z.string() })),
+  });
+export type WinerySummary = z.infer<typeof winerySummarySchema>;
+
+export const wineryListingSchema = winerySummarySchema.extend({
+  distanceKm: z.number().nullable(),
+  opening: openingSchema,
+});
+export type WineryListing = z.infer<typeof wineryListingSchema>;
+
+/** Every published winery, for the map. Many share their hours, so a pin holds an index into `schedules`. */
+export const pinSetSchema = z.object({
+  items: z.array(
+    winerySchema
+      .pick({ id: true, name: true, town: true, lat: true, lng: true, timezone: true })
+      .extend({ schedule: z.int() }),
+  ),
+  schedules: z.array(z.array(scheduleSchema)),
+});
+export type PinSet = z.infer<typeof pinSetSchema>;
+
+export const managedWinerySchema = winerySchema
+  .pick({ id: true, name: true, town: true, status: true })
+  .extend({ imported: z.boolean() });
+export type ManagedWinery = z.infer<typeof managedWinerySchema>;
+
+export const bulkPublishSchema = z.union([
+  z.object({ ids: listOf(identifier, LIMITS.largestPage, 'wineries') }),
+  z.object({ importedDrafts: z.literal(true) }),
+]);
+export type BulkPublish = z.infer<typeof bulkPublishSchema>;
