@@ -1,0 +1,82 @@
+import { minutesOf } from '@winery-guide/schemas';
+import { DAY_MS, MINUTE_MS, dayOfDate } from './calendar';
+import { localTime, zoneClock } from './zone-clock';
+
+/** How the person reading wants times written, and where their device's clock is. */
+export interface Reader {
+  locale: string;
+  timezone: string;
+  /** The device's own setting, which overrides the locale's habit. */
+  uses24HourClock?: boolean;
+}
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function dateTimeFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = locale + JSON.stringify(options);
+  let format = formats.get(key);
+  if (!format) formats.set(key, (format = new Intl.DateTimeFormat(locale, { timeZone: 'UTC', ...options })));
+  return format;
+}
+
+/** An HH:mm time as "5 PM", "1:30 PM" or "17:00". */
+export function formatTime(time: string, { locale, uses24HourClock }: Reader): string {
+  const hour12 =
+    uses24HourClock === undefined
+      ? dateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12
+      : !uses24HourClock;
+  const options: Intl.DateTimeFormatOptions = hour12
+    ? { hour: 'numeric', minute: time.endsWith(':00') ? undefined : '2-digit', hourCycle: 'h12' }
+    : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+  return dateTimeFormat(locale, options)
+    .format(minutesOf(time) * MINUTE_MS)
+    .replace(/\s/g, ' ');
+}
+
+/** The zone's short name, such as "PDT", or nothing when the reader's clock shows the same time. */
+export function foreignZoneName(timezone: string, instant: number, reader: Reader): string | undefined {
+  if (zoneClock(timezone).offsetAt(instant) === zoneClock(reader.timezone).offsetAt(instant))
+    return undefined;
+  const parts = dateTimeFormat(reader.locale, { timeZone: timezone, timeZoneName: 'short' }).formatToParts(
+    instant,
+  );
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timezone;
+}
+
+export function withZoneName(time: string, timezone: string, instant: number, reader: Reader): string {
+  const zoneName = foreignZoneName(timezone, instant, reader);
+  return zoneName ? `${time} ${zoneName}` : time;
+}
+
+/** An instant on a zone's clock, naming the zone when it is not the reader's. */
+export function formatZonedTime(timezone: string, instant: number, reader: Reader): string {
+  return withZoneName(formatTime(localTime(timezone, instant), reader), timezone, instant, reader);
+}
+
+const DATE_STYLES = {
+  weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
+  monthDay: { month: 'short', day: 'numeric' },
+  weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  full: { year: 'numeric', month: 'long', day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export function formatDate(date: string, style: keyof typeof DATE_STYLES, { locale }: Reader): string {
+  return dateTimeFormat(locale, DATE_STYLES[style]).format(dayOfDate(date) * DAY_MS);
+}
+
+/** A season's MM-DD as "Nov 1". */
+export function formatMonthDay(monthDay: string, reader: Reader): string {
+  return formatDate(`2000-${monthDay}`, 'monthDay', reader);
+}
+
+/** 0 is Sunday, as 2 January 2000 was. */
+export function formatWeekday(day: number, style: 'weekday' | 'longWeekday', reader: Reader): string {
+  return formatDate(`2000-01-0${day + 2}`, style, reader);
+}
+
+export function formatDuration(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  if (hours === 0) return `${minutes} min`;
+  return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
+}
