@@ -1,0 +1,29 @@
+import type { ErrorBody } from '@winery-guide/schemas';
+
+/** The status of a call that got no answer: no network, or a timeout. */
+export const NO_ANSWER = 0;
+
+export class ApiError extends Error {
+  readonly status: number;
+  readonly fields: Record<string, string>;
+
+  constructor(status: number, { message, fields = {} }: ErrorBody) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.fields = fields;
+  }
+
+  static noAnswer(): ApiError {
+    return new ApiError(NO_ANSWER, { message: 'The guide could not be reached. Check your connection.' });
+  }
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {
+  return error instanceof ApiError && statuses.includes(error.status);
+}
+
+/** True when the server could not answer, as opposed to answering with a refusal. */
+export function isUnreachable(error: unknown): boolean {
+  return hasStatus(error, NO_ANSWER, 502, 503, 504);
+}

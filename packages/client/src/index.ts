@@ -1,0 +1,4 @@
+export * from './api-client';
+export * from './api-error';
+export * from './http-client';
+export type { Connection } from './transport';
