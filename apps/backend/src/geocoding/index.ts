@@ -1,0 +1,3 @@
+export { openGeocoder, type Geocoder, type GeocoderOptions } from './geocoder';
+export type { Address, NearestWineryKm } from './locate';
+export { timezoneAt } from './timezone';
