@@ -14,3 +14,5 @@ export * from './time/zone-clock';
 export * from './trails/stops';
 export * from './typed-input';
 export * from './visibility';
+export * from './trails/better-start';
+export * from './trails/plan';
