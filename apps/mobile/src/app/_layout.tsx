@@ -1,0 +1,4 @@
+export { AppRoot as default } from '@/components/shell/AppRoot';
+export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,79 @@
+import { router, useFocusEffect, useSegments } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { page } from '@/lib/device/page';
+import { space, useColors } from '@/lib/theme';
+import { IconAction } from './Action';
+import { layout } from './Layout';
+
+interface Props {
+  title: string;
+  /** A tab's first screen: Account is in its header, and there is no way back. */
+  tab?: boolean;
+  /** For a screen whose body shows the title itself. */
+  bareHeader?: boolean;
+  /** Lets the body use all of a wide window. */
+  wide?: boolean;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({ title, tab, bareHeader, wide, actions, children }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useSegments()[0] === '(tabs)';
+  useFocusEffect(useCallback(() => page.setTitle(title), [title]));
+
+  const frame = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <View style={[layout.fill, frame]}>
+        <View style={[styles.header, !wide && layout.readable]}>
+          {!tab && <IconAction icon="arrow-left" label="Back" onPress={goBack} />}
+          <View style={[styles.title, tab && styles.tabTitle]}>
+            {!bareHeader && (
+              <Text
+                role="heading"
+                variant={tab ? 'headlineMedium' : 'titleLarge'}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </Text>
+            )}
+          </View>
+          {actions}
+          {tab && (
+            <IconAction
+              icon="account-circle-outline"
+              label="Account"
+              onPress={() => router.push('/account')}
+            />
+          )}
+        </View>
+        <View role="main" style={[layout.fill, !wide && layout.readable]}>
+          {children}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  title: { flex: 1, paddingHorizontal: space.xs },
+  tabTitle: { paddingLeft: space.md },
+});

@@ -1,0 +1,7 @@
+/** What only a browser page needs; a phone does none of it. */
+export const page = {
+  setTitle: (() => undefined) as (title: string) => void,
+  keepForOffline: (): void => undefined,
+  /** Returns the way to stop asking. */
+  askBeforeClosing: (): (() => void) => () => undefined,
+};

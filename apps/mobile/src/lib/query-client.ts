@@ -1,0 +1,27 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { hasStatus } from '@winery-guide/client';
+import { MINUTE_MS } from '@winery-guide/rules';
+import { failureText, notify } from './notices';
+
+/** Queries under this key belong to the signed-in person, and leave the device when they sign out. */
+export const PERSONAL = 'personal';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // The connectivity store decides what offline means, and cached data must load without a network.
+      networkMode: 'always',
+      retry: false,
+      staleTime: MINUTE_MS / 2,
+      // Hours can change while a screen is open, and a failed read should mend by itself.
+      refetchInterval: ({ state }) =>
+        state.error && !hasStatus(state.error, 403, 404) ? MINUTE_MS / 4 : 5 * MINUTE_MS,
+    },
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError: (error) => {
+      if (!hasStatus(error, 401)) notify(failureText(error));
+    },
+  }),
+});

@@ -1,0 +1,36 @@
+import type { Session, UserProfile } from '@winery-guide/schemas';
+import { tokenVault } from '@/lib/device/token-vault';
+import { PERSONAL } from '@/lib/query-client';
+import { forget } from '@/lib/stored-query';
+import { persistedStore } from './persisted';
+
+interface SessionState {
+  token: string | null;
+  user: UserProfile | null;
+}
+
+export const useSession = persistedStore<SessionState>(
+  'session',
+  { token: null, user: null },
+  ({ user }) => ({ user }),
+);
+
+export async function resumeSession(): Promise<void> {
+  const [token] = await Promise.all([tokenVault.read().catch(() => null), useSession.persist.rehydrate()]);
+  // The iOS keychain outlives an uninstall, so a token alone is no session.
+  useSession.setState(({ user }) => (token && user ? { token } : { token: null, user: null }));
+}
+
+export async function beginSession({ token, user }: Session): Promise<void> {
+  await Promise.all([tokenVault.write(token), forget([PERSONAL])]);
+  useSession.setState({ token, user });
+}
+
+export async function endSession(): Promise<void> {
+  useSession.setState({ token: null, user: null });
+  await Promise.all([tokenVault.clear(), forget([PERSONAL])]);
+}
+
+export function useUser(): UserProfile | null {
+  return useSession((session) => session.user);
+}
