@@ -6,6 +6,8 @@ const READ_TIMEOUT_MS = 10_000;
 // Long enough for a photo on one bar of signal.
 const WRITE_TIMEOUT_MS = 45_000;
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+/** Escaping leaves an id of "", "." or ".." as it is, and the path would then name another resource. */
+const COLLAPSING_SEGMENT = /\/\.{0,2}(\/|$)/;
 
 export interface Connection {
   /** The server's address, without `/api`. */
@@ -50,8 +52,14 @@ export function openTransport(connection: Connection): Send {
     responseType: 'json',
     transitional: { silentJSONParsing: false },
   });
+  http.interceptors.response.use((response) =>
+    response.status === 204 || typeof response.data === 'object'
+      ? response
+      : Promise.reject(ApiError.noAnswer()),
+  );
 
   return async (method, url, options) => {
+    if (COLLAPSING_SEGMENT.test(url)) throw new ApiError(404, { message: 'Not found' });
     const token = connection.token();
     const timeout = connection.timeoutMs ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
     const response = await http
