@@ -1,0 +1,19 @@
+import { describe } from 'vitest';
+import { accounts } from './accounts';
+import { favorites } from './favorites';
+import { finding } from './finding';
+import { testWithCast, type OpenGuide } from './harness';
+import { messages } from './messages';
+import { people } from './people';
+import { photos } from './photos';
+import { sections } from './sections';
+import { trails } from './trails';
+import { wineries } from './wineries';
+
+const PARTS = { accounts, people, finding, wineries, sections, photos, trails, favorites, messages };
+
+/** What the app relies on. It runs against both the stand-in and the server, so that they cannot drift apart. */
+export function describeContract(openGuide: OpenGuide): void {
+  const it = testWithCast(openGuide);
+  for (const [name, part] of Object.entries(PARTS)) describe(name, { timeout: 30_000 }, () => part(it));
+}
