@@ -22,12 +22,14 @@ export function messages(it: It): void {
   });
 
   it('marks a thread unread for the other side until that side reads it', async ({
+    admin,
     staff,
     visitor,
     home,
   }) => {
     const { id } = await visitor.api.threads.start(home);
     await shaped(messageSchema, visitor.api.threads.send(id, { body: 'Are dogs welcome?' }));
+    await admin.threads.messages(id);
     expect(await itemsOf(threadSchema, staff.api.threads.list())).toMatchObject([
       { id, side: 'winery', preview: 'Are dogs welcome?', unreadForStaff: true, unreadForUser: false },
     ]);

@@ -85,8 +85,8 @@ export function trails(it: It): void {
     const through = (...ids: string[]) =>
       admin.trails.update(trail.id, { name: 'Bad', stops: ids.map((wineryId) => ({ wineryId })) });
     await refused(through(a.id, a.id), 422, 'stops');
-    await refused(through(a.id, 'missing'), 422);
-    await refused(through((await draftWinery(admin)).id), 422);
+    await refused(through(a.id, 'missing'), 422, 'stops');
+    await refused(through((await draftWinery(admin)).id), 422, 'stops');
     expect(await admin.trails.get(trail.id)).toEqual(saved);
   });
 

@@ -32,7 +32,7 @@ export function wineries(it: It): void {
       'name',
       'website',
     );
-    await refused(admin.wineries.create({ name: 'Lost', town: 'Xqzzv' }), 422, 'address');
+    await refused(admin.wineries.create({ name: 'Lost', town: 'Xqzzv' }), 422, 'town');
   });
 
   it('lets staff write only to their own wineries', async ({ guest, admin, staff, visitor }) => {
@@ -104,6 +104,6 @@ export function wineries(it: It): void {
     await staff.api.wineries.remove(home);
     await refused(admin.wineries.get(home), 404);
     expect(await guest.wineries.list()).toEqual({ items: [] });
-    expect((await staff.api.account.get()).wineryIds).toEqual([]);
+    expect(await staff.api.account.get()).toMatchObject({ role: 'staff', wineryIds: [] });
   });
 }
