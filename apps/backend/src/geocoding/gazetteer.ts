@@ -10,8 +10,8 @@ export const SAME_AREA_KM = 60;
 
 const UNITS_A_DEGREE = 1e5;
 const KNOWN_ABROAD_POPULATION = 100_000;
-// Another language's name counts for less, so that Vienne is the French town before it is Vienna.
-const OTHER_NAME_DISCOUNT = 100;
+// A name in another language counts for less than a town's own.
+const OTHER_NAME_DISCOUNT = 5;
 const LATIN_NAME = /^\p{Lu}[\p{Script=Latin} .'-]*\p{Ll}$/u;
 const SHORT_WORDS = /\b(?:st|ste|mt|ft)\b/g;
 const LONG_WORDS: Record<string, string> = { st: 'saint', ste: 'sainte', mt: 'mount', ft: 'fort' };

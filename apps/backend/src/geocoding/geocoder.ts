@@ -56,7 +56,7 @@ export function openGeocoder(options: GeocoderOptions = {}): Geocoder {
     const otherDoors = hits.filter((hit) => hit !== door && hit.precision === 'address');
     if (door) return [door, ...otherDoors];
     const inNamesake = otherDoors.filter((hit) => towns.some((town) => distanceKm(hit, town) < SAME_AREA_KM));
-    return [...inNamesake, ...towns.slice(0, MOST_ALTERNATIVES + 1).map(foundAt)];
+    return [...inNamesake, ...towns.map(foundAt)];
   }
 
   return {
@@ -65,7 +65,11 @@ export function openGeocoder(options: GeocoderOptions = {}): Geocoder {
       const [best, ...others] = (await refine(towns, query.trim(), STREET_IN_QUERY.test(query))).map(
         withoutTown,
       );
-      return best && { ...best, alternatives: others.slice(0, MOST_ALTERNATIVES) };
+      if (!best) return undefined;
+      // Two places under one label would be no choice at all.
+      const labels = new Set([best.label]);
+      const alternatives = others.filter(({ label }) => !labels.has(label) && labels.add(label));
+      return { ...best, alternatives: alternatives.slice(0, MOST_ALTERNATIVES) };
     },
 
     async findAddress({ address = '', town = '', postalCode = '' }, nearestWineryKm) {

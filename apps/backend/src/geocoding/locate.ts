@@ -8,7 +8,8 @@ import { readingsOf, type Reading } from './readings';
 export type NearestWineryKm = (point: Point) => number;
 export type Address = Partial<Pick<Winery, 'address' | 'town' | 'postalCode'>>;
 
-const VILLAGE_POPULATION = 300;
+/** Assumed where GeoNames gives none. */
+export const VILLAGE_POPULATION = 300;
 const ON_THE_DOORSTEP_KM = 10;
 const FAR_AWAY_KM = 500;
 // Other countries with five-digit postal codes do not write their streets like this.
@@ -69,6 +70,7 @@ export function locate(
       const american =
         reading.area !== undefined || (!zip.lostZero && (americanStreet || reading.towns.length === 0));
       if (american && !(reading.area?.region && towns.length > 0)) {
+        if (reading.towns.length === 0) return [zip];
         zipAlone ??= zip;
         continue;
       }

@@ -56,11 +56,17 @@ function* readingsOfParts(parts: Part[], known: Omit<Reading, 'towns'>): Generat
         stripped.push(...readingsOfParts(withoutLast(parts, words), { ...known, area }));
     }
   }
-  // After a comma, Ontario is the province. Alone or after other words, as in "Port Washington", a town.
-  const areaFirst = parts.length > 1 && areasNamed(last.join(' ')).length > 0;
-  if (areaFirst) yield* stripped;
-  yield* townReadings(parts, known);
-  if (!areaFirst) yield* stripped;
+  // Alone or after other words, as in "Port Washington", an area's name is first tried as a town's.
+  const isArea = areasNamed(last.join(' ')).some((area) => narrower(area, known.area));
+  const previous = parts.at(-2)?.join(' ');
+  if (!isArea || (!previous && !known.postalCode)) {
+    yield* townReadings(parts, known);
+    yield* stripped;
+    return;
+  }
+  yield* stripped;
+  // After a street, Oregon may be the town in Ohio. After a town it is the state.
+  if (!previous || /^\d+\w* \D/.test(previous)) yield* townReadings(parts, known);
 }
 
 /** The ways to read a town, postal code or whole address, likeliest first. */
