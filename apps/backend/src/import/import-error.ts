@@ -1,0 +1,2 @@
+/** A fault in the file as a whole. Nothing is imported. */
+export class ImportError extends Error {}

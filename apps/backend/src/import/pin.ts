@@ -1,0 +1,130 @@
+import { distanceKm } from '@winery-guide/rules';
+import { LIMITS, type Point, type Winery } from '@winery-guide/schemas';
+import type { Geocoder, NearestWineryKm } from '../geocoding';
+import { labelOf } from '../geocoding/areas';
+import type { Locality } from '../geocoding/geonames';
+import { SAME_AREA_KM, type Gazetteer } from '../geocoding/gazetteer';
+import { asZip, locateAddress, VILLAGE_POPULATION, type Address } from '../geocoding/locate';
+import { readCoordinates } from './coordinates';
+import { quoted } from './quoted';
+import type { Cells } from './sheet';
+
+export interface Pin extends Pick<Winery, 'lat' | 'lng' | 'approximate' | 'town' | 'postalCode'> {
+  country: string | undefined;
+}
+
+export interface Atlas {
+  gazetteer: Gazetteer;
+  geocoder: Geocoder;
+}
+
+// Alaska's ZIP codes are this wide.
+const FAR_FROM_ADDRESS_KM = 300;
+// Bordeaux is the city, though a village shares its name.
+const FAR_LARGER = 100;
+
+/** A spreadsheet that takes a postal code for a number may write "14,841" or "14841.0". */
+function postalCodeOf({ postalCode = '' }: Cells): string {
+  return postalCode.replace(/^(\d{1,2})[,.]?(\d{3})(?:[.,]0{1,2})?$/, '$1$2');
+}
+
+function addressOf(cells: Cells): Address {
+  const { address, town, state, country } = cells;
+  const area = [state, country].filter(Boolean).join(', ');
+  const postalCode = postalCodeOf(cells);
+  if (town) return { address, town: [town, area].filter(Boolean).join(', '), postalCode };
+  return { address, postalCode: [area, postalCode].filter(Boolean).join(', ') };
+}
+
+export function typedPlaceOf(cells: Cells): string {
+  return [cells.address, cells.town, cells.state, postalCodeOf(cells), cells.country]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function pinAt(
+  point: Point,
+  cells: Cells,
+  { gazetteer }: Atlas,
+  foundTown?: string,
+): Omit<Pin, 'approximate'> {
+  const nearest = gazetteer.nearest(point, SAME_AREA_KM);
+  const typed = postalCodeOf(cells);
+  // Only the place tells a ZIP code that lost its zero from another country's four digits.
+  const lostZero = nearest?.country === 'US' && asZip(typed)?.lostZero;
+  return {
+    lat: point.lat,
+    lng: point.lng,
+    town: cells.town ?? foundTown ?? nearest?.name ?? '',
+    postalCode: lostZero ? `0${typed}` : typed,
+    country: nearest?.country,
+  };
+}
+
+/** Whether the point is far from the row's town, while a lost minus sign or a swap would put it there. */
+function isMisplaced({ lat, lng }: Point, cells: Cells, atlas: Atlas): boolean {
+  const towns = candidatesOf(cells, atlas);
+  const near = (point: Point, km: number): boolean => towns.some((town) => distanceKm(town, point) < km);
+  const slips = [
+    { lat, lng: -lng },
+    { lat: -lat, lng },
+    { lat: lng, lng: lat },
+  ];
+  return !near({ lat, lng }, FAR_FROM_ADDRESS_KM) && slips.some((point) => near(point, SAME_AREA_KM));
+}
+
+/** The pin at a row's own coordinates, what is wrong with them, or nothing when it has none. */
+export function pinFromCoordinates(cells: Cells, atlas: Atlas): Pin | { fault: string } | undefined {
+  const point = readCoordinates(cells);
+  if (point === undefined) return undefined;
+  const typed = cells.coordinates ?? `${cells.lat ?? ''}, ${cells.lng ?? ''}`;
+  const fault = (cause: string): { fault: string } => ({ fault: `coordinates ${quoted(typed)} ${cause}` });
+  if (point === null) return fault('are not a latitude and a longitude');
+  if (isMisplaced(point, cells, atlas)) return fault('are swapped or lack a minus sign');
+  const pin = pinAt(point, cells, atlas);
+  if (!pin.country && !atlas.gazetteer.nearest(point, FAR_FROM_ADDRESS_KM))
+    return fault('are far from any town');
+  return { ...pin, approximate: false };
+}
+
+function candidatesOf(cells: Cells, { gazetteer }: Atlas, nearestWineryKm?: NearestWineryKm): Locality[] {
+  return locateAddress(gazetteer, addressOf(cells), nearestWineryKm);
+}
+
+/** Whether the row names one place, whatever the other wineries suggest. */
+export function namesOnePlace(cells: Cells, atlas: Atlas): boolean {
+  const [first, ...others] = candidatesOf(cells, atlas);
+  return first !== undefined && others.every((other) => distanceKm(first, other) <= SAME_AREA_KM);
+}
+
+function isRival(town: Locality, other: Locality): boolean {
+  const dwarfed = Math.max(other.population, VILLAGE_POPULATION) * FAR_LARGER < town.population;
+  return !dwarfed && distanceKm(town, other) > SAME_AREA_KM;
+}
+
+/** The pin at a row's address, or why there is none. Other wineries settle which town of a name is meant. */
+export async function pinFromAddress(
+  cells: Cells,
+  atlas: Atlas,
+  nearestWineryKm: NearestWineryKm,
+): Promise<Pin | { fault: string }> {
+  const typed = typedPlaceOf(cells);
+  if (!typed) return { fault: 'no coordinates, town or postal code' };
+  const inReach = (point: Point): boolean => nearestWineryKm(point) <= LIMITS.nearbyKm;
+
+  const [town, ...others] = candidatesOf(cells, atlas, nearestWineryKm);
+  const rival = town && others.find((other) => isRival(town, other) && (inReach(other) || !inReach(town)));
+  if (town && rival) {
+    return {
+      fault: `${quoted(typed)} could be ${labelOf(town)} or ${labelOf(rival)}; add the state or postal code`,
+    };
+  }
+
+  const found = await atlas.geocoder.findAddress(addressOf(cells), nearestWineryKm);
+  if (found) return { ...pinAt(found, cells, atlas, found.town), approximate: found.precision !== 'address' };
+  const zip = atlas.gazetteer.zip(asZip(postalCodeOf(cells))?.code ?? '');
+  if (zip && !cells.town && !cells.state && !cells.country && inReach(zip)) {
+    return { ...pinAt(zip, cells, atlas, zip.name), approximate: true };
+  }
+  return { fault: `place ${quoted(typed)} not found` };
+}
