@@ -1,0 +1,134 @@
+import type { OpeningTone } from '@winery-guide/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { TARGET, toneColor, typeface, useColors, type Colors } from '@/lib/theme';
+import { STOP_PITCH } from './spread';
+import type { MapMarker } from './types';
+
+const SELECTED_SIZE = 42;
+const HALO_SIZE = 60;
+const BADGE_SIZE = 15;
+
+/** Each tone has a sign of its own, so that colour is never the only difference. */
+const SIGNS: Record<OpeningTone, GlyphName> = {
+  open: 'glass-wine',
+  closing: 'timer-sand',
+  appointment: 'calendar-blank',
+  closed: 'lock',
+  unknown: 'fruit-grapes',
+};
+
+export interface PinProps {
+  marker: MapMarker;
+  selected: boolean;
+  /** Smaller, among stops that crowd each other. */
+  compact: boolean;
+}
+
+interface Paint {
+  fill: string;
+  ink: string;
+  ring: string;
+}
+
+function tonePaint(tone: OpeningTone, colors: Colors): Paint {
+  if (tone === 'open' || tone === 'closing') {
+    return { fill: toneColor(tone, colors), ink: colors.surface, ring: colors.surface };
+  }
+  const ink = tone === 'closed' ? colors.outline : colors.primary;
+  return { fill: colors.surface, ink, ring: ink };
+}
+
+function paintOf({ kind, tone, done, muted }: MapMarker, colors: Colors): Paint {
+  if (muted) return { fill: colors.surface, ink: colors.onSurfaceVariant, ring: colors.outline };
+  if (done) return { fill: colors.primaryContainer, ink: colors.onPrimaryContainer, ring: colors.primary };
+  if (kind === 'winery' && tone) return tonePaint(tone, colors);
+  return { fill: colors.primary, ink: colors.onPrimary, ring: colors.surface };
+}
+
+function sizeOf({ marker: { kind, text = '', muted }, selected, compact }: PinProps): number {
+  if (kind === 'cluster') return Math.min(TARGET, 31 + 4 * text.length);
+  if (selected) return SELECTED_SIZE;
+  return kind === 'stop' && (compact || muted) ? STOP_PITCH.compact : STOP_PITCH.full - 1;
+}
+
+export function layerOf({ marker, selected }: PinProps): number {
+  if (selected) return 4;
+  return marker.muted || marker.done ? 1 : marker.tone === 'open' ? 3 : 2;
+}
+
+/** A marker's face, the same on both drawings, centred in a target for a thumb. */
+export function Pin(props: PinProps): ReactElement {
+  const { marker, selected, compact } = props;
+  const { kind, tone, text, done, muted } = marker;
+  const colors = useColors();
+  const size = sizeOf(props);
+  const { fill, ink, ring } = paintOf(marker, colors);
+  const badged = kind === 'stop' && !done && !muted && tone !== undefined && tone !== 'unknown';
+  const fontSize = kind === 'cluster' ? 14 - Math.max(0, (text?.length ?? 0) - 2) : size * 0.47;
+
+  return (
+    <View aria-hidden style={[styles.centred, disc(selected ? HALO_SIZE : TARGET)]}>
+      {selected && <View style={[styles.halo, { backgroundColor: colors.primary }]} />}
+      <View
+        style={[
+          styles.centred,
+          styles.face,
+          disc(size),
+          muted && styles.muted,
+          { backgroundColor: fill, borderColor: ring },
+        ]}
+      >
+        {text !== undefined && !done ? (
+          <Text allowFontScaling={false} style={[styles.text, { color: ink, fontSize }]}>
+            {text}
+          </Text>
+        ) : (
+          <Glyph
+            name={done ? 'check-bold' : SIGNS[tone ?? 'unknown']}
+            size={Math.round(size * 0.55)}
+            color={ink}
+          />
+        )}
+      </View>
+      {badged && <Badge tone={tone} beside={size} small={compact && !selected} />}
+    </View>
+  );
+}
+
+function Badge({ tone, beside, small }: { tone: OpeningTone; beside: number; small: boolean }): ReactElement {
+  const colors = useColors();
+  const size = small ? BADGE_SIZE - 3 : BADGE_SIZE;
+  const reach = beside * 0.4;
+  const fill = toneColor(tone, colors);
+  return (
+    <View
+      style={[
+        styles.centred,
+        styles.badge,
+        disc(size),
+        {
+          backgroundColor: fill,
+          borderColor: colors.surface,
+          transform: [{ translateX: reach }, { translateY: -reach }],
+        },
+      ]}
+    >
+      {tone !== 'open' && <Glyph name={SIGNS[tone]} size={size - 6} color={colors.surface} />}
+    </View>
+  );
+}
+
+function disc(size: number): { width: number; height: number; borderRadius: number } {
+  return { width: size, height: size, borderRadius: size / 2 };
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  face: { borderWidth: 2, boxShadow: '0 1px 4px rgba(20, 6, 10, 0.35)' },
+  muted: { borderWidth: 1.5, borderStyle: 'dashed' },
+  halo: { position: 'absolute', ...disc(HALO_SIZE), opacity: 0.22 },
+  badge: { position: 'absolute', borderWidth: 1.5 },
+  text: { fontFamily: typeface.strong },
+});

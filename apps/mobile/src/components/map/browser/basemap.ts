@@ -1,0 +1,154 @@
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type { MapPalette } from '../palette';
+
+/** The deepest tiles that hold the whole world's coasts and borders. Closer views enlarge them. */
+export const WORLD_ZOOM = 5;
+/** The deepest tiles that hold US lakes, roads and towns. */
+export const DETAIL_ZOOM = 8;
+
+export function basemapSources(archiveUrl: string): StyleSpecification['sources'] {
+  const tiles = [`pmtiles://${archiveUrl}/{z}/{x}/{y}`];
+  return {
+    world: { type: 'vector', tiles, maxzoom: WORLD_ZOOM },
+    detail: { type: 'vector', tiles, maxzoom: DETAIL_ZOOM },
+  };
+}
+
+type Stop = [zoom: number, value: number | ExpressionSpecification];
+
+export function byZoom(...stops: Stop[]): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], ...stops.flat()];
+}
+
+export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
+const world = (layer: string) => ({ source: 'world', 'source-layer': layer }) as const;
+const detail = (layer: string) => ({ source: 'detail', 'source-layer': layer }) as const;
+
+/** A road's or town's `rank` is the zoom at which it enters the tiles. */
+function byRank<T extends string | number>(upTo: number, major: T, minor: T): ExpressionSpecification {
+  return ['case', ['<=', ['get', 'rank'], upTo], major, minor];
+}
+
+function roads(id: string, highway: string, road: string, edge: number): LayerSpecification {
+  return {
+    id,
+    type: 'line',
+    ...detail('roads'),
+    layout: { ...ROUND, 'line-sort-key': ['-', ['get', 'rank']] },
+    paint: {
+      'line-color': byRank(4, highway, road),
+      'line-width': byZoom(
+        [4, 0.4 + edge / 4],
+        [8, byRank(6, 1.6 + edge, 0.7 + edge)],
+        [12, byRank(7, 4.5 + edge, 3 + edge)],
+      ),
+    },
+  };
+}
+
+export function groundLayers(palette: MapPalette): LayerSpecification[] {
+  const water = (id: string, from: ReturnType<typeof world | typeof detail>): LayerSpecification[] => [
+    {
+      id: `${id}-shore`,
+      type: 'line',
+      ...from,
+      minzoom: 5,
+      layout: ROUND,
+      paint: { 'line-color': palette.shore, 'line-width': byZoom([5, 0.5], [10, 2.5]) },
+    },
+    { id, type: 'fill', ...from, paint: { 'fill-color': palette.water } },
+  ];
+  return [
+    { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+    { id: 'urban', type: 'fill', ...detail('urban'), paint: { 'fill-color': palette.urban } },
+    {
+      id: 'rivers',
+      type: 'line',
+      ...detail('rivers'),
+      layout: ROUND,
+      paint: { 'line-color': palette.water, 'line-width': byZoom([5, 0.6], [11, 3]) },
+    },
+    ...water('ocean', world('ocean')),
+    ...water('lakes', detail('lakes')),
+    {
+      id: 'states',
+      type: 'line',
+      ...world('states'),
+      paint: {
+        'line-color': palette.border,
+        'line-width': byZoom([2, 0.4], [8, 1]),
+        'line-dasharray': [4, 2],
+      },
+    },
+    { id: 'countries', type: 'line', ...world('countries'), paint: { 'line-color': palette.border } },
+    roads('road-edges', palette.highwayEdge, palette.roadEdge, 1.2),
+    roads('roads', palette.highway, palette.road, 0),
+  ];
+}
+
+/** Where names collide, a later layer's wins. */
+export function nameLayers(palette: MapPalette, font: string): LayerSpecification[] {
+  const ink = (color: string | ExpressionSpecification, halo = palette.land) =>
+    ({ 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.4 }) as const;
+  const named = { 'text-field': ['get', 'name'] as ExpressionSpecification, 'text-font': [font] };
+  return [
+    {
+      id: 'road-numbers',
+      type: 'symbol',
+      ...detail('roads'),
+      minzoom: 9.5,
+      layout: {
+        'text-field': ['get', 'number'],
+        'text-font': [font],
+        'text-size': 10,
+        'text-padding': 24,
+        'text-rotation-alignment': 'viewport',
+        'symbol-placement': 'line',
+        'symbol-spacing': 320,
+      },
+      paint: ink(palette.minorName),
+    },
+    {
+      id: 'state-names',
+      type: 'symbol',
+      ...world('state_names'),
+      maxzoom: 6,
+      layout: {
+        ...named,
+        'text-size': byZoom([3, 9], [6, 12]),
+        'text-transform': 'uppercase',
+        'text-letter-spacing': 0.12,
+        'text-max-width': 7,
+      },
+      paint: ink(palette.minorName),
+    },
+    {
+      id: 'towns',
+      type: 'symbol',
+      ...detail('towns'),
+      layout: {
+        ...named,
+        'text-size': byZoom([4, 11], [8, byRank(6, 13, 10.5)], [12, byRank(7, 15, 13)]),
+        'text-padding': byZoom([7, 14], [10, 6]),
+        'text-max-width': 7,
+        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 1.2,
+        'symbol-sort-key': ['get', 'order'],
+      },
+      paint: ink(byRank(7, palette.townName, palette.minorName)),
+    },
+    {
+      id: 'lake-names',
+      type: 'symbol',
+      ...detail('lake_names'),
+      layout: {
+        ...named,
+        'text-size': byZoom([7, 9.5], [11, 14]),
+        'text-letter-spacing': 0.1,
+        'text-rotate': ['get', 'angle'],
+        'text-max-width': 20,
+      },
+      paint: ink(palette.waterName, palette.water),
+    },
+  ];
+}

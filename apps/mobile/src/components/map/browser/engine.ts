@@ -1,0 +1,78 @@
+// The only module that imports MapLibre and pmtiles. It is loaded on demand, so others import just its types.
+import { Map as LibreMap, Marker, addProtocol, setWorkerUrl } from 'maplibre-gl';
+import { PMTiles, Protocol } from 'pmtiles';
+import { CLOSEST_ZOOM, WHOLE_COUNTRY } from '../projection';
+import type { MoveCamera } from '../useCamera';
+import { basemapSources } from './basemap';
+
+const ARCHIVE_URL = `${location.origin}/basemap.pmtiles`;
+const GLIDE_MS = 500;
+
+const protocol = new Protocol();
+setWorkerUrl('/maplibre-gl-worker.mjs');
+addProtocol('pmtiles', protocol.tile);
+
+export interface Engine {
+  map: LibreMap;
+  sources: ReturnType<typeof basemapSources>;
+  move: MoveCamera;
+  newMarker(element: HTMLElement): Marker;
+  /** Asks again for the basemap if any of it failed to load. */
+  mendTiles(): void;
+}
+
+/** Rejects where there is no WebGL. The map lasts until the signal aborts. */
+export async function startEngine(
+  container: HTMLElement,
+  onGesture: () => void,
+  signal: AbortSignal,
+): Promise<Engine> {
+  signal.throwIfAborted();
+  const sources = basemapSources(ARCHIVE_URL);
+  const map = new LibreMap({
+    container,
+    ...WHOLE_COUNTRY,
+    style: { version: 8, sources, layers: [] },
+    maxZoom: CLOSEST_ZOOM,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    maxPitch: 0,
+    locale: { 'Map.Title': 'Move with the arrow keys, zoom with plus and minus' },
+  });
+  signal.addEventListener('abort', () => map.remove());
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  // All that this map needs of MapLibre's style sheet.
+  Object.assign(map.getCanvasContainer().style, { touchAction: 'none', cursor: 'grab', userSelect: 'none' });
+  Object.assign(map.getCanvas().style, { position: 'absolute', outlineOffset: '-2px' });
+  map.getCanvas().setAttribute('role', 'application');
+  map.on('movestart', ({ originalEvent }) => originalEvent && onGesture());
+
+  let tilesFailed = false;
+  map.on('error', (event) => {
+    if ('sourceId' in event) tilesFailed = true;
+    else console.error(event.error);
+  });
+  await map.once('style.load');
+
+  return {
+    map,
+    sources,
+    move(to, animated) {
+      map.resize();
+      map.easeTo({ center: to.center, zoom: to.zoom ?? map.getZoom(), duration: animated ? GLIDE_MS : 0 });
+    },
+    newMarker(element) {
+      Object.assign(element.style, { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' });
+      return new Marker({ element });
+    },
+    mendTiles() {
+      if (!tilesFailed) return;
+      tilesFailed = false;
+      // An archive remembers a failed read of its directory, so a fresh one takes its place.
+      protocol.add(new PMTiles(ARCHIVE_URL));
+      for (const id of Object.keys(sources)) map.refreshTiles(id);
+    },
+  };
+}

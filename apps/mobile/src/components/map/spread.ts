@@ -1,0 +1,68 @@
+import type { Point } from '@winery-guide/schemas';
+import { toPixel, toPoint, type Pixel } from './projection';
+import type { MapMarker } from './types';
+
+/** The distance between the centres of stops that touch, at full size and at the size for a crowd. */
+export const STOP_PITCH = { full: 32, compact: 24 };
+/** However crowded, a pin stays this close to its place. */
+export const FURTHEST_NUDGE = 30;
+const ROUNDS = 40;
+
+export interface Arrangement {
+  markers: readonly MapMarker[];
+  line: readonly Point[];
+  compact: boolean;
+}
+
+function nudgeApart(places: readonly Pixel[], pitch: number): Pixel[] {
+  const pins = places.map((place) => ({ ...place }));
+  for (let round = 0, moved = true; moved && round < ROUNDS; round++) {
+    moved = false;
+    pins.forEach((pin, index) => {
+      for (const other of pins.slice(index + 1)) {
+        const gap = Math.hypot(other.x - pin.x, other.y - pin.y);
+        if (gap > pitch - 0.5) continue;
+        const angle = gap > 0 ? Math.atan2(other.y - pin.y, other.x - pin.x) : index;
+        const [x, y] = [(Math.cos(angle) * (pitch - gap)) / 2, (Math.sin(angle) * (pitch - gap)) / 2];
+        Object.assign(pin, { x: pin.x - x, y: pin.y - y });
+        Object.assign(other, { x: other.x + x, y: other.y + y });
+        moved = true;
+      }
+      const place = places[index]!;
+      const share = Math.min(1, FURTHEST_NUDGE / Math.hypot(pin.x - place.x, pin.y - place.y));
+      Object.assign(pin, { x: place.x + (pin.x - place.x) * share, y: place.y + (pin.y - place.y) * share });
+    });
+  }
+  return pins;
+}
+
+/** Moves stops that would cover each other just far enough to show every number. The line follows them. */
+export function spreadStops(
+  markers: readonly MapMarker[],
+  line: readonly Point[],
+  zoom: number,
+): Arrangement {
+  const stops = markers.filter(({ kind, draggable }) => kind === 'stop' && !draggable);
+  const places = stops.map((stop) => toPixel(stop, zoom));
+  const shift = (pin: Pixel, index: number): number =>
+    Math.hypot(pin.x - places[index]!.x, pin.y - places[index]!.y);
+
+  const roomy = nudgeApart(places, STOP_PITCH.full);
+  const compact = roomy.some((pin, index) => shift(pin, index) > STOP_PITCH.compact);
+  const pins = compact ? nudgeApart(places, STOP_PITCH.compact) : roomy;
+  const drawnAt = new Map(
+    stops.flatMap((stop, index) =>
+      shift(pins[index]!, index) > 0.01 ? [[stop, toPoint(pins[index]!, zoom)]] : [],
+    ),
+  );
+
+  const unvisited = new Set(drawnAt.keys());
+  return {
+    compact,
+    markers: markers.map((marker) => ({ ...marker, ...drawnAt.get(marker) })),
+    line: line.map((point) => {
+      const stop = [...unvisited].find(({ lat, lng }) => lat === point.lat && lng === point.lng);
+      return stop && unvisited.delete(stop) ? drawnAt.get(stop)! : point;
+    }),
+  };
+}
