@@ -1,0 +1,86 @@
+import { passesFilters } from '@winery-guide/rules';
+import { LIMITS, type Point, type WineryQuery } from '@winery-guide/schemas';
+import { invalid } from '../refusal';
+import type { Entry } from './entry';
+import { byDistance, byName, cursorAfter, distanceCursor, indexAfter, nameCursor } from './ordering';
+import { measure, type Hit } from './point-index';
+import type { PublishedWineries } from './published';
+
+const OPENING_BRACKET = '{"items":[';
+/** Room for a comma, the name `distanceKm` and the longest number. */
+const DISTANCE_BYTES = 48;
+
+type Filter = ((entry: Entry) => boolean) | undefined;
+type Row = Entry | Hit<Entry>;
+
+function nearby(
+  wineries: PublishedWineries,
+  from: Point,
+  { q, cursor }: WineryQuery,
+  count: number,
+  filter: Filter,
+): Row[] {
+  const after = cursor ? distanceCursor(cursor) : undefined;
+  const accepts = (hit: Hit<Entry>): boolean =>
+    (!after || byDistance(hit, after) > 0) && (!filter || filter(hit.place));
+  if (!q) return wineries.points.nearest(from, count, LIMITS.nearbyKm, after || filter ? accepts : undefined);
+  const matches = wineries.matching(q).map((entry) => measure(from, entry));
+  return matches.filter(accepts).sort(byDistance).slice(0, count);
+}
+
+function alphabetical(
+  wineries: PublishedWineries,
+  { q, cursor }: WineryQuery,
+  count: number,
+  filter: Filter,
+): Row[] {
+  const sorted = q ? wineries.matching(q).sort(byName) : wineries.inNameOrder();
+  const rows: Entry[] = [];
+  let index = cursor ? indexAfter(sorted, nameCursor(cursor)) : 0;
+  for (; index < sorted.length && rows.length < count; index++) {
+    const entry = sorted[index]!;
+    if (!filter || filter(entry)) rows.push(entry);
+  }
+  return rows;
+}
+
+/** Copies each winery's ready bytes into one buffer; building this JSON afresh would be most of the cost. */
+function pageJson(rows: Row[], nextCursor: string | undefined, now: number, openAt: number): Buffer {
+  const parts = rows.map((row) => {
+    const [entry, km] = 'km' in row ? [row.place, row.km] : [row, null];
+    return { start: entry.listingStart(now), km, end: entry.hours.listingEnd(openAt) };
+  });
+  const closing = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
+  const room = parts.reduce((sum, { start, end }) => sum + start.length + DISTANCE_BYTES + end.length, 0);
+  const page = Buffer.allocUnsafe(OPENING_BRACKET.length + room + closing.length);
+
+  let size = page.write(OPENING_BRACKET, 'latin1');
+  for (const { start, km, end } of parts) {
+    if (size > OPENING_BRACKET.length) page[size++] = ','.charCodeAt(0);
+    page.set(start, size);
+    size += start.length;
+    size += page.write(`,"distanceKm":${km}`, size, 'latin1');
+    page.set(end, size);
+    size += end.length;
+  }
+  return page.subarray(0, size + page.write(closing, size, 'latin1'));
+}
+
+/** The answer to `GET /wineries`, as JSON. */
+export function listWineries(wineries: PublishedWineries, query: WineryQuery, now: number): Buffer {
+  const { lat, lng, at, limit = LIMITS.pageSize } = query;
+  if ((lat === undefined) !== (lng === undefined)) {
+    throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither');
+  }
+  const openAt = at ? Date.parse(at) : now;
+  const filtered = query.openNow || query.hasFood || query.eventsThisMonth;
+  const filter: Filter = filtered ? (entry) => passesFilters(entry, query, now, openAt) : undefined;
+
+  // One more than a page shows whether there is a next one.
+  const rows =
+    lat === undefined || lng === undefined
+      ? alphabetical(wineries, query, limit + 1, filter)
+      : nearby(wineries, { lat, lng }, query, limit + 1, filter);
+  const nextCursor = rows.length > limit ? cursorAfter(rows[limit - 1]!) : undefined;
+  return pageJson(rows.slice(0, limit), nextCursor, now, openAt);
+}

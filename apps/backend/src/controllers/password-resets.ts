@@ -1,0 +1,49 @@
+import { HOUR_MS } from '@winery-guide/rules';
+import type { IssuedLink, PasswordReset } from '@winery-guide/schemas';
+import { stamp } from '../database/write';
+import { invalid } from '../refusal';
+import type { Services } from '../services';
+import { replacePassword, userWithEmail } from './accounts';
+import { hashOf, newLink } from './links';
+
+const MAILED_LINK_HOURS = 1;
+/** An administrator passes the link on by hand, which takes longer. */
+export const HANDED_LINK_HOURS = 24;
+
+/** Undefined if the address has no account. */
+export async function issueReset(
+  services: Services,
+  email: string,
+  hours = MAILED_LINK_HOURS,
+): Promise<IssuedLink | undefined> {
+  const user = await userWithEmail(services.db, email);
+  if (!user) return undefined;
+  const issued = newLink(services, 'reset-password', hours * HOUR_MS);
+  await services.db
+    .insertInto('passwordResets')
+    .values({ tokenHash: hashOf(issued.token), userId: user.id, expiresAt: issued.expiresAt })
+    .execute();
+  const mailed = await services.mailer.send({
+    to: email,
+    subject: 'Choose a new Winery Guide password',
+    text: [
+      `Open this link to choose a new password. It works once, within ${hours === 1 ? 'an hour' : `${hours} hours`}.`,
+      issued.link,
+      'If you did not ask for this, ignore this mail and your password stays as it is.',
+    ].join('\n\n'),
+  });
+  return { ...issued, mailed };
+}
+
+export function resetPassword(services: Services, { token, password }: PasswordReset): Promise<void> {
+  return replacePassword(services, password, async (db) => {
+    const reset = await db
+      .selectFrom('passwordResets')
+      .select('userId')
+      .where('tokenHash', '=', hashOf(token))
+      .where('expiresAt', '>', stamp())
+      .executeTakeFirst();
+    if (!reset) throw invalid('token', 'This link has expired or was already used. Ask for a new one.');
+    return reset.userId;
+  });
+}

@@ -1,0 +1,76 @@
+import type { Member, Page, UserProfile } from '@winery-guide/schemas';
+import { write } from '../database/write';
+import { found, invalid } from '../refusal';
+import type { Database, UserRow } from '../schema/tables';
+import type { Services } from '../services';
+import { createAccount, loadUser, replacePassword, userWithEmail } from './accounts';
+import { wineryRow } from './winery-content';
+
+export const NO_SUCH_ACCOUNT = 'No account has this address';
+
+function memberOf({ id, email, name }: UserRow): Member {
+  return { id, email, displayName: name || null };
+}
+
+export async function listStaff(db: Database, wineryId: string): Promise<Page<Member>> {
+  await wineryRow(db, wineryId);
+  const users = await db
+    .selectFrom('user')
+    .innerJoin('staff', 'staff.userId', 'user.id')
+    .selectAll('user')
+    .where('wineryId', '=', wineryId)
+    .orderBy('email')
+    .execute();
+  return { items: users.map(memberOf) };
+}
+
+/** Someone left with no winery is a visitor again, and an unused invitation does not let them back in. */
+export function removeStaff(services: Services, wineryId: string, userId: string): Promise<void> {
+  return write(services, async ({ db }) => {
+    const removal = db.deleteFrom('staff').where((row) => row.and({ wineryId, userId }));
+    found(await removal.returning('userId').executeTakeFirst(), 'Staff member');
+    const { email, role, wineryIds } = await loadUser(db, userId);
+    await db
+      .deleteFrom('invites')
+      .where((row) => row.and({ wineryId, email }))
+      .execute();
+    if (role === 'staff' && wineryIds.length === 0) {
+      await db.updateTable('user').set({ role: 'visitor' }).where('id', '=', userId).execute();
+    }
+  });
+}
+
+export async function listAdmins(db: Database): Promise<Page<Member>> {
+  const users = await db
+    .selectFrom('user')
+    .selectAll()
+    .where('role', '=', 'admin')
+    .orderBy('email')
+    .execute();
+  return { items: users.map(memberOf) };
+}
+
+export function promoteToAdmin(services: Services, email: string): Promise<Member> {
+  return write(services, async ({ db }) => {
+    const user = await db
+      .updateTable('user')
+      .set({ role: 'admin' })
+      .where('email', '=', email)
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) throw invalid('email', `${NO_SUCH_ACCOUNT}. Ask them to register first.`);
+    return memberOf(user);
+  });
+}
+
+/**
+ * Makes an administrator, or promotes the account at that address. Anyone may register any address,
+ * so an existing account also takes the given password and loses its sessions.
+ */
+export async function makeAdmin(services: Services, email: string, password: string): Promise<UserProfile> {
+  const { id } =
+    (await userWithEmail(services.db, email)) ?? (await createAccount(services, { email, password })).user;
+  await replacePassword(services, password, async () => id);
+  await promoteToAdmin(services, email);
+  return loadUser(services.db, id);
+}

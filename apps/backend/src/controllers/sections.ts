@@ -1,0 +1,90 @@
+import { sectionLimit, type Section, type SectionRecord } from '@winery-guide/schemas';
+import { nextVersion, write, type Writing } from '../database/write';
+import { found, Refusal } from '../refusal';
+import { flag, type RecordRow } from '../schema/tables';
+import type { Services } from '../services';
+import { recordOf, wineryRow } from './winery-content';
+import { newRecordRow, type SectionFields } from './winery-rows';
+
+export interface RecordAddress {
+  wineryId: string;
+  section: Section;
+  id: string;
+}
+
+export function createRecord(
+  services: Services,
+  wineryId: string,
+  section: Section,
+  fields: SectionFields,
+): Promise<SectionRecord> {
+  return write(services, async ({ db, touch }) => {
+    await wineryRow(db, wineryId);
+    const { count, last } = await db
+      .selectFrom('records')
+      .select(({ fn }) => [fn.countAll().as('count'), fn.max<number | null>('position').as('last')])
+      .where('wineryId', '=', wineryId)
+      .where('section', '=', section)
+      .executeTakeFirstOrThrow();
+    const limit = sectionLimit(section);
+    if (Number(count) >= limit) {
+      throw new Refusal(422, {
+        message: `A winery can list at most ${limit} under ${section}. Delete one first.`,
+      });
+    }
+    const row = newRecordRow(wineryId, section, fields, (last ?? -1) + 1);
+    await db.insertInto('records').values(row).execute();
+    touch(wineryId);
+    return recordOf(row);
+  });
+}
+
+/** A record is found only under its own winery and section. */
+async function recordToChange({ db, touch }: Writing, address: RecordAddress): Promise<RecordRow> {
+  const row = await db
+    .selectFrom('records')
+    .selectAll()
+    .where((record) => record.and(address))
+    .executeTakeFirst();
+  touch(address.wineryId);
+  return found(row, 'Record');
+}
+
+function changeRecord(
+  services: Services,
+  address: RecordAddress,
+  change: (stored: RecordRow) => Partial<RecordRow>,
+): Promise<SectionRecord> {
+  return write(services, async (writing) => {
+    const stored = await recordToChange(writing, address);
+    const columns = change(stored);
+    await writing.db.updateTable('records').set(columns).where('id', '=', stored.id).execute();
+    return recordOf({ ...stored, ...columns });
+  });
+}
+
+export function updateRecord(
+  services: Services,
+  address: RecordAddress,
+  { updatedAt, ...fields }: SectionFields & { updatedAt?: string | null },
+): Promise<SectionRecord> {
+  return changeRecord(services, address, (stored) => ({
+    fields: JSON.stringify(fields),
+    updatedAt: nextVersion(stored, updatedAt),
+  }));
+}
+
+export async function setRecordHidden(
+  services: Services,
+  address: RecordAddress,
+  hidden: boolean,
+): Promise<void> {
+  await changeRecord(services, address, () => ({ hidden: flag(hidden) }));
+}
+
+export function deleteRecord(services: Services, address: RecordAddress): Promise<void> {
+  return write(services, async (writing) => {
+    const { id } = await recordToChange(writing, address);
+    await writing.db.deleteFrom('records').where('id', '=', id).execute();
+  });
+}

@@ -1,0 +1,82 @@
+import type { UserProfile, Winery } from '@winery-guide/schemas';
+import { nextVersion, write } from '../database/write';
+import { notAllowed } from '../refusal';
+import type { WineryRow } from '../schema/tables';
+import type { Services } from '../services';
+import { setWineryPhotos } from './photos';
+import { withPin, type WineryFields } from './pin-placement';
+import { isAdmin } from './roles';
+import { loadProfile, wineryRow } from './winery-content';
+import { insertWineries, profileColumns } from './winery-rows';
+
+export const STATUS_CHANGES = {
+  publish: { status: 'published', hidden: 0 },
+  unpublish: { status: 'draft', hidden: 0 },
+  hide: { hidden: 1 },
+  unhide: { hidden: 0 },
+} satisfies Record<string, Partial<WineryRow>>;
+export type StatusChange = keyof typeof STATUS_CHANGES;
+
+export async function createWinery(
+  services: Services,
+  caller: UserProfile,
+  fields: WineryFields,
+): Promise<Winery> {
+  const profile = await withPin(services, fields);
+  return write(services, async (writing) => {
+    const { db } = writing;
+    const [id] = (await insertWineries(writing, [{ ...profile, status: 'draft' }])) as [string];
+    if (!isAdmin(caller)) await db.insertInto('staff').values({ userId: caller.id, wineryId: id }).execute();
+    if (fields.photoIds) await setWineryPhotos(db, caller, id, fields.photoIds);
+    return loadProfile(db, id);
+  });
+}
+
+export async function updateWinery(
+  services: Services,
+  caller: UserProfile,
+  id: string,
+  fields: WineryFields,
+): Promise<Winery> {
+  // Geocoding may be slow, so it is done before taking a turn to write, and again if another edit got in.
+  const seen = await wineryRow(services.db, id);
+  const updatedAt = nextVersion(seen, fields.updatedAt);
+  const columns = profileColumns(await withPin(services, fields, seen));
+  const saved = await write(services, async ({ db, touch }) => {
+    const { numUpdatedRows } = await db
+      .updateTable('wineries')
+      .set({ ...columns, updatedAt })
+      .where('id', '=', id)
+      .where('updatedAt', '=', seen.updatedAt)
+      .executeTakeFirstOrThrow();
+    if (!numUpdatedRows) return undefined;
+    if (fields.photoIds) await setWineryPhotos(db, caller, id, fields.photoIds);
+    touch(id);
+    return loadProfile(db, id);
+  });
+  return saved ?? updateWinery(services, caller, id, fields);
+}
+
+export function deleteWinery(services: Services, id: string): Promise<void> {
+  return write(services, async ({ db, touch }) => {
+    await wineryRow(db, id);
+    await db.deleteFrom('wineries').where('id', '=', id).execute();
+    touch(id);
+  });
+}
+
+/** Leaves `updatedAt` alone: an open profile form holds nothing that this changes. */
+export function changeStatus(
+  services: Services,
+  caller: UserProfile,
+  id: string,
+  change: StatusChange,
+): Promise<Winery> {
+  return write(services, async ({ db, touch }) => {
+    const { hidden } = await wineryRow(db, id);
+    if (hidden && !isAdmin(caller)) throw notAllowed('An administrator has hidden this winery.');
+    await db.updateTable('wineries').set(STATUS_CHANGES[change]).where('id', '=', id).execute();
+    touch(id);
+    return loadProfile(db, id);
+  });
+}

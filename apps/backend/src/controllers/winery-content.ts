@@ -1,0 +1,107 @@
+import { asVisitorsSeeIt, openingAt, openingJson, unhidden, type WineryContent } from '@winery-guide/rules';
+import {
+  SECTIONS,
+  type Section,
+  type SectionLists,
+  type SectionRecord,
+  type Winery,
+  type WineryDetail,
+  type WineryStatus,
+} from '@winery-guide/schemas';
+import { inBatches } from '../database/batches';
+import { found, notFound } from '../refusal';
+import type { Database, RecordRow, WineryRow } from '../schema/tables';
+import { manages, type Caller } from './roles';
+
+export function statusOf({ status, hidden }: Pick<WineryRow, 'status' | 'hidden'>): WineryStatus {
+  return hidden ? 'hidden' : status;
+}
+
+export function recordOf({ id, wineryId, fields, hidden, updatedAt }: RecordRow): SectionRecord {
+  return { id, wineryId, ...JSON.parse(fields), updatedAt, ...(hidden ? { hidden: true } : {}) };
+}
+
+function withoutContent(row: WineryRow): WineryContent {
+  const { hidden, sortName, searchText, importKey, ...profile } = row;
+  return {
+    ...profile,
+    tags: JSON.parse(row.tags) as string[],
+    approximate: row.approximate === 1,
+    status: statusOf(row),
+    photoIds: [],
+    hiddenPhotoIds: [],
+    ...(Object.fromEntries(SECTIONS.map((section) => [section, []])) as unknown as SectionLists),
+  };
+}
+
+/** Wineries as their staff see them, by id. Sections that are not asked for are left empty. */
+export async function loadWineries(
+  db: Database,
+  ids: readonly string[],
+  sections: Section[] = SECTIONS,
+): Promise<Map<string, WineryContent>> {
+  const wineries = new Map<string, WineryContent>();
+  for (const batch of inBatches(ids)) {
+    const [rows, photos, records] = await Promise.all([
+      db.selectFrom('wineries').selectAll().where('id', 'in', batch).execute(),
+      db
+        .selectFrom('photos')
+        .select(['id', 'wineryId', 'hidden'])
+        .where('wineryId', 'in', batch)
+        .orderBy('position')
+        .execute(),
+      sections.length === 0
+        ? []
+        : db
+            .selectFrom('records')
+            .selectAll()
+            .where('wineryId', 'in', batch)
+            .where('section', 'in', sections)
+            .orderBy('wineryId')
+            .orderBy('position')
+            .execute(),
+    ]);
+    for (const row of rows) wineries.set(row.id, withoutContent(row));
+    for (const { id, wineryId, hidden } of photos) {
+      const winery = wineries.get(wineryId!);
+      winery?.photoIds.push(id);
+      if (hidden) winery?.hiddenPhotoIds?.push(id);
+    }
+    for (const row of records) {
+      const list: SectionRecord[] | undefined = wineries.get(row.wineryId)?.[row.section];
+      list?.push(recordOf(row));
+    }
+  }
+  return wineries;
+}
+
+export async function wineryRow(db: Database, id: string): Promise<WineryRow> {
+  return found(await db.selectFrom('wineries').selectAll().where('id', '=', id).executeTakeFirst(), 'Winery');
+}
+
+/** A winery without its sections, as a write returns it. */
+export async function loadProfile(db: Database, id: string): Promise<Winery> {
+  const content = found((await loadWineries(db, [id], [])).get(id), 'Winery');
+  const profile: Winery & Partial<SectionLists> = content;
+  for (const section of SECTIONS) delete profile[section];
+  return profile;
+}
+
+export function withOpening(winery: WineryContent, at: number): WineryDetail {
+  const hours = { timezone: winery.timezone, rooms: unhidden(winery.rooms) };
+  return { ...winery, opening: openingJson(openingAt(hours, at)) };
+}
+
+/** `at` moves only `opening`. */
+export async function getWinery(
+  db: Database,
+  caller: Caller,
+  id: string,
+  at?: string,
+): Promise<WineryDetail> {
+  const now = Date.now();
+  const winery = found((await loadWineries(db, [id])).get(id), 'Winery');
+  const isKeeper = manages(caller, id);
+  if (!isKeeper && winery.status !== 'published') throw notFound('Winery');
+  return withOpening(isKeeper ? winery : asVisitorsSeeIt(winery, now), at ? Date.parse(at) : now);
+}

@@ -1,0 +1,53 @@
+import { conflict } from '../refusal';
+import type { Database } from '../schema/tables';
+import type { Services } from '../services';
+import { inBatches } from './batches';
+
+export interface Writing {
+  /** The transaction. On SQLite, using any other handle meanwhile would wait for ever. */
+  db: Database;
+  /** Names a winery whose profile, status or records changed, so that every server reloads it. */
+  touch(wineryId: string): void;
+}
+
+/**
+ * Runs a transaction. Each begins by taking the next revision, which locks that row, so writers on
+ * every server take turns: what one reads stays true until it commits, and revisions commit in order.
+ */
+export async function write<T>(
+  { db: database, catalog }: Pick<Services, 'db' | 'catalog'>,
+  work: (writing: Writing) => Promise<T>,
+): Promise<T> {
+  const touched = new Set<string>();
+  const result = await database.transaction().execute(async (db) => {
+    const { revision } = await db
+      .updateTable('guide')
+      .set((row) => ({ revision: row('revision', '+', 1) }))
+      .returning('revision')
+      .executeTakeFirstOrThrow();
+    const outcome = await work({ db, touch: (wineryId) => touched.add(wineryId) });
+    for (const batch of inBatches([...touched])) {
+      await db
+        .insertInto('wineryChanges')
+        .values(batch.map((wineryId) => ({ wineryId, revision })))
+        .onConflict((existing) => existing.column('wineryId').doUpdateSet({ revision }))
+        .execute();
+    }
+    return outcome;
+  });
+  if (touched.size > 0) await catalog.catchUp();
+  return result;
+}
+
+/** The present instant, or just after `previous` if the clock has not passed it. */
+export function stamp(previous?: string): string {
+  return new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+}
+
+/** The `updatedAt` for an edit, which is refused if the editor loaded an older one than is stored. */
+export function nextVersion(stored: { updatedAt: string }, loaded: string | null | undefined): string {
+  if (loaded && Date.parse(loaded) < Date.parse(stored.updatedAt)) {
+    throw conflict('Someone else changed this after you opened it. Reload it to see their changes.');
+  }
+  return stamp(stored.updatedAt);
+}

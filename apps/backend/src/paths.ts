@@ -1,0 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
+const fromSource = import.meta.url.endsWith('.ts');
+const beside = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+// The bundle runs from dist/server.
+export const BUILT_WEB_DIR = beside(fromSource ? '../../../dist/web' : '../web');
+export const API_REFERENCE_SCRIPT = beside(
+  fromSource ? '../node_modules/@scalar/api-reference/dist/browser/standalone.js' : './api-reference.js',
+);
