@@ -37,7 +37,10 @@ export async function openServices(
     db,
     catalog,
     auth: await openAuthentication(db, engineOf(settings)),
-    geocoder: openGeocoder({ nominatimUrl: settings.GEOCODER_URL }),
+    geocoder: openGeocoder({
+      nominatimUrl: settings.GEOCODER_URL,
+      onNominatimFailure: (fault) => log.warn({ fault }, 'GEOCODER_URL gave no answer'),
+    }),
     mailer: openMailer(settings, log),
     publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
     inBackground(work) {

@@ -40,11 +40,12 @@ export async function withPin(
 ): Promise<PlacedProfile> {
   const { geocoder } = services;
   const pin = await pinFor(services, fields, stored);
+  const town = fields.town || pin.town || (await geocoder.ready().then(() => geocoder.townAt(pin))) || '';
   const unmoved = pin.lat === stored?.lat && pin.lng === stored.lng;
   return {
     ...fields,
     ...pin,
-    town: fields.town || pin.town || geocoder.townAt(pin) || '',
+    town,
     timezone: unmoved ? stored.timezone : timezoneAt(pin),
   };
 }

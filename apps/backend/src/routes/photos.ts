@@ -1,0 +1,37 @@
+import { photoInputSchema, photoSchema } from '@winery-guide/schemas';
+import { readPhoto, setPhotoHidden, uploadPhoto } from '../controllers/photos';
+import { reply } from '../middleware/reply';
+import { HIDING, type Routes } from './route';
+
+/** An hour, so that a hidden photo soon leaves caches too. */
+const CACHEABLE = { 'cache-control': 'public, max-age=3600' };
+
+export const photoRoutes: Routes = (route, services) => {
+  route(
+    'POST /photos',
+    {
+      summary: 'Upload a JPEG for a winery or a message',
+      access: 'signedIn',
+      limited: true,
+      body: photoInputSchema,
+      returns: photoSchema,
+      creates: true,
+    },
+    ({ caller, body }) => uploadPhoto(services, caller, body.data),
+  );
+
+  route(
+    'GET /photos/{photoId}',
+    { summary: 'A photo that the caller may see', access: 'anyone', returns: 'image/jpeg' },
+    async ({ caller, params }) => {
+      const { jpeg, isPublic } = await readPhoto(services.db, caller, params.photoId);
+      return reply(jpeg, 200, { 'content-type': 'image/jpeg', ...(isPublic && CACHEABLE) });
+    },
+  );
+
+  for (const { action, verb, hidden } of HIDING) {
+    route(`POST /photos/{photoId}/${action}`, { summary: `${verb} a photo`, access: 'admin' }, ({ params }) =>
+      setPhotoHidden(services, params.photoId, hidden),
+    );
+  }
+};
