@@ -1,0 +1,111 @@
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, layout } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import type { WineryPin } from '@/hooks/pins';
+import { space } from '@/lib/theme';
+import { useNow, useReader } from '@/stores/clock';
+import { useOrigin } from '@/stores/place';
+import { indexPins } from '../clusters';
+import { GuideMap } from '../GuideMap';
+import { FLOATING_SHADOW, MapButtons } from '../MapButtons';
+import type { MapViewport } from '../projection';
+import type { GuideMapHandle } from '../types';
+import { homeView } from './home-view';
+import { clusterMarker, wineryMarker } from './markers';
+import { PinRow } from './PinRow';
+
+interface Props {
+  pins: readonly WineryPin[];
+  fallback: ReactNode;
+}
+
+export function WineryMap({ pins, fallback }: Props): ReactElement {
+  const now = useNow();
+  const reader = useReader();
+  const origin = useOrigin();
+  const map = useRef<GuideMapHandle>(null);
+  const [view, setView] = useState<MapViewport>();
+  // Ids, so that a card follows a refresh and goes when its winery does.
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
+  const chosen = useMemo(() => pins.filter(({ id }) => chosenIds.has(id)), [pins, chosenIds]);
+  const close = (): void => setChosenIds(new Set());
+
+  // Another place moves the map. A refresh or a newer fix of the device must not pull it from under a finger.
+  const place = origin && (origin.label ?? '');
+  const [home, setHome] = useState(() => ({ place, points: homeView(pins, origin) }));
+  if (home.place !== place) setHome({ place, points: homeView(pins, origin) });
+
+  const index = useMemo(() => indexPins(pins), [pins]);
+  const shown = useMemo(() => (view ? index.inView(view) : { pins: [], clusters: [] }), [index, view]);
+  const markers = useMemo(
+    () => [...shown.clusters.map(clusterMarker), ...shown.pins.map((pin) => wineryMarker(pin, now, reader))],
+    [shown, now, reader],
+  );
+
+  const select = (id: string | null): void => {
+    const cluster = shown.clusters.find((candidate) => clusterMarker(candidate).id === id);
+    const pressed = cluster ?? shown.pins.find((pin) => pin.id === id);
+    const inside = cluster && index.open(cluster.clusterId);
+    const wineries = inside && 'pins' in inside ? inside.pins : shown.pins.filter((pin) => pin.id === id);
+    setChosenIds(new Set(wineries.map((winery) => winery.id)));
+    if (pressed) map.current?.moveTo(pressed, inside && 'zoom' in inside ? inside.zoom : undefined);
+  };
+
+  const card = chosen.length === 1 ? chosen[0] : undefined;
+  return (
+    <View style={layout.fill}>
+      <GuideMap
+        ref={map}
+        label="Map of wineries"
+        style={layout.fill}
+        markers={markers}
+        here={origin && !origin.label ? origin : undefined}
+        fit={home.points}
+        selectedId={card?.id}
+        fallback={fallback}
+        onSelect={select}
+        onViewChange={setView}
+      />
+      {view && !card && (
+        <MapButtons
+          style={styles.home}
+          buttons={[
+            {
+              icon: origin ? 'crosshairs-gps' : 'fit-to-screen-outline',
+              label: origin ? `Show wineries near ${origin.label ?? 'you'}` : 'Show all wineries',
+              onPress: () => map.current?.fitTo(homeView(pins, origin)),
+            },
+          ]}
+        />
+      )}
+      <View aria-live="polite" style={styles.foot}>
+        {card && (
+          <Card style={styles.card}>
+            <PinRow winery={card} style={styles.cardRow} />
+          </Card>
+        )}
+      </View>
+      {chosen.length > 1 && (
+        <Sheet title={`${chosen.length} wineries here`} onClose={close}>
+          {chosen
+            .slice()
+            .sort((a, b) => a.name.localeCompare(b.name))
+            .map((winery) => (
+              <PinRow key={winery.id} winery={winery} onLeave={close} />
+            ))}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+/** Clear of the credit at the map's foot, which must stay in view. */
+const ABOVE_CREDIT = 32;
+
+const styles = StyleSheet.create({
+  home: { right: space.sm, bottom: ABOVE_CREDIT },
+  foot: { position: 'absolute', left: space.md, right: space.md, bottom: ABOVE_CREDIT, maxWidth: 440 },
+  card: { padding: 0, boxShadow: FLOATING_SHADOW },
+  cardRow: { padding: space.lg },
+});

@@ -1,0 +1,23 @@
+import { labelText, openingLabel, type Reader } from '@winery-guide/rules';
+import type { WineryPin } from '@/hooks/pins';
+import type { Cluster } from '../clusters';
+import type { MapMarker } from '../types';
+
+export function wineryMarker(winery: WineryPin, now: number, reader: Reader): MapMarker {
+  const { id, lat, lng, name } = winery;
+  const opening = openingLabel(winery, now, reader);
+  return {
+    id,
+    lat,
+    lng,
+    kind: 'winery',
+    tone: opening.tone,
+    caption: name,
+    label: `${name}, ${labelText(opening)}`,
+  };
+}
+
+export function clusterMarker({ clusterId, count, lat, lng }: Cluster): MapMarker {
+  const text = count < 10_000 ? String(count) : `${Math.floor(count / 1000)}k`;
+  return { id: `cluster:${clusterId}`, lat, lng, kind: 'cluster', text, label: `${count} wineries` };
+}
