@@ -12,6 +12,11 @@ program
   .action(async () => (await import('./commands/serve')).serveCommand());
 
 program
+  .command('demo')
+  .description('serve a fictional sample guide from a data folder of its own')
+  .action(async () => (await import('./commands/demo')).demoCommand());
+
+program
   .command('admin')
   .description('make an administrator, reading the password from a prompt or standard input')
   .argument('<email>')
