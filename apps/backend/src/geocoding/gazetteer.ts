@@ -4,10 +4,12 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import type { GeoNamesRecord, Locality } from './geonames';
 import { IntegerList, TextIndex, TextList } from './packed';
+import { timezoneAt } from './timezone';
 
 /** A town and a ZIP code, or a town and a door, can be this far apart and still belong together. */
 export const SAME_AREA_KM = 60;
 
+const TOWNS_ALONG_A_BORDER = 20;
 const UNITS_A_DEGREE = 1e5;
 const KNOWN_ABROAD_POPULATION = 100_000;
 // A name in another language counts for less than a town's own.
@@ -77,10 +79,17 @@ export class Gazetteer {
     return row === undefined ? undefined : this.at(row);
   }
 
-  nearest({ lat, lng }: Point, withinKm: number): Locality | undefined {
-    this.points ??= this.indexPoints();
-    const [row] = around(this.points, lng, lat, 1, withinKm, (candidate) => !this.minor.has(candidate));
-    return row === undefined ? undefined : this.at(row);
+  /** The nearest town, on the point's own side of a border wherever the time zones show one. */
+  nearest(point: Point, withinKm: number): Locality | undefined {
+    const points = (this.points ??= this.indexPoints());
+    const closest = (count: number): Locality[] =>
+      around(points, point.lng, point.lat, count, withinKm, (row) => !this.minor.has(row)).map((row) =>
+        this.at(row),
+      );
+    const zone = timezoneAt(point);
+    const inZone = (town: Locality): boolean => timezoneAt(town) === zone;
+    const [first] = closest(1);
+    return !first || inZone(first) ? first : (closest(TOWNS_ALONG_A_BORDER).find(inZone) ?? first);
   }
 
   private indexPoints(): KDBush {

@@ -1,4 +1,4 @@
-import { distanceKm, foldText } from '@winery-guide/rules';
+import { distanceKm, foldText, nearestFirst } from '@winery-guide/rules';
 import { LIMITS, type Point, type Winery } from '@winery-guide/schemas';
 import { liesIn } from './areas';
 import { SAME_AREA_KM, type Gazetteer } from './gazetteer';
@@ -65,7 +65,7 @@ export function locate(
     const zip = zipOf(gazetteer, reading);
     if (zip) {
       const agreeing = towns.filter((town) => distanceKm(town, zip) < SAME_AREA_KM);
-      if (agreeing.length > 0) return agreeing.sort((a, b) => distanceKm(a, zip) - distanceKm(b, zip));
+      if (agreeing.length > 0) return nearestFirst(agreeing, zip).slice(0, 1);
       // Five digits are also a postal code in France, Italy or Spain, and four in Australia.
       const american =
         reading.area !== undefined || (!zip.lostZero && (americanStreet || reading.towns.length === 0));

@@ -63,6 +63,8 @@ function pinAt(
 
 /** Whether the point is far from the row's town, while a lost minus sign or a swap would put it there. */
 function isMisplaced({ lat, lng }: Point, cells: Cells, atlas: Atlas): boolean {
+  const zip = atlas.gazetteer.zip(postalCodeOf(cells));
+  if (zip && distanceKm(zip, { lat, lng }) < SAME_AREA_KM) return false;
   const towns = candidatesOf(cells, atlas);
   const near = (point: Point, km: number): boolean => towns.some((town) => distanceKm(town, point) < km);
   const slips = [

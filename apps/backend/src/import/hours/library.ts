@@ -1,9 +1,9 @@
-import { dayOfDate, MINUTE_MS, timeOfMinutes, weekdayOf, type DateRange } from '@winery-guide/rules';
+import { dayOfDate, MINUTE_MS, weekdayOf, type DateRange } from '@winery-guide/rules';
 import { MINUTES_A_DAY } from '@winery-guide/schemas';
 import OpeningHours from 'opening_hours';
 import type { Clause } from './clauses';
 import { cutYear, writeDates } from './dates';
-import type { Span } from './span';
+import { clockTime, type Span } from './span';
 import { WEEKDAYS } from './tokens';
 import { UnreadableHours } from './unreadable';
 
@@ -37,7 +37,7 @@ export function onEachWeekday(monthDay: string): string[] {
 }
 
 export function writeOsm(clauses: Clause[], timesOf: (span: Span) => Span = (span) => span): string {
-  const writeSpan = ({ start, end }: Span): string => `${timeOfMinutes(start)}-${timeOfMinutes(end)}`;
+  const writeSpan = ({ start, end }: Span): string => `${clockTime(start)}-${clockTime(end)}`;
   return clauses
     .flatMap(({ joint, dates, days, spans, status }, index) => [
       index > 0 ? joint : '',

@@ -1,8 +1,8 @@
-import { looksLikeSlip, timeOfMinutes } from '@winery-guide/rules';
+import { looksLikeSlip } from '@winery-guide/rules';
 import { scheduleSchema, type DayHours, type Schedule, type Season } from '@winery-guide/schemas';
 import { daysIn } from './dates';
 import type { DayFindings, YearFindings } from './library';
-import type { Span } from './span';
+import { clockTime, type Span } from './span';
 import { UnreadableHours } from './unreadable';
 
 /** In order, with those that touch or repeat made one. */
@@ -25,8 +25,8 @@ function dayHoursOf(found: DayFindings, day: number, spans: Span[]): DayHours {
   if (third) throw new UnreadableHours('a day has more than one break');
   const hours: DayHours = {
     day,
-    ...(first && { open: timeOfMinutes(first.start), close: timeOfMinutes((second ?? first).end) }),
-    ...(first && second && { breakStart: timeOfMinutes(first.end), breakEnd: timeOfMinutes(second.start) }),
+    ...(first && { open: clockTime(first.start), close: clockTime((second ?? first).end) }),
+    ...(first && second && { breakStart: clockTime(first.end), breakEnd: clockTime(second.start) }),
     ...(byAppointment && { byAppointment }),
   };
   if (looksLikeSlip(hours))

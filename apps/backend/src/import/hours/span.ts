@@ -1,4 +1,4 @@
-import { readTime } from '@winery-guide/rules';
+import { readTime, timeOfMinutes } from '@winery-guide/rules';
 import { MINUTES_A_DAY, minutesOf } from '@winery-guide/schemas';
 import { quoted } from '../quoted';
 import { UnreadableHours } from './unreadable';
@@ -13,6 +13,13 @@ export const TIME_PATTERN = String.raw`noon|midday|midnight|\d{1,2}(?:[:.h]\d\d|
 
 const NOON = 12 * 60;
 const LATEST_SURE_AFTERNOON_START = 7 * 60 - 1;
+
+const CLOCK_TIMES = Array.from({ length: MINUTES_A_DAY }, (_, minutes) => timeOfMinutes(minutes));
+
+/** As HH:mm. A large file names the same few times a million times over. */
+export function clockTime(minutes: number): string {
+  return CLOCK_TIMES[minutes % MINUTES_A_DAY] ?? '';
+}
 
 function namesItsHalf(time: string): boolean {
   return /[a-gi-z]/.test(time);
