@@ -4,10 +4,10 @@ import { version } from './package.json';
 
 const APP_ID = 'app.wineryguide.mobile';
 const WINE = '#5D1D2E';
-const { GOOGLE_MAPS_IOS_KEY, GOOGLE_MAPS_ANDROID_KEY, EXPO_PUBLIC_API_URL } = process.env;
-const server = EXPO_PUBLIC_API_URL?.startsWith('https://')
-  ? new URL(EXPO_PUBLIC_API_URL).hostname
-  : undefined;
+const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const server = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
 
 const config: ExpoConfig = {
   name: 'Winery Guide',
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
       : undefined,
   },
   web: { output: 'single', favicon: './assets/icon.png' },
-  extra: { googleMaps: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) } },
+  extra: { googleMaps: { ios: Boolean(iosMapsKey), android: Boolean(androidMapsKey) } },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: WINE }],
@@ -58,10 +58,7 @@ const config: ExpoConfig = {
       { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: false } },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'react-native-maps',
-      { iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY },
-    ],
+    ['react-native-maps', { iosGoogleMapsApiKey: iosMapsKey, androidGoogleMapsApiKey: androidMapsKey }],
     [
       'expo-location',
       {

@@ -9,8 +9,8 @@ const SERVED = '../../dist/web';
 
 await generateSW({
   globDirectory: EXPORTED,
-  globPatterns: ['**/*.{html,js,mjs,css,ttf,ico,webmanifest}'],
-  // Fonts are exported under a node_modules path, which Workbox skips by default.
+  globPatterns: ['**/*.{html,js,mjs,css,ico}', 'assets/**/.pnpm/**/*.ttf'],
+  // Fonts are exported under node_modules/.pnpm, which Workbox skips by default.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

@@ -1,4 +1,4 @@
-import type { Point } from '@winery-guide/schemas';
+import type { Place, Point } from '@winery-guide/schemas';
 import { POSITION_TIME_LIMIT_MS, readPosition, type PositionFault } from '@/lib/device/position';
 import { persistedStore } from './persisted';
 
@@ -9,20 +9,22 @@ export interface Origin extends Point {
 
 interface PlaceState {
   origin: Origin | null;
+  /** Other places of the name that was typed. */
+  namesakes: Place[];
   search: 'idle' | 'locating' | 'found' | PositionFault;
 }
 
 export const usePlace = persistedStore<PlaceState>(
   'place',
-  { origin: null, search: 'idle' },
+  { origin: null, namesakes: [], search: 'idle' },
   ({ origin }) => ({ origin }),
 );
 
 let latestRequest = 0;
 
-export function choosePlace({ lat, lng, label }: Required<Origin>): void {
+export function choosePlace({ lat, lng, label }: Required<Origin>, namesakes: Place[] = []): void {
   latestRequest++;
-  usePlace.setState({ origin: { lat, lng, label }, search: 'idle' });
+  usePlace.setState({ origin: { lat, lng, label }, namesakes, search: 'idle' });
 }
 
 /** Gives up waiting at the time limit, but still takes a late position unless a place was chosen meanwhile. */
@@ -35,7 +37,11 @@ export async function locateDevice(): Promise<void> {
   const limit = setTimeout(() => report({ search: 'unavailable' }), POSITION_TIME_LIMIT_MS);
   const position = await readPosition();
   clearTimeout(limit);
-  report(typeof position === 'string' ? { search: position } : { origin: position, search: 'found' });
+  report(
+    typeof position === 'string'
+      ? { search: position }
+      : { origin: position, namesakes: [], search: 'found' },
+  );
 }
 
 /** Keeps up with a visitor on the move. A typed place stays, and a refusal is not asked about again. */

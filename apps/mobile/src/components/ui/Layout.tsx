@@ -16,6 +16,13 @@ export const layout = StyleSheet.create({
     rowGap: space.xs,
   },
   spread: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md },
+  apart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   stack: { gap: space.md },
   tight: { gap: space.xs },
   padded: { padding: space.lg, gap: space.lg },

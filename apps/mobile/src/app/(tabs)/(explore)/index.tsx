@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function ExploreRoute(): ReactElement {
-  return (
-    <Screen tab title="Explore">
-      {null}
-    </Screen>
-  );
-}
+export { ExploreScreen as default } from '@/components/explore/ExploreScreen';

@@ -1,0 +1,1 @@
+export { WineryScreen as default } from '@/components/winery/WineryScreen';

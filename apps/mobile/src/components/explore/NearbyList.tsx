@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { instantAt, isOpenAt } from '@winery-guide/rules';
+import type { Point, WinerySummary } from '@winery-guide/schemas';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { Muted } from '@/components/ui/Words';
+import { WineryRow } from '@/components/winery/WineryRow';
+import type { Nearby } from '@/hooks/nearby';
+import { space } from '@/lib/theme';
+import { counted } from '@/lib/wording';
+import { useNow } from '@/stores/clock';
+import type { OpenChoice } from './OpenFilter';
+
+interface Props {
+  nearby: Nearby;
+  origin: Point;
+  choice: OpenChoice;
+  onShowAll(): void;
+  onRefresh(): Promise<unknown>;
+}
+
+/** A chosen time is read on each winery's own clock. */
+function chosenInstant({ timezone }: WinerySummary, choice: OpenChoice): number | undefined {
+  return typeof choice === 'object' ? instantAt(timezone, choice.date, choice.time) : undefined;
+}
+
+export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Props): ReactElement {
+  const { wineries, complete } = nearby;
+  const now = useNow();
+  const [refreshing, setRefreshing] = useState(false);
+  const open = useMemo(
+    () => wineries.filter((winery) => isOpenAt(winery, chosenInstant(winery, choice) ?? now)),
+    [wineries, choice, now],
+  );
+  const shown = choice === 'any' ? wineries : open;
+  const tense = typeof choice === 'object' ? 'then' : 'now';
+
+  if (shown.length === 0 && complete) {
+    return (
+      <Blank
+        icon="clock-outline"
+        title={`Nothing is open ${tense}`}
+        message="See them all to find out when each one opens."
+      >
+        <Action label="Show all wineries" emphasis="filled" onPress={onShowAll} />
+      </Blank>
+    );
+  }
+  return (
+    <FlashList
+      // A new filter starts at the top, with the nearest.
+      key={JSON.stringify(choice)}
+      data={shown}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <WineryRow winery={item} from={origin} at={chosenInstant(item, choice)} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Muted style={styles.count}>
+          {`${open.length} of ${counted(wineries.length, 'winery', 'wineries')} open ${tense}${complete ? '' : ', of those loaded so far'}`}
+        </Muted>
+      }
+      refreshing={refreshing}
+      onRefresh={() => {
+        setRefreshing(true);
+        void onRefresh().finally(() => setRefreshing(false));
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ count: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -1,0 +1,157 @@
+import {
+  addDays,
+  dateRanges,
+  describeHours,
+  foreignZoneName,
+  formatDate,
+  formatMoney,
+  formatMonthDay,
+  formatWeekday,
+  hoursOn,
+  localDate,
+  openingAt,
+  seasonOn,
+  type Reader,
+} from '@winery-guide/rules';
+import type { DayHours, Season, TastingRoom } from '@winery-guide/schemas';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card, layout } from '@/components/ui/Layout';
+import { Fact, Muted, Name } from '@/components/ui/Words';
+import { space, useColors } from '@/lib/theme';
+import { dotted } from '@/lib/wording';
+import { useNow, useReader } from '@/stores/clock';
+import { OpeningLine } from './OpeningLine';
+
+const MOST_CLOSURES = 6;
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+const spanOf = (from: string, to: string): string => (from === to ? from : `${from} – ${to}`);
+
+/** A week in few lines, with neighbouring days of the same hours joined: "Mon – Fri: 10 AM – 5 PM". */
+function describeWeek(week: DayHours[], reader: Reader): string {
+  const runs: { from: string; to: string; hours: string }[] = [];
+  for (const day of MONDAY_FIRST) {
+    const name = formatWeekday(day, 'weekday', reader);
+    const hours = describeHours(week.find((entry) => entry.day === day) ?? { day }, reader);
+    const last = runs.at(-1);
+    if (last?.hours === hours) last.to = name;
+    else runs.push({ from: name, to: name, hours });
+  }
+  return runs
+    .map(({ from, to, hours }) => (runs.length === 1 ? hours : `${spanOf(from, to)}: ${hours}`))
+    .join('\n');
+}
+
+/** The coming seven days as they will really be, after seasons and closed dates. */
+function ComingWeek({ room, today }: { room: TastingRoom; today: string }): ReactElement {
+  const reader = useReader();
+  const colors = useColors();
+  return (
+    <View style={styles.week}>
+      {Array.from({ length: 7 }, (_, ahead) => addDays(today, ahead)).map((date) => {
+        const isToday = date === today;
+        const variant = isToday ? 'labelLarge' : 'bodyMedium';
+        const ink = { color: isToday ? colors.onPrimaryContainer : colors.onSurface };
+        const weekday = formatDate(date, 'longWeekday', reader);
+        return (
+          <View
+            key={date}
+            style={[layout.spread, styles.day, isToday && { backgroundColor: colors.primaryContainer }]}
+          >
+            <Text variant={variant} style={[styles.weekday, ink]}>
+              {isToday ? `${weekday} (today)` : weekday}
+            </Text>
+            <Text variant={variant} style={[styles.hours, ink]}>
+              {describeHours(hoursOn(room, date), reader)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function Seasons({ room, today }: { room: TastingRoom; today: string }): ReactElement {
+  const reader = useReader();
+  const current = seasonOn(room, today);
+  const nameOf = ({ from, to }: Season): string =>
+    spanOf(formatMonthDay(from, reader), formatMonthDay(to, reader));
+  const periods = [
+    ...(room.seasons ?? []).map((season) => ({
+      name: nameOf(season),
+      hours: season.hours,
+      now: season === current,
+    })),
+    { name: 'The rest of the year', hours: room.hours, now: !current },
+  ];
+  return (
+    <>
+      {periods.map(({ name, hours, now }, index) => (
+        <Fact key={index} icon="calendar-range-outline">
+          <Text variant="labelLarge">{now ? `${name} (now)` : name}</Text>
+          {`\n${describeWeek(hours, reader)}`}
+        </Fact>
+      ))}
+    </>
+  );
+}
+
+function describeClosures(room: TastingRoom, today: string, reader: Reader): string | undefined {
+  const day = (date: string): string =>
+    formatDate(date, date < addDays(today, 330) ? 'monthDay' : 'full', reader);
+  const ranges = dateRanges(room.closedDates.filter((date) => date >= today));
+  const named = ranges.slice(0, MOST_CLOSURES).map(({ from, to }) => spanOf(day(from), day(to)));
+  if (ranges.length > MOST_CLOSURES) named.push(`and ${ranges.length - MOST_CLOSURES} more`);
+  return named.length > 0 ? `Closed ${named.join('; ')}` : undefined;
+}
+
+interface Props {
+  room: TastingRoom;
+  timezone: string;
+  /** Among several rooms, each says whether it is open. */
+  labelled: boolean;
+}
+
+export function RoomCard({ room, timezone, labelled }: Props): ReactElement {
+  const reader = useReader();
+  const now = useNow();
+  const colors = useColors();
+  const today = localDate(timezone, now);
+  const alone = useMemo(() => ({ timezone, rooms: [room] }), [timezone, room]);
+  const hasHours = openingAt(alone, now).state !== 'unknown';
+  const zoneName = foreignZoneName(timezone, now, reader);
+  const closures = describeClosures(room, today, reader);
+  const { feeCents: cents, currency } = room;
+  const price =
+    cents === 0
+      ? 'Free tasting'
+      : cents != null && `${formatMoney({ cents, currency }, reader.locale)} tasting`;
+  const fee = dotted(price, room.feeNote);
+  return (
+    <Card>
+      <Name>{room.name}</Name>
+      {(labelled || !hasHours) && <OpeningLine winery={alone} />}
+      {fee !== '' && <Fact icon="glass-wine">{fee}</Fact>}
+      {hasHours && <ComingWeek room={room} today={today} />}
+      {hasHours && zoneName && (
+        <Muted variant="bodySmall">{`Times are the winery’s own (${zoneName}).`}</Muted>
+      )}
+      {closures && (
+        <Fact icon="calendar-remove-outline" color={colors.caution}>
+          {closures}
+        </Fact>
+      )}
+      {room.hoursNote ? <Fact icon="information-outline">{room.hoursNote}</Fact> : null}
+      {room.seasons?.length ? <Seasons room={room} today={today} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { marginHorizontal: -space.sm },
+  day: { paddingHorizontal: space.sm, paddingVertical: 5, borderRadius: space.sm },
+  weekday: { maxWidth: '55%' },
+  hours: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { queryClient } from '@/lib/query-client';
+import { useConnectivity } from '@/stores/connectivity';
+import { usePlace } from '@/stores/place';
+import { usePlans } from '@/stores/plans';
+import { useQuestion } from '@/stores/question';
+import { useSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+import { device } from './device';
+import { guide } from './stand-in';
+
+const STORES = [useConnectivity, usePlace, usePlans, useQuestion, useSession, useSettings];
+
+/** Lets time pass, and whatever was waiting on it finish. */
+export const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Ends the running app as the phone would: memory goes, and what was stored stays. */
+async function quit() {
+  cleanup();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  for (const store of STORES) store.setState(store.getInitialState(), true);
+  queryClient.clear();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(stored);
+}
+
+/** Starts, or restarts, the whole app at a path: past the age gate unless `fresh`, and signed in `as` someone. */
+export async function launch(path = '/', { fresh = false, as = undefined } = {}) {
+  await quit();
+  const preset = (name, state) => AsyncStorage.mergeItem(name, JSON.stringify({ state, version: 1 }));
+  if (!fresh) await preset('settings', { age: 'adult' });
+  if (as) {
+    device.keychain.set('session-token', as.token);
+    await preset('session', { user: as.user });
+  }
+  const app = renderRouter('src/app', { initialUrl: path });
+  await pass();
+  await pass();
+  await pass();
+  return app;
+}
+
+export async function setNetwork(connected: boolean) {
+  device.connected = connected;
+  guide.switches.networkError = !connected;
+  await act(async () => device.networkListeners.forEach((listener) => listener({ isConnected: connected })));
+  await pass();
+}
+
+/** Presses the control with this name, and lets what follows happen. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await pass();
+  await pass();
+}
+
+export function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}

@@ -1,0 +1,60 @@
+import { httpClient } from '@winery-guide/client';
+import { TEST_PASSWORD, signIn } from '@winery-guide/client/testing';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+const COMMAND = join(import.meta.dirname, '../../bin/winery-guide');
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  probe.close();
+  return port;
+}
+
+/** The built server on a new, empty guide with one administrator. */
+export async function startGuide() {
+  const folder = await mkdtemp(join(tmpdir(), 'winery-guide-'));
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const env = { PATH: process.env.PATH, DATA_DIR: folder, PORT: String(port) };
+
+  /** Runs `winery-guide` on this guide, and gives what it printed. */
+  async function run(args: string[], input = '') {
+    const running = promisify(execFile)(COMMAND, args, { env, maxBuffer: 1e8 });
+    running.child.stdin?.end(input);
+    return (await running).stdout;
+  }
+
+  await run(['admin', 'admin@example.com'], `${TEST_PASSWORD}\n`);
+  const server = spawn(COMMAND, ['serve'], { env, stdio: ['ignore', 'ignore', 'inherit'] });
+  const exited = once(server, 'exit');
+  while (!(await fetch(`${url}/api/health`).catch(() => undefined))?.ok) {
+    if (server.exitCode !== null) throw new Error('The server did not start. Run `npm run build` first.');
+    await sleep(100);
+  }
+
+  const connect = (token: string | null) => httpClient({ serverUrl: url, token: () => token });
+  return {
+    url,
+    folder,
+    pid: server.pid,
+    run,
+    connect,
+    admin: await signIn(connect, { email: 'admin@example.com', password: TEST_PASSWORD }),
+    async stop() {
+      server.kill('SIGKILL');
+      await exited;
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
+
+export type Guide = Awaited<ReturnType<typeof startGuide>>;
