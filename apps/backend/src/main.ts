@@ -17,6 +17,14 @@ program
   .action(async () => (await import('./commands/demo')).demoCommand());
 
 program
+  .command('import')
+  .description('add wineries from a CSV file, as drafts')
+  .argument('<file>')
+  .option('--publish', 'show them to visitors at once')
+  .option('--dry-run', 'report what would be added, and add nothing')
+  .action(async (file: string, options) => (await import('./commands/import')).importCommand(file, options));
+
+program
   .command('admin')
   .description('make an administrator, reading the password from a prompt or standard input')
   .argument('<email>')

@@ -3,6 +3,7 @@ import type { Point } from '@winery-guide/schemas';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import type { GeoNamesRecord, Locality } from './geonames';
+import { Memo } from './memo';
 import { IntegerList, TextIndex, TextList } from './packed';
 import { timezoneAt } from './timezone';
 
@@ -10,6 +11,7 @@ import { timezoneAt } from './timezone';
 export const SAME_AREA_KM = 60;
 
 const TOWNS_ALONG_A_BORDER = 20;
+const RECENT_NAMES = 500;
 const UNITS_A_DEGREE = 1e5;
 const KNOWN_ABROAD_POPULATION = 100_000;
 // A name in another language counts for less than a town's own.
@@ -27,7 +29,7 @@ function keyOf(name: string): string {
 
 export class Gazetteer {
   private readonly names = new TextList();
-  /** Country, region and ZIP code, between commas. */
+  /** Country, region and ZIP code, as in "USNY,14841". */
   private readonly codes = new TextList();
   private readonly lats = new IntegerList();
   private readonly lngs = new IntegerList();
@@ -36,12 +38,13 @@ export class Gazetteer {
   private readonly byName = new TextIndex();
   private readonly byOtherName = new TextIndex();
   private readonly byZip = new TextIndex();
+  private readonly recent = new Memo<Locality[]>(RECENT_NAMES);
   private points: KDBush | undefined;
 
   add(record: GeoNamesRecord): void {
     const row = this.lats.length;
     this.names.push(record.name);
-    this.codes.push(`${record.country},${record.region},${record.zip ?? ''}`);
+    this.codes.push(`${record.country}${record.region},${record.zip ?? ''}`);
     this.lats.push(Math.round(record.lat * UNITS_A_DEGREE));
     this.lngs.push(Math.round(record.lng * UNITS_A_DEGREE));
     this.populations.push(record.population);
@@ -60,16 +63,21 @@ export class Gazetteer {
   }
 
   /** Every town of a name. A ZIP code stands in for its town only where the town itself is missing. */
-  named(name: string): Locality[] {
-    const key = keyOf(name);
+  named(name: string): readonly Locality[] {
+    return this.recent.recall(name, () => this.withKey(keyOf(name)));
+  }
+
+  private withKey(key: string): Locality[] {
     if (!key) return [];
     const towns = this.byOtherName.get(key).map((row) => this.at(row));
     for (const town of towns) town.population /= OTHER_NAME_DISCOUNT;
     for (const row of this.byName.get(key)) {
-      const { zip, ...town } = this.at(row);
+      const town = this.at(row);
       const repeats = (other: Locality): boolean =>
         other.region === town.region && distanceKm(other, town) < SAME_AREA_KM;
-      if (!zip || !towns.some(repeats)) towns.push(town);
+      if (town.zip && towns.some(repeats)) continue;
+      town.zip = undefined;
+      towns.push(town);
     }
     return towns;
   }
@@ -101,12 +109,13 @@ export class Gazetteer {
   }
 
   private at(row: number): Locality {
-    const [country = '', region = '', zip] = this.codes.get(row).split(',');
+    const codes = this.codes.get(row);
+    const comma = codes.indexOf(',');
     return {
       name: this.names.get(row),
-      country,
-      region,
-      zip: zip || undefined,
+      country: codes.slice(0, 2),
+      region: codes.slice(2, comma),
+      zip: codes.slice(comma + 1) || undefined,
       lat: this.lats.get(row) / UNITS_A_DEGREE,
       lng: this.lngs.get(row) / UNITS_A_DEGREE,
       population: this.populations.get(row),

@@ -90,8 +90,8 @@ describe('findAddress', () => {
 
 it('names the town at a point', () => {
   expect(geocoder.townAt(SENECA_LAKE)).toBe('Hector');
-  // Queenston, across the river in Ontario, is nearer.
-  expect(geocoder.townAt({ lat: 43.19, lng: -79.045 })).toBe('Lewiston');
+  // Osoyoos, over the border in Canada, is nearer.
+  expect(geocoder.townAt({ lat: 48.995, lng: -119.44 })).toBe('Oroville');
   expect(geocoder.townAt({ lat: 0, lng: -140 })).toBeUndefined();
 });
 

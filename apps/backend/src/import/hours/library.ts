@@ -1,6 +1,7 @@
 import { dayOfDate, MINUTE_MS, weekdayOf, type DateRange } from '@winery-guide/rules';
 import { MINUTES_A_DAY } from '@winery-guide/schemas';
 import OpeningHours from 'opening_hours';
+import { Memo } from '../../geocoding/memo';
 import type { Clause } from './clauses';
 import { cutYear, writeDates } from './dates';
 import { clockTime, type Span } from './span';
@@ -72,7 +73,7 @@ function findOn(hours: OpeningHours, date: string): DayFindings {
   return found;
 }
 
-const remembered = new Map<string, YearFindings>();
+const remembered = new Memo<YearFindings>(MOST_REMEMBERED);
 
 /**
  * Asks opening_hours which spans apply on each weekday of each part of the year. It is shown a minute of
@@ -82,15 +83,11 @@ const remembered = new Map<string, YearFindings>();
 export function findInYear(clauses: Clause[]): YearFindings {
   let minute = FIRST_SLOT_MINUTE;
   const osm = writeOsm(clauses, () => ({ start: minute++, end: minute++ }));
-  let year = remembered.get(osm);
-  if (!year) {
+  return remembered.recall(osm, () => {
     const hours = parseOsm(osm);
-    year = cutYear(clauses.flatMap(({ dates }) => dates)).map((part) => ({
+    return cutYear(clauses.flatMap(({ dates }) => dates)).map((part) => ({
       ...part,
       week: onEachWeekday(part.from).map((date) => findOn(hours, date)),
     }));
-    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    remembered.set(osm, year);
-  }
-  return year;
+  });
 }

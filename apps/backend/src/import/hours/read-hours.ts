@@ -1,4 +1,5 @@
 import type { Schedule } from '@winery-guide/schemas';
+import { Memo } from '../../geocoding/memo';
 import { clausesOf } from './clauses';
 import { isOsmSyntax, joinAsMeant } from './everyday';
 import { findInYear } from './library';
@@ -38,17 +39,11 @@ function readPlain(text: string, osm: boolean): HoursReading {
   }
 }
 
-const remembered = new Map<string, HoursReading>();
+const remembered = new Memo<HoursReading>(MOST_REMEMBERED);
 
 /** Hours in OpenStreetMap's syntax or everyday English: exactly, or not at all. */
 export function readHours(typed: string): HoursReading {
   if (typed.length > LONGEST_HOURS) return { unread: `they are longer than ${LONGEST_HOURS} characters` };
   const [text, osm] = [plainSpelling(typed), isOsmSyntax(typed)];
-  const key = `${osm} ${text}`;
-  let reading = remembered.get(key);
-  if (!reading) {
-    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    remembered.set(key, (reading = readPlain(text, osm)));
-  }
-  return reading;
+  return remembered.recall(`${osm} ${text}`, () => readPlain(text, osm));
 }
