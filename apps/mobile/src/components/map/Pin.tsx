@@ -48,14 +48,15 @@ function paintOf({ kind, tone, done, muted }: MapMarker, colors: Colors): Paint 
 }
 
 function sizeOf({ marker: { kind, text = '', muted }, selected, compact }: PinProps): number {
-  if (kind === 'cluster') return Math.min(TARGET, 31 + 4 * text.length);
+  if (kind === 'cluster') return Math.min(TARGET, 27 + 4 * text.length);
   if (selected) return SELECTED_SIZE;
-  return kind === 'stop' && (compact || muted) ? STOP_PITCH.compact : STOP_PITCH.full - 1;
+  return kind === 'stop' && (compact || muted) ? STOP_PITCH.compact - 1 : STOP_PITCH.full - 2;
 }
 
+/** A pin covers those north of it, which keeps the badge on its shoulder in view. */
 export function layerOf({ marker, selected }: PinProps): number {
-  if (selected) return 4;
-  return marker.muted || marker.done ? 1 : marker.tone === 'open' ? 3 : 2;
+  const tier = selected ? 3 : marker.muted ? 1 : 2;
+  return Math.round((tier * 180 - marker.lat) * 10_000);
 }
 
 /** A marker's face, the same on both drawings, centred in a target for a thumb. */
@@ -64,18 +65,23 @@ export function Pin(props: PinProps): ReactElement {
   const { kind, tone, text, done, muted } = marker;
   const colors = useColors();
   const size = sizeOf(props);
+  const halo = selected ? HALO_SIZE : kind === 'cluster' ? size + 10 : 0;
   const { fill, ink, ring } = paintOf(marker, colors);
-  const badged = kind === 'stop' && !done && !muted && tone !== undefined && tone !== 'unknown';
+  const small = compact && !selected;
+  // In a crowd, only the stops that need care carry a badge.
+  const quiet = tone === undefined || tone === 'unknown' || (small && tone === 'open');
+  const badged = kind === 'stop' && !done && !muted && !quiet;
   const fontSize = kind === 'cluster' ? 14 - Math.max(0, (text?.length ?? 0) - 2) : size * 0.47;
 
   return (
-    <View aria-hidden style={[styles.centred, disc(selected ? HALO_SIZE : TARGET)]}>
-      {selected && <View style={[styles.halo, { backgroundColor: colors.primary }]} />}
+    <View aria-hidden style={[styles.centred, disc(Math.max(halo, TARGET))]}>
+      {halo > 0 && <View style={[styles.halo, disc(halo), { backgroundColor: colors.primary }]} />}
       <View
         style={[
           styles.centred,
           styles.face,
           disc(size),
+          small && styles.small,
           muted && styles.muted,
           { backgroundColor: fill, borderColor: ring },
         ]}
@@ -92,7 +98,7 @@ export function Pin(props: PinProps): ReactElement {
           />
         )}
       </View>
-      {badged && <Badge tone={tone} beside={size} small={compact && !selected} />}
+      {badged && <Badge tone={tone} beside={size} small={small} />}
     </View>
   );
 }
@@ -127,8 +133,9 @@ function disc(size: number): { width: number; height: number; borderRadius: numb
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   face: { borderWidth: 2, boxShadow: '0 1px 4px rgba(20, 6, 10, 0.35)' },
+  small: { borderWidth: 1.5 },
   muted: { borderWidth: 1.5, borderStyle: 'dashed' },
-  halo: { position: 'absolute', ...disc(HALO_SIZE), opacity: 0.22 },
+  halo: { position: 'absolute', opacity: 0.22 },
   badge: { position: 'absolute', borderWidth: 1.5 },
   text: { fontFamily: typeface.strong },
 });

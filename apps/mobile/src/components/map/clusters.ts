@@ -2,8 +2,8 @@ import type { Point } from '@winery-guide/schemas';
 import Supercluster from 'supercluster';
 import { CLOSEST_ZOOM, type MapViewport } from './projection';
 
-/** Wider than a pin's target, so that no two overlap. */
-const CLUSTER_RADIUS = 46;
+/** Between whole zooms this shrinks to 34 points, which is still wider than a pin. */
+const CLUSTER_RADIUS = 48;
 /** Pins still together at this zoom, within about 40 m, count as one spot. */
 const ONE_SPOT_ZOOM = CLOSEST_ZOOM - 1;
 /** The share of the view's size that is filled beyond each edge, so that a short pan finds pins there. */
@@ -33,8 +33,7 @@ export function indexPins<Pin extends Point>(pins: readonly Pin[]): PinIndex<Pin
     inView({ bounds: { west, south, east, north }, zoom }) {
       const across = (east - west) * MARGIN;
       const down = (north - south) * MARGIN;
-      // A camera sent to zoom 9 may report 8.9999.
-      const level = Math.floor(zoom + 0.01);
+      const level = Math.round(zoom);
       const found = tree.getClusters([west - across, south - down, east + across, north + down], level);
       const view: ReturnType<PinIndex<Pin>['inView']> = { pins: [], clusters: [] };
       for (const { properties, geometry } of found) {

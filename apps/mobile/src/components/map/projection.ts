@@ -4,8 +4,8 @@ import type { Point } from '@winery-guide/schemas';
 const WORLD_SIZE = 512;
 const FURTHEST_LATITUDE = 85;
 const RADIANS = Math.PI / 180;
-/** Room for a pin at the edge of a fitted view. */
-const FIT_PADDING = 40;
+/** Room for a pin at the edge of a fitted view, clear of the zoom buttons and the credit. */
+const FIT_PADDING = { x: 68, y: 44 };
 /** About 11 km across a phone, so that a lone pin has a town or a shore beside it. */
 export const CLOSEST_FIT = 11;
 export const CLOSEST_ZOOM = 17;
@@ -74,10 +74,10 @@ export function cameraFitting(points: readonly Point[], { width, height }: Size)
     { lat: points.reduce((least, { lat }) => Math.min(least, lat), 90), lng: east },
     0,
   );
-  const room = (length: number): number => Math.max(length - 2 * FIT_PADDING, length / 2);
+  const room = (length: number, padding: number): number => Math.max(length - 2 * padding, length / 2);
   const scale = Math.min(
-    room(width) / (bottomRight.x - topLeft.x),
-    room(height) / (bottomRight.y - topLeft.y),
+    room(width, FIT_PADDING.x) / (bottomRight.x - topLeft.x),
+    room(height, FIT_PADDING.y) / (bottomRight.y - topLeft.y),
   );
   return {
     center: toPoint({ x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 }, 0),

@@ -6,6 +6,8 @@ import type { MapMarker } from './types';
 export const STOP_PITCH = { full: 32, compact: 24 };
 /** However crowded, a pin stays this close to its place. */
 export const FURTHEST_NUDGE = 30;
+/** A stop pushed this far makes them all compact. */
+const CROWDED_NUDGE = 15;
 const ROUNDS = 40;
 
 export interface Arrangement {
@@ -48,7 +50,7 @@ export function spreadStops(
     Math.hypot(pin.x - places[index]!.x, pin.y - places[index]!.y);
 
   const roomy = nudgeApart(places, STOP_PITCH.full);
-  const compact = roomy.some((pin, index) => shift(pin, index) > STOP_PITCH.compact);
+  const compact = roomy.some((pin, index) => shift(pin, index) > CROWDED_NUDGE);
   const pins = compact ? nudgeApart(places, STOP_PITCH.compact) : roomy;
   const drawnAt = new Map(
     stops.flatMap((stop, index) =>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type MouseEvent, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { Pin, layerOf, type PinProps } from '../Pin';
 import { wrapLongitude } from '../projection';
@@ -18,6 +18,19 @@ const BUTTON = {
   background: 'none',
   pointerEvents: 'auto',
 } as const;
+
+/** Where targets overlap, a press belongs to the nearest pin. A key's press has no position. */
+function nearestPressed({ clientX, clientY, detail }: MouseEvent): string | undefined {
+  if (detail === 0) return undefined;
+  const reach = (button: Element): number => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    return Math.hypot(x + width / 2 - clientX, y + height / 2 - clientY);
+  };
+  const pressed = document
+    .elementsFromPoint(clientX, clientY)
+    .filter((element) => element.hasAttribute('data-marker'));
+  return pressed.sort((a, b) => reach(a) - reach(b))[0]?.getAttribute('data-marker') ?? undefined;
+}
 
 export function MarkerButton({ engine, onSelect, onMarkerDrag, ...pin }: Props): ReactElement {
   const { id, lat, lng, label, kind, draggable = false } = pin.marker;
@@ -46,7 +59,8 @@ export function MarkerButton({ engine, onSelect, onMarkerDrag, ...pin }: Props):
       aria-label={label}
       aria-pressed={kind === 'cluster' || !onSelect ? undefined : pin.selected}
       style={{ ...BUTTON, cursor: draggable ? 'move' : 'pointer' }}
-      onClick={() => onSelect?.(id)}
+      data-marker={id}
+      onClick={(click) => onSelect?.(nearestPressed(click) ?? id)}
       onFocus={() => map.getBounds().contains(anchor.getLngLat()) || map.panTo(anchor.getLngLat())}
     >
       <Pin {...pin} />

@@ -129,9 +129,9 @@ export function nameLayers(palette: MapPalette, font: string): LayerSpecificatio
       layout: {
         ...named,
         'text-size': byZoom([4, 11], [8, byRank(6, 13, 10.5)], [12, byRank(7, 15, 13)]),
-        'text-padding': byZoom([7, 14], [10, 6]),
+        'text-padding': byZoom([7, 16], [8, 12], [9, 5]),
         'text-max-width': 7,
-        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+        'text-variable-anchor': ['center', 'top', 'bottom'],
         'text-radial-offset': 1.2,
         'symbol-sort-key': ['get', 'order'],
       },

@@ -68,7 +68,7 @@ export function mapStyle(
         id: 'captions',
         type: 'symbol',
         source: 'pins',
-        minzoom: 9.5,
+        minzoom: 9,
         layout: {
           'text-field': ['get', 'caption'],
           'text-font': [typeface.strong],
@@ -76,7 +76,7 @@ export function mapStyle(
           'text-line-height': 1.1,
           'text-max-width': 8,
           'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-          'text-radial-offset': 2,
+          'text-radial-offset': 1.8,
           'text-justify': 'auto',
         },
         paint: { 'text-color': colors.primary, 'text-halo-color': palette.land, 'text-halo-width': 1.6 },

@@ -8,7 +8,7 @@ import { useNow, useReader } from '@/stores/clock';
 import { useOrigin } from '@/stores/place';
 import { indexPins } from '../clusters';
 import { GuideMap } from '../GuideMap';
-import { FLOATING_SHADOW, MapButtons } from '../MapButtons';
+import { MapButtons, useFloating } from '../MapButtons';
 import type { MapViewport } from '../projection';
 import type { GuideMapHandle } from '../types';
 import { homeView } from './home-view';
@@ -24,6 +24,7 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
   const now = useNow();
   const reader = useReader();
   const origin = useOrigin();
+  const floating = useFloating();
   const map = useRef<GuideMapHandle>(null);
   const [view, setView] = useState<MapViewport>();
   // Ids, so that a card follows a refresh and goes when its winery does.
@@ -49,7 +50,11 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
     const inside = cluster && index.open(cluster.clusterId);
     const wineries = inside && 'pins' in inside ? inside.pins : shown.pins.filter((pin) => pin.id === id);
     setChosenIds(new Set(wineries.map((winery) => winery.id)));
-    if (pressed) map.current?.moveTo(pressed, inside && 'zoom' in inside ? inside.zoom : undefined);
+    if (pressed)
+      map.current?.moveTo(
+        pressed,
+        inside && 'zoom' in inside ? Math.max(inside.zoom, (view?.zoom ?? 0) + 1) : undefined,
+      );
   };
 
   const card = chosen.length === 1 ? chosen[0] : undefined;
@@ -81,7 +86,7 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
       )}
       <View aria-live="polite" style={styles.foot}>
         {card && (
-          <Card style={styles.card}>
+          <Card style={[styles.card, floating]}>
             <PinRow winery={card} style={styles.cardRow} />
           </Card>
         )}
@@ -106,6 +111,6 @@ const ABOVE_CREDIT = 32;
 const styles = StyleSheet.create({
   home: { right: space.sm, bottom: ABOVE_CREDIT },
   foot: { position: 'absolute', left: space.md, right: space.md, bottom: ABOVE_CREDIT, maxWidth: 440 },
-  card: { padding: 0, boxShadow: FLOATING_SHADOW },
+  card: { padding: 0 },
   cardRow: { padding: space.lg },
 });
