@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { openGeocoder, timezoneAt } from '.';
 
 const geocoder = openGeocoder();
+await geocoder.ready();
 const SENECA_LAKE = { lat: 42.5, lng: -76.87 };
 const nearSenecaLake = (point) => distanceKm(point, SENECA_LAKE);
 

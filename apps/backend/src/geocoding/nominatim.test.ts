@@ -3,6 +3,8 @@ import { createServer } from 'node:http';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { openGeocoder } from '.';
 
+await openGeocoder().ready();
+
 const ADDRESS = { address: '12 Lake Road', town: 'Hector', postalCode: '14841' };
 // In the shape of the jsonv2 replies that Nominatim's manual documents.
 const HOUSE = {

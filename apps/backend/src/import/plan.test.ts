@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { loadGazetteer } from '../geocoding/load';
 import { identityInKey } from './identity';
 import { planOf, weekInBrief } from './testing/plans';
+
+await loadGazetteer();
 
 const causes = ({ remarks }) => remarks.map(({ line, kind, cause }) => `${line} ${kind}: ${cause}`);
 const only = async (csv) => (await planOf(csv)).wineries[0];

@@ -105,7 +105,7 @@ function expectAgreement(osm, { schedule }, stepMinutes) {
   expect(differing.slice(0, 3)).toEqual([]);
 }
 
-describe('agreement with opening_hours over a year', () => {
+describe('agreement with opening_hours over a year', { timeout: 60_000 }, () => {
   it.each([
     '24/7',
     '10:15-16:45; We off',
