@@ -2,6 +2,8 @@ import type { Session, UserProfile } from '@winery-guide/schemas';
 import { tokenVault } from '@/lib/device/token-vault';
 import { PERSONAL } from '@/lib/query-client';
 import { forget } from '@/lib/stored-query';
+import { useDrafts } from './drafts';
+import { useFavouriteStore } from './favourites';
 import { persistedStore } from './persisted';
 
 interface SessionState {
@@ -15,20 +17,29 @@ export const useSession = persistedStore<SessionState>(
   ({ user }) => ({ user }),
 );
 
+function forgetPerson(): Promise<void> {
+  useFavouriteStore.setState(useFavouriteStore.getInitialState(), true);
+  useDrafts.setState(useDrafts.getInitialState(), true);
+  return forget([PERSONAL]);
+}
+
 export async function resumeSession(): Promise<void> {
-  const [token] = await Promise.all([tokenVault.read().catch(() => null), useSession.persist.rehydrate()]);
+  const [token] = await Promise.all([
+    tokenVault.read().catch(() => null),
+    ...[useSession, useFavouriteStore, useDrafts].map((store) => store.persist.rehydrate()),
+  ]);
   // The iOS keychain outlives an uninstall, so a token alone is no session.
   useSession.setState(({ user }) => (token && user ? { token } : { token: null, user: null }));
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
-  await Promise.all([tokenVault.write(token), forget([PERSONAL])]);
+  await Promise.all([tokenVault.write(token), forgetPerson()]);
   useSession.setState({ token, user });
 }
 
 export async function endSession(): Promise<void> {
   useSession.setState({ token: null, user: null });
-  await Promise.all([tokenVault.clear(), forget([PERSONAL])]);
+  await Promise.all([tokenVault.clear(), forgetPerson()]);
 }
 
 export function useUser(): UserProfile | null {

@@ -3,6 +3,8 @@ import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/query-client';
 import { useConnectivity } from '@/stores/connectivity';
+import { useDrafts } from '@/stores/drafts';
+import { useFavouriteStore } from '@/stores/favourites';
 import { usePlace } from '@/stores/place';
 import { usePlans } from '@/stores/plans';
 import { useQuestion } from '@/stores/question';
@@ -11,7 +13,16 @@ import { useSettings } from '@/stores/settings';
 import { device } from './device';
 import { guide } from './stand-in';
 
-const STORES = [useConnectivity, usePlace, usePlans, useQuestion, useSession, useSettings];
+const STORES = [
+  useConnectivity,
+  useDrafts,
+  useFavouriteStore,
+  usePlace,
+  usePlans,
+  useQuestion,
+  useSession,
+  useSettings,
+];
 
 /** Lets time pass, and whatever was waiting on it finish. */
 export const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -3,8 +3,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { useFreshUser } from '@/hooks/account';
+import { useUnreadCount } from '@/hooks/threads';
 import { typeface, useColors, type Colors } from '@/lib/theme';
-import { useUser } from '@/stores/session';
 
 const HEIGHT = 60;
 
@@ -25,10 +26,24 @@ function tab(title: string, icon: GlyphName, colors: Colors): TabOptions {
   };
 }
 
+function badge(unread: number, colors: Colors): TabOptions {
+  if (unread === 0) return {};
+  return {
+    tabBarAccessibilityLabel: `Messages, ${unread} unread`,
+    tabBarBadge: unread,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.primary,
+      color: colors.onPrimary,
+      fontFamily: typeface.strong,
+    },
+  };
+}
+
 export function TabBar(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const signedIn = useUser() !== null;
+  const signedIn = useFreshUser() !== null;
+  const unread = useUnreadCount();
   return (
     <Tabs
       backBehavior="history"
@@ -47,7 +62,11 @@ export function TabBar(): ReactElement {
       <Tabs.Screen name="(search)" options={tab('Search', 'magnify', colors)} />
       <Tabs.Screen
         name="(messages)"
-        options={{ ...tab('Messages', 'message-outline', colors), href: signedIn ? undefined : null }}
+        options={{
+          ...tab('Messages', 'message-outline', colors),
+          ...badge(unread, colors),
+          href: signedIn ? undefined : null,
+        }}
       />
     </Tabs>
   );

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function MessagesRoute(): ReactElement {
-  return (
-    <Screen tab title="Messages">
-      {null}
-    </Screen>
-  );
-}
+export { MessagesScreen as default } from '@/components/messages/MessagesScreen';

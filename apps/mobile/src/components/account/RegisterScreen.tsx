@@ -1,0 +1,32 @@
+import { localDate } from '@winery-guide/rules';
+import { registrationSchema } from '@winery-guide/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RecordForm } from '@/components/form/RecordForm';
+import { Action } from '@/components/ui/Action';
+import { Screen, goBack } from '@/components/ui/Screen';
+import { register } from '@/hooks/account';
+import { registrationFields } from '@/lib/fields/account-fields';
+import { useNow, useReader } from '@/stores/clock';
+
+export function RegisterScreen(): ReactElement {
+  const today = localDate(useReader().timezone, useNow());
+  return (
+    <Screen title="Create an account">
+      <RecordForm
+        fields={registrationFields(today)}
+        schema={registrationSchema}
+        submitLabel="Create account"
+        save={register}
+        onSaved={goBack}
+        footer={
+          <View>
+            <Action label="I already have an account" onPress={() => router.replace('/sign-in')} />
+            <Action label="How your data is kept" onPress={() => router.push('/privacy')} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
