@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { CARD_SHADOW, RADIUS, READABLE_WIDTH, space, useColors } from '@/lib/theme';
 import { Glyph } from './Glyph';
@@ -30,7 +30,10 @@ export const layout = StyleSheet.create({
 });
 
 /** A screen's scrolling body, padded and at a readable width. */
-export function Body({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function Body({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       tabIndex={0}

@@ -6,17 +6,17 @@ import {
   formatDate,
   formatMoney,
   formatMonthDay,
-  formatWeekday,
   hoursOn,
   localDate,
   openingAt,
   seasonOn,
   type Reader,
 } from '@winery-guide/rules';
-import type { DayHours, Season, TastingRoom } from '@winery-guide/schemas';
+import type { Season, TastingRoom } from '@winery-guide/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { describeWeek, spanOf } from '@/components/hours/describe-week';
 import { Card, layout } from '@/components/ui/Layout';
 import { Fact, Muted, Name } from '@/components/ui/Words';
 import { space, useColors } from '@/lib/theme';
@@ -25,24 +25,6 @@ import { useNow, useReader } from '@/stores/clock';
 import { OpeningLine } from './OpeningLine';
 
 const MOST_CLOSURES = 6;
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-
-const spanOf = (from: string, to: string): string => (from === to ? from : `${from} – ${to}`);
-
-/** A week in few lines, with neighbouring days of the same hours joined: "Mon – Fri: 10 AM – 5 PM". */
-function describeWeek(week: DayHours[], reader: Reader): string {
-  const runs: { from: string; to: string; hours: string }[] = [];
-  for (const day of MONDAY_FIRST) {
-    const name = formatWeekday(day, 'weekday', reader);
-    const hours = describeHours(week.find((entry) => entry.day === day) ?? { day }, reader);
-    const last = runs.at(-1);
-    if (last?.hours === hours) last.to = name;
-    else runs.push({ from: name, to: name, hours });
-  }
-  return runs
-    .map(({ from, to, hours }) => (runs.length === 1 ? hours : `${spanOf(from, to)}: ${hours}`))
-    .join('\n');
-}
 
 /** The coming seven days as they will really be, after seasons and closed dates. */
 function ComingWeek({ room, today }: { room: TastingRoom; today: string }): ReactElement {
