@@ -21,6 +21,8 @@ describe('pins', () => {
     'lat;lng\nA;42,5;-76,87',
     'lat;lng\nA;42.5° N;76.87° W',
     `lat;lng\nA;42°30';76°52'12"W`,
+    'lat;lng\nA;4.25E+01;(76.87)',
+    'lat;lng\nA;４２.５;76.87-',
     'GPS\nA;42.5, -76.87',
   ])('reads coordinates in %j', async (rest) => {
     expect(await only(`name;${rest}`)).toMatchObject({ lat: 42.5, lng: expect.closeTo(-76.87, 6) });
@@ -79,12 +81,14 @@ describe('optional cells', () => {
   });
 
   it('reports bad ones and keeps the row', async () => {
-    const plan = await planOf('name,town,website,fee,hours\nA,Napa,javascript:go(),$10-$20,11-5');
-    const [{ website, rooms }] = plan.wineries;
-    expect(website).toBeUndefined();
+    const plan = await planOf(
+      'name,town,website,fee,hours,phone\nA,Napa,javascript:go(),$10-$20,11-5,6.07556E+09',
+    );
+    const [{ website, phone, rooms }] = plan.wineries;
+    expect([website, phone]).toEqual([undefined, undefined]);
     expect(rooms).toMatchObject([{ feeNote: '$10-$20', hoursNote: '11-5' }]);
     expect(weekInBrief(rooms[0].hours)).toBe('');
-    expect(plan.remarks.map(({ kind }) => kind)).toEqual(['warning', 'warning', 'warning']);
+    expect(plan.remarks.map(({ kind }) => kind)).toEqual(Array(4).fill('warning'));
   });
 
   it.each([

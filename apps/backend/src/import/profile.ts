@@ -1,5 +1,6 @@
 import { wineryInputSchema, type Winery } from '@winery-guide/schemas';
 import type * as z from 'zod';
+import { isScientific } from './numbers';
 import type { Pin } from './pin';
 import { quoted, shortened } from './quoted';
 import type { Cells } from './sheet';
@@ -43,13 +44,17 @@ export function profileOf(name: string, cells: Cells, pin: Pin, warn: (cause: st
   const tooMany = tags.length > 0 ? FIELDS.tags.safeParse(tags).error : undefined;
   if (tooMany) warn(`tags left out: ${tooMany.issues[0]?.message}`);
 
+  const roundedPhone = isScientific(cells.phone ?? '');
+  if (roundedPhone)
+    warn(`phone ${cells.phone} left out: the spreadsheet rounded it; format the column as text`);
+
   return {
     name,
     description,
     address: checked('address', oneLine(cells.address, ', '), FIELDS.address) ?? '',
     town: checked('town', oneLine(pin.town, ' '), FIELDS.town) ?? '',
     postalCode: checked('postalCode', pin.postalCode, FIELDS.postalCode) ?? '',
-    phone: checked('phone', oneLine(cells.phone, ', '), FIELDS.phone),
+    phone: roundedPhone ? undefined : checked('phone', oneLine(cells.phone, ', '), FIELDS.phone),
     website: checked('website', cells.website, FIELDS.website),
     tags: tooMany ? [] : tags,
   };

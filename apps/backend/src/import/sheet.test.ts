@@ -29,6 +29,7 @@ describe('a file as spreadsheets save it', () => {
     ['other headings', CLEAN.replace('name,town,hours', 'Winery Name*, CITY ,Opening_Hours (summer)')],
     ['a repeated header', `${CLEAN}name,town,hours\n`],
     ['stray spaces', 'name,town,hours\n Viña\u00a0 Peña ,Lodi\u200b,Sat 10am–5pm'],
+    ['colour codes', CLEAN.replace('Lodi', '\x1b[32mLodi\x1b[0m')],
     ['words for nothing', 'name,town,hours,phone,fee\nViña Peña,Lodi,Sat 10am–5pm,N/A,-'],
   ])('reads %s', (_, text) => {
     expect(cellsOf(text)).toEqual([CELLS]);

@@ -1,6 +1,8 @@
+import { stripVTControlCharacters } from 'node:util';
 import Papa from 'papaparse';
 import { knownColumns, positionsOf, type Column } from './columns';
 import { ImportError } from './import-error';
+import { plainNumber } from './numbers';
 
 export type Cells = Partial<Record<Column, string>>;
 
@@ -22,11 +24,12 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_ROWS_ABOVE_HEADER = 50;
 const HEADER_SEARCH_CHARACTERS = 256 * 1024;
 const PLACE_COLUMNS: Column[] = ['address', 'town', 'postalCode', 'lat', 'coordinates'];
+const NUMBER_COLUMNS = new Set<Column>(['lat', 'lng', 'postalCode', 'fee']);
 const NOTHING = /^(?:#?n\/a|na|null|nan|none|unknown|tbd|[-–—?]+)$/i;
 
 function tidy(cell: string): string {
   return (
-    cell
+    stripVTControlCharacters(cell)
       .normalize()
       .replace(/[\u200b\ufeff]|(?![\n\t])\p{Cc}/gu, '')
       .replace(/[^\S\n]+/g, ' ')
@@ -96,7 +99,8 @@ export function readSheet(typed: string): Sheet {
     const cells: Cells = {};
     for (const [column, position] of positions) {
       const value = values[position];
-      if (value && !NOTHING.test(value)) cells[column] = value;
+      if (value && !NOTHING.test(value))
+        cells[column] = NUMBER_COLUMNS.has(column) ? plainNumber(value) : value;
     }
     rows.push({ line, cells, overflows: values.slice(headings.length).some(Boolean) });
   });
