@@ -1,9 +1,9 @@
 import { isOfAge } from '@winery-guide/rules';
 import { LIMITS, type Registration, type Session, type UserProfile } from '@winery-guide/schemas';
 import { hashPassword } from 'better-auth/crypto';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { engineOf } from '../database/open';
+import { emptyJournal } from '../database/sqlite';
 import { stamp, write } from '../database/write';
 import { conflict, found, invalid, signInNeeded } from '../refusal';
 import type { Database, UserRow } from '../schema/tables';
@@ -117,7 +117,5 @@ export async function deleteAccount(services: Services, userId: string): Promise
       )
       .execute();
   });
-  // Otherwise the deleted rows would linger in the journal file.
-  if (engineOf(services.settings) === 'sqlite')
-    await sql`pragma wal_checkpoint(truncate)`.execute(services.db);
+  if (engineOf(services.settings) === 'sqlite') await emptyJournal(services.db);
 }

@@ -1,46 +1,23 @@
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Dialect,
-} from 'kysely';
+import { sql, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Database } from '../schema/tables';
+import { onceUnlocked, RETRY_MS, TwoLaneDriver } from './sqlite-driver';
 
-const LONGEST_WAIT_MS = 30_000;
-const RETRY_MS = 5;
+const CHECKPOINT_TRIES = 200;
 
 export function databaseFile(dataDir: string): string {
   return join(dataDir, 'guide.db');
 }
 
-/** SQLite's own wait for another process would block the event loop, and with it every reader. */
-async function onceUnlocked<T>(run: () => Promise<T>): Promise<T> {
-  for (const giveUpAt = performance.now() + LONGEST_WAIT_MS; ; await sleep(RETRY_MS)) {
-    try {
-      return await run();
-    } catch (error) {
-      const locked = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-      if (!locked || performance.now() > giveUpAt) throw error;
-    }
-  }
-}
-
-class PatientDriver extends SqliteDriver {
-  override async acquireConnection(): Promise<DatabaseConnection> {
-    const connection = await super.acquireConnection();
-    return {
-      executeQuery: (query) => onceUnlocked(() => connection.executeQuery(query)),
-      streamQuery: (query, chunkSize) => connection.streamQuery(query, chunkSize),
-    };
-  }
-
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+/** Deleted rows linger in the journal file until this. If it stays busy, later writes overwrite them. */
+export async function emptyJournal(db: Database): Promise<void> {
+  for (let tries = 0; tries < CHECKPOINT_TRIES; tries++) {
+    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+    if (!rows[0]?.busy) return;
+    await sleep(RETRY_MS);
   }
 }
 
@@ -57,12 +34,18 @@ export function sqliteDialect(file: string): Dialect {
     // SQLite gives its journal files the mode of this one.
     if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
     const connection = new Sqlite(file, { timeout: 0 });
-    const pragmas = ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'secure_delete = on'];
+    const pragmas = [
+      'journal_mode = wal',
+      'synchronous = full',
+      'foreign_keys = on',
+      'secure_delete = on',
+      'cache_size = -4000',
+    ];
     await onceUnlocked(async () => pragmas.forEach((pragma) => connection.pragma(pragma)));
     return connection;
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new PatientDriver({ database }),
+    createDriver: () => new TwoLaneDriver({ database }),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

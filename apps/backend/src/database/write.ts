@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { inBatches } from './batches';
 
 export interface Writing {
-  /** The transaction. On SQLite, using any other handle meanwhile would wait for ever. */
+  /** The transaction. Any other handle would not see its changes, and could not write until it ends. */
   db: Database;
   /** Names a winery whose profile, status or records changed, so that every server reloads it. */
   touch(wineryId: string): void;

@@ -24,15 +24,24 @@ export function queryReader<T extends z.ZodObject>(schema: T): (context: Context
   };
 }
 
-const limitSize = bodyLimit({
+function refuseSize(headers?: Record<string, string>): never {
+  throw new Refusal(
+    413,
+    { message: `A request can be at most ${LIMITS.requestBytes / 1024 ** 2} MB.` },
+    headers,
+  );
+}
+
+// A body that was begun and not read to its end leaves the connection unusable.
+const limitStreamed = bodyLimit({
   maxSize: LIMITS.requestBytes,
-  onError: () => {
-    throw new Refusal(413, { message: `A request can be at most ${LIMITS.requestBytes / 1024 ** 2} MB.` });
-  },
+  onError: () => refuseSize({ connection: 'close' }),
 });
 
 export async function readBody<T extends z.ZodType>(context: Context, schema: T): Promise<z.output<T>> {
-  await limitSize(context, async () => {});
+  const declaredBytes = context.req.header('content-length');
+  if (declaredBytes === undefined) await limitStreamed(context, async () => {});
+  else if (Number(declaredBytes) > LIMITS.requestBytes) refuseSize();
   const json: unknown = await context.req.json().catch(() => {
     throw new Refusal(400, { message: 'The request body must be JSON.' });
   });

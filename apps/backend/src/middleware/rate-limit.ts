@@ -15,14 +15,17 @@ export class RateLimit {
     this.store.init({ windowMs } as Parameters<MemoryStore['init']>[0]);
   }
 
-  /** Throws once the key has used up its attempts. */
-  count(key: string): void {
-    const { totalHits, resetTime } = this.store.increment(key);
-    if (totalHits > this.most) throw tooMany(this.message, Number(resetTime) - Date.now());
+  /** Throws if the key has used up its attempts. */
+  check(key: string): void {
+    const { totalHits = 0, resetTime } = this.store.get(key) ?? {};
+    const waitMs = Number(resetTime) - Date.now();
+    if (totalHits >= this.most && waitMs > 0) throw tooMany(this.message, waitMs);
   }
 
-  refund(key: string): void {
-    this.store.decrement(key);
+  /** Takes one attempt, or throws if none is left. */
+  count(key: string): void {
+    this.check(key);
+    this.store.increment(key);
   }
 }
 

@@ -40,14 +40,15 @@ export const authRoutes: Routes = (route, services) => {
     'POST /auth/login',
     { summary: 'Sign in', access: 'open', limited: true, body: credentialsSchema, returns: sessionSchema },
     async ({ body, context }) => {
-      // By address too, so that a stranger cannot lock anyone out. Counted first, so that parallel guesses count.
+      // By address too, so that a stranger cannot lock anyone out.
       const attempt = `${clientAddress(context, services.settings.TRUST_PROXY)} ${body.email}`;
-      wrongPasswords.count(attempt);
+      wrongPasswords.check(attempt);
       const session = await signIn(services, body).catch((error: unknown) => {
-        if (!(error instanceof Refusal)) wrongPasswords.refund(attempt);
+        if (error instanceof Refusal) wrongPasswords.count(attempt);
         throw error;
       });
-      wrongPasswords.refund(attempt);
+      // Again, so that of many guesses sent at once, those past the limit learn nothing.
+      wrongPasswords.check(attempt);
       return session;
     },
   );

@@ -1,0 +1,127 @@
+import { everyDay } from '@winery-guide/client/testing';
+import { distanceKm, openingAt, openingJson, passesFilters, summarize } from '@winery-guide/rules';
+import { SECTIONS, wineryQuerySchema } from '@winery-guide/schemas';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { RECORDS, sampleWinery } from '../testing/samples';
+import { listWineries } from './listing';
+import { byName, sortNameOf } from './ordering';
+import { readyPins } from './pins';
+import { PublishedWineries } from './published';
+
+const NOW = Date.parse('2027-06-05T20:59:59.999Z');
+const NO_RECORDS = Object.fromEntries(SECTIONS.map((section) => [section, []]));
+
+const summary = (given) =>
+  summarize({ ...sampleWinery(), ...NO_RECORDS, id: 'one', photoIds: [], ...given }, NOW);
+const list = (wineries, query, now = NOW) =>
+  JSON.parse(listWineries(wineries, wineryQuerySchema.parse(query), now).toString());
+
+function holding(...summaries) {
+  const wineries = new PublishedWineries();
+  for (const winery of summaries) wineries.set(winery);
+  return wineries;
+}
+
+function allPages(wineries, query) {
+  const items = [];
+  for (let cursor; ;) {
+    const page = list(wineries, { ...query, cursor });
+    items.push(...page.items);
+    if (!(cursor = page.nextCursor)) return items;
+    expect(page.items).toHaveLength(query.limit);
+  }
+}
+
+function byBruteForce(summaries, query) {
+  const near = query.lat !== undefined;
+  const keyOf = ({ id, name }) => ({ id, sortName: near ? '' : sortNameOf(name) });
+  return summaries
+    .filter((winery) => passesFilters(winery, query, NOW) && (!query.q || winery.name.includes('Oak')))
+    .map((winery) => ({
+      ...winery,
+      distanceKm: near ? distanceKm(query, winery) : null,
+      opening: openingJson(openingAt(winery, NOW)),
+    }))
+    .filter((winery) => query.q || winery.distanceKm <= 100)
+    .sort((a, b) => a.distanceKm - b.distanceKm || byName(keyOf(a), keyOf(b)));
+}
+
+// A coarse grid across the date line, so that many wineries share a spot or a distance.
+const point = fc.record({
+  lat: fc.integer({ min: -3, max: 3 }).map((step) => -40 + step / 4),
+  lng: fc.constantFrom(179, 179.5, 179.75, 180, -179.75, -179.5, -178.5),
+});
+const winery = fc
+  .record({
+    at: point,
+    name: fc.constantFrom('Oak Hill', 'Élan', 'elan', '葡萄園'.repeat(26), 'Two Oaks', '***'),
+    rooms: fc.constantFrom([], [RECORDS.rooms], [{ ...RECORDS.rooms, hours: everyDay('18:00', '02:00') }]),
+    food: fc.constantFrom([], [RECORDS.food]),
+  })
+  .map(({ at, ...rest }) => ({ ...at, ...rest }));
+const changes = fc.array(fc.tuple(fc.nat(200), fc.option(winery)), { maxLength: 200, size: 'max' });
+const query = fc
+  .tuple(
+    fc.option(point),
+    fc.record({
+      limit: fc.integer({ min: 1, max: 30 }),
+      openNow: fc.boolean(),
+      hasFood: fc.boolean(),
+      q: fc.constantFrom('', '', 'oak'),
+    }),
+  )
+  .map(([from, rest]) => ({ ...from, ...rest }));
+
+it('pages through exactly what a plain filter and sort give, whatever edits came before', () => {
+  const agrees = (rounds) => {
+    const [wineries, truth] = [new PublishedWineries(), new Map()];
+    for (const [edits, asked] of rounds) {
+      for (const [number, fields] of edits) {
+        const id = `w${number}`;
+        if (fields) wineries.set(truth.set(id, summary({ id, ...fields })).get(id));
+        else if (truth.delete(id)) wineries.delete(id);
+      }
+      expect(allPages(wineries, asked)).toEqual(byBruteForce([...truth.values()], asked));
+    }
+  };
+  fc.assert(fc.property(fc.array(fc.tuple(changes, query), { minLength: 4, maxLength: 4 }), agrees), {
+    seed: 1,
+    numRuns: 60,
+  });
+});
+
+it('neither skips nor repeats when the winery at the cursor goes', () => {
+  for (const from of [{}, { lat: 42, lng: -77 }]) {
+    const wineries = holding(...[...'abcd'].map((id) => summary({ id })));
+    const { nextCursor } = list(wineries, { ...from, limit: 2 });
+    wineries.delete('b');
+    expect(list(wineries, { ...from, cursor: nextCursor }).items).toMatchObject([{ id: 'c' }, { id: 'd' }]);
+  }
+});
+
+it('turns the opening over on the minute, and lets `at` move nothing else', () => {
+  const wineries = holding(summary({ rooms: [RECORDS.rooms] }));
+  const stateAt = (now, asked = {}) => list(wineries, asked, now).items[0].opening.state;
+  expect([stateAt(NOW), stateAt(NOW + 1), stateAt(NOW)]).toEqual(['open', 'closed', 'open']);
+  expect([stateAt(NOW, { at: '2027-06-05T09:00:00-04:00' }), stateAt(NOW)]).toEqual(['closed', 'open']);
+});
+
+it('drops an event from a listing as it ends', () => {
+  const event = { ...RECORDS.events, startsAt: '2027-06-05T20:00:00Z', endsAt: '2027-06-05T21:00:00Z' };
+  const wineries = holding(summary({ events: [event, RECORDS.events] }));
+  expect(
+    list(wineries, { eventsThisMonth: true, at: '2028-01-01T00:00:00Z' }).items[0].eventTimes,
+  ).toHaveLength(2);
+  expect(list(wineries, {}, NOW + 1).items[0].eventTimes).toHaveLength(1);
+  expect(list(wineries, { eventsThisMonth: true }, NOW + 1).items).toEqual([]);
+});
+
+it('writes the pins afresh only for a change that the map shows', async () => {
+  const wineries = holding(summary({ rooms: [RECORDS.rooms] }));
+  const first = await readyPins(wineries);
+  wineries.set(summary({ rooms: [RECORDS.rooms], wines: [RECORDS.wines] }));
+  expect(await readyPins(wineries)).toBe(first);
+  wineries.set(summary({ rooms: [{ ...RECORDS.rooms, closedDates: ['2027-06-06'] }] }));
+  expect((await readyPins(wineries)).etag).not.toBe(first.etag);
+});
