@@ -18,3 +18,4 @@ export * from './typed-point';
 export * from './visibility';
 export * from './trails/better-start';
 export * from './trails/plan';
+export * from './trails/on-the-road';

@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { instantAt, isOpenAt } from '@winery-guide/rules';
 import type { Point, WinerySummary } from '@winery-guide/schemas';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
 import type { Nearby } from '@/hooks/nearby';
+import { usePullToRefresh } from '@/hooks/pull-to-refresh';
 import { space } from '@/lib/theme';
 import { counted } from '@/lib/wording';
 import { useNow } from '@/stores/clock';
@@ -29,7 +30,7 @@ function chosenInstant({ timezone }: WinerySummary, choice: OpenChoice): number 
 export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Props): ReactElement {
   const { wineries, complete } = nearby;
   const now = useNow();
-  const [refreshing, setRefreshing] = useState(false);
+  const pull = usePullToRefresh(onRefresh);
   const open = useMemo(
     () => wineries.filter((winery) => isOpenAt(winery, chosenInstant(winery, choice) ?? now)),
     [wineries, choice, now],
@@ -61,11 +62,7 @@ export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Pro
           {`${open.length} of ${counted(wineries.length, 'winery', 'wineries')} open ${tense}${complete ? '' : ', of those loaded so far'}`}
         </Muted>
       }
-      refreshing={refreshing}
-      onRefresh={() => {
-        setRefreshing(true);
-        void onRefresh().finally(() => setRefreshing(false));
-      }}
+      {...pull}
     />
   );
 }

@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GuideMap, mapAvailable } from '@/components/map/GuideMap';
+import type { GuideMapProps } from '@/components/map/types';
+import { Glyph } from '@/components/ui/Glyph';
+import { layout } from '@/components/ui/Layout';
+import { Tap } from '@/components/ui/Tap';
+import { CARD_SHADOW, TARGET, WIDE_WINDOW, space, useColors } from '@/lib/theme';
+
+const LIST_WIDTH = 440;
+
+interface Props {
+  map: GuideMapProps;
+  /** The share of a phone's height that the map takes until it is enlarged. */
+  share?: number;
+  children: ReactNode;
+}
+
+/** A map above its list on a phone, and beside it in a wide window. With no map, the list stands alone. */
+export function MapAndList({ map, share = 0.36, children }: Props): ReactElement {
+  const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const [enlarged, setEnlarged] = useState(false);
+  if (!mapAvailable) return <View style={[layout.fill, layout.readable]}>{children}</View>;
+
+  const beside = width >= WIDE_WINDOW || width > height;
+  const mapShare = enlarged ? 0.68 : share;
+  return (
+    <View style={[layout.fill, beside && styles.beside]}>
+      <View style={{ flex: beside ? 1 : mapShare }}>
+        <GuideMap {...map} style={layout.fill} />
+        {!beside && (
+          <Tap
+            role="button"
+            aria-label={enlarged ? 'Make the map smaller' : 'Make the map larger'}
+            onPress={() => setEnlarged(!enlarged)}
+            style={[styles.resize, { backgroundColor: colors.surface }]}
+          >
+            <Glyph
+              name={enlarged ? 'arrow-collapse-vertical' : 'arrow-expand-vertical'}
+              color={colors.onSurface}
+            />
+          </Tap>
+        )}
+      </View>
+      <View style={beside ? { width: Math.min(LIST_WIDTH, width * 0.6) } : { flex: 1 - mapShare }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row-reverse' },
+  resize: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: TARGET / 2,
+    boxShadow: CARD_SHADOW,
+  },
+});

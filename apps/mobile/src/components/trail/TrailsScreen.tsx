@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { formatDistance, localDate } from '@winery-guide/rules';
+import type { Point, TrailListing } from '@winery-guide/schemas';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { nameDay } from '@/components/form/WhenPicker';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { Card, layout } from '@/components/ui/Layout';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { Tap } from '@/components/ui/Tap';
+import { Fact, Muted, Name } from '@/components/ui/Words';
+import { usePullToRefresh } from '@/hooks/pull-to-refresh';
+import { useTrails } from '@/hooks/trails';
+import { space, useColors } from '@/lib/theme';
+import { useNow, useReader } from '@/stores/clock';
+import { useOrigin } from '@/stores/place';
+import { useProgress } from '@/stores/plans';
+import { OpenCount, TrailLength, kmToTrail } from './TrailFacts';
+import { TrailShape } from './TrailShape';
+
+function TrailCard({ trail, origin }: { trail: TrailListing; origin: Point | null }): ReactElement {
+  const reader = useReader();
+  const colors = useColors();
+  const today = localDate(trail.stops[0]?.winery.timezone ?? reader.timezone, useNow());
+  const { choices } = useProgress(trail.id);
+  return (
+    <Tap role="link" onPress={() => router.push(`/trails/${trail.id}`)} style={styles.item}>
+      <Card style={layout.stack}>
+        <View style={styles.top}>
+          <TrailShape points={trail.stops.map(({ winery }) => winery)} />
+          <View style={styles.facts}>
+            <Name>{trail.name}</Name>
+            <OpenCount trail={trail} />
+            <TrailLength trail={trail} />
+            {origin && (
+              <Fact icon="near-me">{`${formatDistance(kmToTrail(trail, origin), reader)} away`}</Fact>
+            )}
+          </View>
+        </View>
+        {trail.description !== '' && <Muted numberOfLines={2}>{trail.description}</Muted>}
+        {choices && choices.date >= today && (
+          <Fact
+            icon="calendar-check"
+            color={colors.primary}
+          >{`Your plan: ${nameDay(choices.date, today, reader)}`}</Fact>
+        )}
+      </Card>
+    </Tap>
+  );
+}
+
+export function TrailsScreen(): ReactElement {
+  const query = useTrails();
+  const origin = useOrigin();
+  const pull = usePullToRefresh(query.refetch);
+  const trails = useMemo(
+    () =>
+      query.data &&
+      (origin ? [...query.data].sort((a, b) => kmToTrail(a, origin) - kmToTrail(b, origin)) : query.data),
+    [query.data, origin],
+  );
+  return (
+    <Screen tab title="Trails">
+      <Loaded query={{ ...query, data: trails }} noun="list">
+        {(shown) =>
+          shown.length === 0 ? (
+            <Blank
+              icon="map-marker-path"
+              title="No trails yet"
+              message="Until the first one is published, see what is near you."
+            >
+              <Action label="Explore wineries" emphasis="filled" onPress={() => router.navigate('/')} />
+            </Blank>
+          ) : (
+            <FlashList
+              data={shown}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <TrailCard trail={item} origin={origin} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+              {...pull}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
+  top: { flexDirection: 'row', gap: space.lg },
+  facts: { flex: 1, gap: 3 },
+});

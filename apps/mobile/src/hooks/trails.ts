@@ -1,0 +1,65 @@
+import { useQuery } from '@tanstack/react-query';
+import { ApiError } from '@winery-guide/client';
+import { summarize, visibleTrails } from '@winery-guide/rules';
+import type { TrailListing } from '@winery-guide/schemas';
+import { useMemo } from 'react';
+import type { Loadable } from '@/components/ui/Loaded';
+import { api } from '@/lib/api';
+import { storedQuery, useStoredCopy } from '@/lib/stored-query';
+import { useStoredNearby } from './nearby';
+import { keepWinery } from './wineries';
+
+export type ListedStop = TrailListing['stops'][number];
+
+// An administrator is also sent drafts and hidden stops; these screens show what visitors see.
+const trailsQuery = storedQuery(['trails'], async () => visibleTrails((await api().trails.list()).items));
+
+async function loadTrail(id: string): Promise<TrailListing> {
+  const [trail] = visibleTrails([await api().trails.get(id)]);
+  if (!trail) throw new ApiError(404, { message: 'Not published' });
+  // Each stop's winery screen is stored now, while there is signal.
+  for (const { winery } of trail.stops) void keepWinery(winery);
+  return {
+    ...trail,
+    stops: trail.stops.map((stop) => ({ ...stop, winery: summarize(stop.winery, Date.now()) })),
+  };
+}
+
+/** Takes hours from the nearby list where it is newer: a closure seen at breakfast holds on last night's trail. */
+function useFreshestHours(trails: TrailListing[] | undefined, updatedAt: number): TrailListing[] | undefined {
+  const nearby = useStoredNearby();
+  const newer = nearby.dataUpdatedAt > updatedAt ? nearby.data?.items : undefined;
+  return useMemo(() => {
+    if (!newer) return trails;
+    const byId = new Map(newer.map((winery) => [winery.id, winery]));
+    return trails?.map((trail) => ({
+      ...trail,
+      stops: trail.stops.map((stop) => ({ ...stop, winery: byId.get(stop.wineryId) ?? stop.winery })),
+    }));
+  }, [trails, newer]);
+}
+
+export function useTrails(): Loadable<TrailListing[]> {
+  const { data, error, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery(trailsQuery);
+  return { data: useFreshestHours(data, dataUpdatedAt), error, dataUpdatedAt, errorUpdatedAt, refetch };
+}
+
+/** A trail from its own request or, where that is newer or all there is, from the stored list. */
+export function useTrail(id: string): Loadable<TrailListing> {
+  const {
+    data: own,
+    error,
+    dataUpdatedAt: ownAt,
+    errorUpdatedAt,
+    refetch,
+  } = useQuery(storedQuery(['trail', id], () => loadTrail(id)));
+  const list = useStoredCopy(trailsQuery);
+  const listed = list.dataUpdatedAt > ownAt ? list.data?.find((trail) => trail.id === id) : undefined;
+  const trail = listed ?? own;
+  const dataUpdatedAt = listed ? list.dataUpdatedAt : ownAt;
+  const data = useFreshestHours(
+    useMemo(() => trail && [trail], [trail]),
+    dataUpdatedAt,
+  )?.[0];
+  return { data, error, dataUpdatedAt, errorUpdatedAt, refetch };
+}
