@@ -5,6 +5,7 @@ import { guide } from './stand-in';
 process.env.EXPO_PUBLIC_API_URL = 'https://guide.example.com';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-maps', () => require('./google-map'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
 import { usePins } from '@/hooks/pins';
+import { followDevice } from '@/stores/place';
 import { mapAvailable } from '../GuideMap';
 import { WineryMap } from './WineryMap';
 
@@ -20,6 +21,7 @@ function NoMap(): ReactElement {
 }
 
 function LoadedMap(): ReactElement {
+  useFocusEffect(followDevice);
   return (
     <Loaded query={usePins()} noun="map">
       {(pins) =>

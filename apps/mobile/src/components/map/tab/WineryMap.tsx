@@ -11,7 +11,7 @@ import { GuideMap } from '../GuideMap';
 import { MapButtons, useFloating } from '../MapButtons';
 import type { MapViewport } from '../projection';
 import type { GuideMapHandle } from '../types';
-import { homeView } from './home-view';
+import { homeView, isElsewhere } from './home-view';
 import { clusterMarker, wineryMarker } from './markers';
 import { PinRow } from './PinRow';
 
@@ -32,10 +32,9 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
   const chosen = useMemo(() => pins.filter(({ id }) => chosenIds.has(id)), [pins, chosenIds]);
   const close = (): void => setChosenIds(new Set());
 
-  // Another place moves the map. A refresh or a newer fix of the device must not pull it from under a finger.
-  const place = origin && (origin.label ?? '');
-  const [home, setHome] = useState(() => ({ place, points: homeView(pins, origin) }));
-  if (home.place !== place) setHome({ place, points: homeView(pins, origin) });
+  // Another place moves the map. A refresh or a small move must not pull it from under a finger.
+  const [home, setHome] = useState(() => ({ origin, points: homeView(pins, origin) }));
+  if (isElsewhere(origin, home.origin)) setHome({ origin, points: homeView(pins, origin) });
 
   const index = useMemo(() => indexPins(pins), [pins]);
   const shown = useMemo(() => (view ? index.inView(view) : { pins: [], clusters: [] }), [index, view]);

@@ -1,11 +1,17 @@
 import { distanceKm } from '@winery-guide/rules';
 import { LIMITS, type Point } from '@winery-guide/schemas';
+import type { Origin } from '@/stores/place';
 import { wrapLongitude } from '../projection';
 
 const WINERIES_IN_VIEW = 8;
 /** A winery this many times as far as the nearest is left out, unless it is still a short drive. */
 const FAR_FACTOR = 3;
 const SHORT_DRIVE_KM = 15;
+
+export function isElsewhere(origin: Origin | null, before: Origin | null): boolean {
+  if (!origin || !before) return origin !== before;
+  return origin.label !== before.label || distanceKm(origin, before) > SHORT_DRIVE_KM;
+}
 
 /** The points that the Map tab first fits: the visitor's place amid the nearest wineries, or else all of them. */
 export function homeView(wineries: readonly Point[], origin: Point | null): readonly Point[] {
