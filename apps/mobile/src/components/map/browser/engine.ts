@@ -51,8 +51,10 @@ export async function startEngine(
 
   let tilesFailed = false;
   map.on('error', (event) => {
-    if ('sourceId' in event) tilesFailed = true;
-    else console.error(event.error);
+    if (!('sourceId' in event)) return console.error(event.error);
+    tilesFailed = true;
+    // An archive remembers a failed read of its directory, so a fresh one takes its place.
+    protocol.add(new PMTiles(ARCHIVE_URL));
   });
   await map.once('style.load');
 
@@ -70,9 +72,9 @@ export async function startEngine(
     mendTiles() {
       if (!tilesFailed) return;
       tilesFailed = false;
-      // An archive remembers a failed read of its directory, so a fresh one takes its place.
-      protocol.add(new PMTiles(ARCHIVE_URL));
-      for (const id of Object.keys(sources)) map.refreshTiles(id);
+      // `refreshTiles` does not load a failed vector tile again; taking its source away and back does.
+      const style = map.getStyle();
+      map.setStyle({ ...style, sources: {}, layers: [] }).setStyle(style);
     },
   };
 }

@@ -76,7 +76,7 @@ export function mapStyle(
           'text-line-height': 1.1,
           'text-max-width': 8,
           'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-          'text-radial-offset': 1.8,
+          'text-radial-offset': 2,
           'text-justify': 'auto',
         },
         paint: { 'text-color': colors.primary, 'text-halo-color': palette.land, 'text-halo-width': 1.6 },
