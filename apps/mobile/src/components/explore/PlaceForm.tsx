@@ -6,13 +6,9 @@ import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Words';
 import { api } from '@/lib/api';
+import { POSITION_FAULTS } from '@/lib/device/position';
 import { failureText } from '@/lib/notices';
 import { choosePlace, locateDevice, usePlace } from '@/stores/place';
-
-const POSITION_FAULTS = {
-  denied: 'Location is turned off for this app. You can allow it in your settings.',
-  unavailable: 'Your location could not be found.',
-};
 
 /** Asks for a town or postal code, or for the device's position. */
 export function PlaceForm({ onDone }: { onDone?(): void }): ReactElement {

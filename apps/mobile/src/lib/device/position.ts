@@ -6,6 +6,11 @@ const FRESH_MS = 60_000;
 
 export type PositionFault = 'denied' | 'unavailable';
 
+export const POSITION_FAULTS: Record<PositionFault, string> = {
+  denied: 'Location is turned off for this app. You can allow it in your settings.',
+  unavailable: 'Your location could not be found.',
+};
+
 /** May never settle: a prompt can go unanswered, and a phone can fail to get a fix. */
 export async function readPosition(): Promise<Point | PositionFault> {
   try {
