@@ -1,4 +1,5 @@
 import { calendarDate } from '@winery-guide/schemas';
+import { addDays } from './time/calendar';
 
 /** A date, or what is wrong with the text. */
 export type DateReading = { date: string; problem?: undefined } | { date?: undefined; problem: string };
@@ -9,6 +10,7 @@ const MONTHS = 'january february march april may june july august september octo
 const WEEKDAY = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*/;
 const LEAP_YEAR = '2000';
 const YEARS_BETWEEN_LEAP_DAYS = 8;
+const RECENT_DAYS = 30;
 const UNREAD = 'Enter a date, such as May 14';
 
 /** The month and day as MM-DD, which need not exist, and the year where there is one. */
@@ -19,7 +21,7 @@ function readParts(typed: string): { monthDay: string; year?: string } | { probl
     .replace(WEEKDAY, '')
     .replace(/(\d)(st|nd|rd|th)|\bof\b/g, '$1');
   const words = plain.match(/\d+|\p{L}+/gu) ?? [];
-  const year = words.find((word) => /^\d{4}$/.test(word));
+  const year = words.find((word) => /^[12]\d{3}$/.test(word));
   const rest = words.filter((word) => word !== year);
   if (rest.length === 3 && !year && /^\d\d$/.test(rest[2] ?? '')) {
     return { problem: 'Enter the year with four digits' };
@@ -43,13 +45,14 @@ function firstReal(years: (string | number)[], monthDay: string): DateReading {
 
 /**
  * "2027-05-14", "May 14, 2027", "14th May" or "14/5/2027", as YYYY-MM-DD.
- * Without a year, it is the first such day on or after `from`.
+ * Without a year, it is the next such day after `from`, unless one has only just passed.
  */
 export function readDate(typed: string, from: string): DateReading {
   const parts = readParts(typed);
   if ('problem' in parts) return parts;
   const { year, monthDay } = parts;
-  const soonest = Number(from.slice(0, 4)) + Number(monthDay < from.slice(5));
+  const earliest = addDays(from, -RECENT_DAYS);
+  const soonest = Number(earliest.slice(0, 4)) + Number(monthDay < earliest.slice(5));
   const coming = Array.from({ length: YEARS_BETWEEN_LEAP_DAYS }, (_, ahead) => soonest + ahead);
   return firstReal(year ? [year] : coming, monthDay);
 }

@@ -1,10 +1,10 @@
 import type { UserProfile } from '@winery-guide/schemas';
-import { Stack, router } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Action } from '@/components/ui/Action';
+import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { Blank } from '@/components/ui/Blank';
 import { Screen } from '@/components/ui/Screen';
-import { useUser } from '@/stores/session';
+import { useFreshUser } from '@/hooks/account';
 
 interface Props {
   title: string;
@@ -15,17 +15,13 @@ interface Props {
 
 /** A console's screens, for those whose role opens it. The server checks each call again. */
 export function ConsoleStack({ title, roles, refusal }: Props): ReactElement {
-  const user = useUser();
+  const user = useFreshUser();
   if (user && roles.includes(user.role)) return <Stack screenOptions={{ headerShown: false }} />;
   return (
     <Screen title={title}>
-      {user ? (
+      <SignedInOnly title="Sign in to continue">
         <Blank icon="lock-outline" title="Not allowed" message={refusal} />
-      ) : (
-        <Blank icon="account-key-outline" title="Sign in to continue">
-          <Action label="Sign in" emphasis="filled" onPress={() => router.push('/sign-in')} />
-        </Blank>
-      )}
+      </SignedInOnly>
     </Screen>
   );
 }

@@ -1,19 +1,27 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { hasStatus } from '@winery-guide/client';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import type { ZodType } from 'zod';
 import { Action } from '@/components/ui/Action';
 import { Body } from '@/components/ui/Layout';
 import { Muted, Problem } from '@/components/ui/Words';
 import { useLeaveGuard } from '@/hooks/leave-guard';
 import { hapticTick } from '@/lib/device/haptics';
-import { draftsOf, faultsUnder, readDrafts, type Faults, type Field } from '@/lib/fields/field';
+import {
+  draftsOf,
+  faultsUnder,
+  ownsPath,
+  readDrafts,
+  type Drafts,
+  type Faults,
+  type Field,
+} from '@/lib/fields/field';
 import { failureText } from '@/lib/notices';
-import { space } from '@/lib/theme';
+import { space, useColors } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';
 
-interface Props<Value, Result> {
+export interface RecordFormProps<Value, Result> {
   fields: Field[];
   schema: ZodType<Value>;
   /** Where the fields start. It is read once, so a refetch never overwrites typing. */
@@ -23,91 +31,135 @@ interface Props<Value, Result> {
   confirm?(value: Value): Promise<boolean>;
   save(value: Value): Promise<Result>;
   onSaved?(result: Result): void;
+  /** The two ways on from a 409. Without them, it is shown like any other refusal. */
+  conflict?: { loadTheirs(): Promise<void>; overwrite(value: Value): Promise<Result> };
   /** Whether leaving with unsaved changes asks first. */
   guarded?: boolean;
   header?: ReactNode;
-  footer?: ReactNode;
+  /** As a function, it is given a way to leave without that question, as after deleting. */
+  footer?: ReactNode | ((release: (navigate: () => void) => void) => ReactNode);
+  /** Stays in view above the button, and follows the typing. */
+  preview?(drafts: Drafts): ReactNode;
 }
 
 /** Runs a list of fields: reads what was typed, checks it, saves it, and puts each fault on its field. */
-export function RecordForm<Value, Result>(props: Props<Value, Result>): ReactElement {
-  const {
-    fields,
-    schema,
-    record = {},
-    submitLabel,
-    confirm,
-    save,
-    onSaved,
-    guarded = true,
-    header,
-    footer,
-  } = props;
+export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>): ReactElement {
+  const { fields, schema, submitLabel, confirm, save, onSaved, conflict, guarded = true, footer } = props;
   const online = useOnline();
-  const [savedDrafts, setSavedDrafts] = useState(() => draftsOf(fields, record));
+  const colors = useColors();
+  const body = useRef<ScrollView>(null);
+  const [opened] = useState(props.record ?? {});
+  const [savedDrafts, setSavedDrafts] = useState(() => draftsOf(fields, opened));
   const [faults, setFaults] = useState<Faults>({});
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useState<unknown>();
+  const [fieldToReveal, setFieldToReveal] = useState<string>();
 
+  function showFaults(found: Faults): void {
+    setFaults(found);
+    setFieldToReveal(fields.find((field) => faultsUnder(field, found).length > 0)?.name);
+  }
+
+  const overwrite = hasStatus(failure, 409) ? conflict?.overwrite : undefined;
   const form = useForm({
     defaultValues: savedDrafts,
-    async onSubmit({ value: drafts }) {
-      const read = readDrafts(fields, drafts, schema);
-      setFaults(read.faults ?? {});
+    onSubmitMeta: { write: save },
+    async onSubmit({ value: drafts, meta: { write } }) {
+      const read = readDrafts(fields, drafts, schema, opened);
+      showFaults(read.faults ?? {});
       setFailure(undefined);
       if (read.faults || (confirm && !(await confirm(read.value)))) return;
       try {
-        const result = await save(read.value);
+        const result = await write(read.value);
         hapticTick();
         setSavedDrafts(drafts);
-        guard.release(() => onSaved?.(result));
+        // Someone who left during a slow save must not be taken from where they are now.
+        if (body.current) guard.release(() => onSaved?.(result));
       } catch (error) {
-        if (hasStatus(error, 422) && Object.keys(error.fields).length > 0) setFaults(error.fields);
-        else setFailure(failureText(error));
+        if (hasStatus(error, 422) && Object.keys(error.fields).length > 0) showFaults(error.fields);
+        else setFailure(error);
       }
     },
   });
   const drafts = useStore(form.store, (state) => state.values);
   const saving = useStore(form.store, (state) => state.isSubmitting);
   const guard = useLeaveGuard(guarded && JSON.stringify(drafts) !== JSON.stringify(savedDrafts));
-  const submit = (): void => {
-    if (online && !saving) void form.handleSubmit();
+  const submit = (write = save): void => {
+    if (online && !saving) void form.handleSubmit({ write });
   };
 
-  const faultPaths = Object.keys(faults);
-  const homeless = faultPaths.find(
-    (path) => !fields.some((field) => faultsUnder(field, { [path]: '' }).length > 0),
-  );
-  const summary =
-    failure ??
-    (homeless === undefined ? faultPaths.length > 0 && 'Check the marked fields.' : faults[homeless]);
+  function change(field: Field, draft: unknown): void {
+    form.setFieldValue(field.name, draft);
+    setFaults((all) => Object.fromEntries(Object.entries(all).filter(([path]) => !ownsPath(field, path))));
+  }
 
   return (
     <>
-      <Body>
-        {header}
+      <Body ref={body}>
+        {props.header}
         {fields.map((field) => (
           <Fragment key={field.name}>
+            {fieldToReveal === field.name && (
+              <View
+                style={styles.marker}
+                onLayout={({ nativeEvent }) => {
+                  body.current?.scrollTo({ y: nativeEvent.layout.y - space.lg });
+                  setFieldToReveal(undefined);
+                }}
+              />
+            )}
             {field.render({
               draft: drafts[field.name],
               drafts,
               faults,
               error: faultsUnder(field, faults)[0],
-              submit,
-              onChange: (draft) => form.setFieldValue(field.name, draft),
+              submit: () => submit(),
+              onChange: (draft) => change(field, draft),
             })}
           </Fragment>
         ))}
-        {footer}
+        {typeof footer === 'function' ? footer(guard.release) : footer}
       </Body>
-      <View style={styles.submit}>
-        <Problem>{summary || undefined}</Problem>
+      <View style={[styles.submit, { borderColor: colors.outlineVariant }]}>
+        {props.preview?.(drafts)}
+        <Problem>{overwrite ? CONFLICT : failure ? failureText(failure) : summaryOf(fields, faults)}</Problem>
         {!online && <Muted>You are offline. What you typed stays here until you are back online.</Muted>}
-        <Action label={submitLabel} emphasis="filled" busy={saving} disabled={!online} onPress={submit} />
+        {overwrite && (
+          <Action
+            label="Discard mine and load theirs"
+            emphasis="tonal"
+            disabled={!online}
+            onPress={() => void conflict?.loadTheirs().catch(setFailure)}
+          />
+        )}
+        <Action
+          label={overwrite ? 'Save mine over theirs' : submitLabel}
+          emphasis="filled"
+          busy={saving}
+          disabled={!online}
+          onPress={() => submit(overwrite)}
+        />
       </View>
     </>
   );
 }
 
+const CONFLICT = 'Someone else changed this after you opened it. Yours is not saved yet.';
+
+/** A fault that no field shows is spelled out. */
+function summaryOf(fields: Field[], faults: Faults): string | undefined {
+  const paths = Object.keys(faults);
+  const homeless = paths.find((path) => !fields.some((field) => ownsPath(field, path)));
+  if (homeless !== undefined) return faults[homeless];
+  return paths.length > 0 ? 'Check the marked fields.' : undefined;
+}
+
 const styles = StyleSheet.create({
-  submit: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+  // Takes back the gap that the body puts after it.
+  marker: { marginBottom: -space.lg },
+  submit: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TextInput } from 'react-native-paper';
 import { layout } from '@/components/ui/Layout';
@@ -14,11 +14,21 @@ export interface TextBoxProps extends Omit<
   labelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** A button at the end of the box. */
+  beside?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A text input with its label above, where large text can wrap, and its hint or error below. */
-export function TextBox({ label, labelHidden, hint, error, style, ...input }: TextBoxProps): ReactElement {
+export function TextBox({
+  label,
+  labelHidden,
+  hint,
+  error,
+  beside,
+  style,
+  ...input
+}: TextBoxProps): ReactElement {
   const colors = useColors();
   return (
     <View style={[layout.tight, style]}>
@@ -27,17 +37,22 @@ export function TextBox({ label, labelHidden, hint, error, style, ...input }: Te
           {label}
         </Text>
       )}
-      <TextInput
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        error={Boolean(error)}
-        placeholderTextColor={colors.outline}
-        outlineStyle={styles.outline}
-        contentStyle={[styles.content, input.multiline && styles.lines]}
-        style={[!input.multiline && styles.line, { backgroundColor: colors.surface }]}
-        {...input}
-      />
+      <View style={layout.inline}>
+        <View style={layout.fill}>
+          <TextInput
+            mode="outlined"
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            error={Boolean(error)}
+            placeholderTextColor={colors.outline}
+            outlineStyle={styles.outline}
+            contentStyle={[styles.content, input.multiline && styles.lines]}
+            style={[!input.multiline && styles.line, { backgroundColor: colors.surface }]}
+            {...input}
+          />
+        </View>
+        {beside}
+      </View>
       {error ? <Problem>{error}</Problem> : hint && <Muted variant="bodySmall">{hint}</Muted>}
     </View>
   );

@@ -12,6 +12,7 @@ interface Props {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  busy?: boolean;
 }
 
 /** Floats over the foot of a list. It goes after the list, inside the same Screen. */

@@ -1,0 +1,1 @@
+export { AdministratorsScreen as default } from '@/components/console/AdminScreens';

@@ -1,0 +1,1 @@
+export { ResetLinkScreen as default } from '@/components/console/AdminScreens';

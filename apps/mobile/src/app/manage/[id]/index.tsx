@@ -1,0 +1,1 @@
+export { WineryConsole as default } from '@/components/console/WineryConsole';

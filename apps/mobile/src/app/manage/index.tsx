@@ -1,0 +1,1 @@
+export { WineriesScreen as default } from '@/components/console/WineriesScreen';

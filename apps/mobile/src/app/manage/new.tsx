@@ -1,0 +1,1 @@
+export { NewWineryScreen as default } from '@/components/console/ProfileScreen';

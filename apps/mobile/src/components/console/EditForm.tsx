@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { RecordForm, type RecordFormProps } from '@/components/form/RecordForm';
+import { goBack } from '@/components/ui/Screen';
+import { written } from '@/hooks/console';
+import { notify } from '@/lib/notices';
+
+interface Versioned {
+  updatedAt?: string;
+}
+
+interface Props<Value> extends Pick<
+  RecordFormProps<Value, unknown>,
+  'fields' | 'schema' | 'confirm' | 'header' | 'footer' | 'preview'
+> {
+  record: Versioned;
+  loadLatest(): Promise<Versioned>;
+  save(value: Value & Versioned): Promise<unknown>;
+}
+
+/** A form whose save names the version that it was opened with, so that two editors lose nothing unseen. */
+export function EditForm<Value extends object>({
+  record,
+  loadLatest,
+  save,
+  ...form
+}: Props<Value>): ReactElement {
+  const [opened, setOpened] = useState(record);
+  const saveOver = ({ updatedAt }: Versioned, value: Value): Promise<unknown> =>
+    written(save({ ...value, updatedAt }));
+  return (
+    <RecordForm
+      {...form}
+      key={opened.updatedAt}
+      record={opened}
+      submitLabel="Save"
+      save={(value) => saveOver(opened, value)}
+      conflict={{
+        loadTheirs: async () => setOpened(await loadLatest()),
+        overwrite: async (value) => saveOver(await loadLatest(), value),
+      }}
+      onSaved={() => {
+        notify('Saved');
+        goBack();
+      }}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { wineryInputSchema } from '@winery-guide/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RecordForm } from '@/components/form/RecordForm';
+import { Screen } from '@/components/ui/Screen';
+import { createWinery, written } from '@/hooks/console';
+import { api } from '@/lib/api';
+import { profileFields } from '@/lib/fields/profile-fields';
+import { EditForm } from './EditForm';
+import { WineryFrame } from './WineryFrame';
+
+export function NewWineryScreen(): ReactElement {
+  return (
+    <Screen title="New winery">
+      <RecordForm
+        fields={profileFields}
+        schema={wineryInputSchema}
+        submitLabel="Save as draft"
+        save={(input) => written(createWinery(input))}
+        onSaved={({ id }) => router.replace(`/manage/${id}`)}
+      />
+    </Screen>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  return (
+    <WineryFrame holdsForm title="Profile and pin">
+      {(winery) => (
+        <EditForm
+          fields={profileFields}
+          schema={wineryInputSchema}
+          record={winery}
+          loadLatest={() => api().wineries.get(winery.id)}
+          save={(input) => api().wineries.update(winery.id, input)}
+        />
+      )}
+    </WineryFrame>
+  );
+}

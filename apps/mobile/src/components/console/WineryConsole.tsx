@@ -1,0 +1,117 @@
+import { SECTIONS, type WineryDetail } from '@winery-guide/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isUnread, useThreads } from '@/hooks/threads';
+import { api } from '@/lib/api';
+import { sectionGuides } from '@/lib/fields/sections';
+import { space } from '@/lib/theme';
+import { HideAction, useIsAdmin } from './Hiding';
+import { MenuRow } from './MenuRow';
+import { StatusCard } from './StatusCard';
+import { WineryFrame } from './WineryFrame';
+import { WriteAction, deletion } from './WriteAction';
+
+const tally = (count: number, noun: string): string =>
+  count === 0 ? `Add your first ${noun}` : `${count} listed`;
+
+function Menu({ winery }: { winery: WineryDetail }): ReactElement {
+  const { id, approximate, address, town, photoIds } = winery;
+  const unread = useThreads(id).data?.filter(isUnread).length;
+  const home = `/manage/${id}`;
+  return (
+    <View>
+      <MenuRow
+        icon="store-outline"
+        label="Profile and pin"
+        detail={
+          approximate
+            ? 'The pin is approximate. Place it at your door.'
+            : [address, town].filter(Boolean).join(', ') || undefined
+        }
+        to={`${home}/profile`}
+      />
+      {SECTIONS.map((section) => {
+        const { icon, title, noun } = sectionGuides[section];
+        return (
+          <MenuRow
+            key={section}
+            icon={icon}
+            label={title}
+            detail={tally(winery[section].length, noun)}
+            to={`${home}/${section}`}
+          />
+        );
+      })}
+      <MenuRow
+        icon="image-multiple-outline"
+        label="Photos"
+        detail={tally(photoIds.length, 'photo')}
+        to={`${home}/photos`}
+      />
+      <MenuRow
+        icon="inbox-outline"
+        label="Inbox"
+        detail={unread ? `${unread} unread` : undefined}
+        to={`${home}/inbox`}
+      />
+      <MenuRow icon="map-marker-path" label="Trail notes" to={`${home}/trails`} />
+      {useIsAdmin() && (
+        <MenuRow
+          icon="account-multiple-outline"
+          label="Staff"
+          detail="Invite and remove"
+          to={`${home}/staff`}
+        />
+      )}
+    </View>
+  );
+}
+
+function Withdrawing({ winery: { id, name, status } }: { winery: WineryDetail }): ReactElement {
+  const { wineries } = api();
+  return (
+    <View style={styles.withdrawing}>
+      {status === 'published' && (
+        <WriteAction
+          label="Make it a draft"
+          icon="pencil-outline"
+          question={{
+            title: `Make ${name} a draft?`,
+            message: 'Visitors will not see it until it is published again.',
+            action: 'Unpublish',
+          }}
+          write={() => wineries.changeStatus(id, 'unpublish')}
+        />
+      )}
+      <HideAction
+        name="winery"
+        hidden={status === 'hidden'}
+        setHidden={(hidden) => wineries.changeStatus(id, hidden ? 'hide' : 'unhide')}
+      />
+      <WriteAction
+        label="Delete winery"
+        icon="trash-can-outline"
+        emphasis="danger"
+        question={deletion(name, 'All that it lists, its photos and its messages go with it, for good.')}
+        write={() => wineries.remove(id).then(() => router.dismissTo('/manage'))}
+      />
+    </View>
+  );
+}
+
+export function WineryConsole(): ReactElement {
+  return (
+    <WineryFrame>
+      {(winery) => (
+        <ScrollView>
+          <StatusCard winery={winery} />
+          <Menu winery={winery} />
+          <Withdrawing winery={winery} />
+        </ScrollView>
+      )}
+    </WineryFrame>
+  );
+}
+
+const styles = StyleSheet.create({ withdrawing: { padding: space.lg, gap: space.xs } });
