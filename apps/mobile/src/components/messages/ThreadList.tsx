@@ -25,7 +25,7 @@ function ThreadRow({ thread, namesInbox }: { thread: Thread; namesInbox: boolean
       {namesInbox && <Fact icon="inbox-outline">{`To ${thread.wineryName}`}</Fact>}
       <View style={layout.inline}>
         <Muted numberOfLines={2} style={layout.fill}>
-          {thread.preview}
+          {thread.preview || 'Open the thread'}
         </Muted>
         {isUnread(thread) && <Tag>Unread</Tag>}
       </View>

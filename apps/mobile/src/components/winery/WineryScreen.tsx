@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { Action, IconAction } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
@@ -16,6 +17,7 @@ import { dotted } from '@/lib/wording';
 import { useReader } from '@/stores/clock';
 import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';
+import { FavouriteButton } from './FavouriteButton';
 import { OpeningLine } from './OpeningLine';
 import { WineryPhotos } from './WineryPhotos';
 import { WinerySections } from './WinerySections';
@@ -68,6 +70,7 @@ function Introduction({ winery }: { winery: ShownWinery }): ReactElement {
             onPress={() => openOutside(website, 'No browser could be opened.')}
           />
         ) : null}
+        <MessageButton wineryId={winery.id} style={styles.action} />
       </View>
       {description !== '' && <Text variant="bodyLarge">{description}</Text>}
       {tags.length > 0 && (
@@ -92,11 +95,14 @@ export function WineryScreen(): ReactElement {
       title={name ?? 'Winery'}
       actions={
         name !== undefined && (
-          <IconAction
-            icon="share-variant-outline"
-            label="Share"
-            onPress={() => shareLink(name, `/wineries/${id}`)}
-          />
+          <>
+            <FavouriteButton wineryId={id} />
+            <IconAction
+              icon="share-variant-outline"
+              label="Share"
+              onPress={() => shareLink(name, `/wineries/${id}`)}
+            />
+          </>
         )
       }
     >

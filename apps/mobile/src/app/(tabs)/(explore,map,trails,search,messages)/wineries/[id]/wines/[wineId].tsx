@@ -1,0 +1,1 @@
+export { WineScreen as default } from '@/components/wine/WineScreen';

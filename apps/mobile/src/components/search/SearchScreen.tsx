@@ -1,0 +1,80 @@
+import { SUGGESTED_TAGS } from '@winery-guide/schemas';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SignedInOnly } from '@/components/account/SignedInOnly';
+import { TextBox } from '@/components/form/TextBox';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import type { GlyphName } from '@/components/ui/Glyph';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { isSearch, useSearch, type SearchFilters } from '@/hooks/search';
+import { space } from '@/lib/theme';
+import { useOnline } from '@/stores/connectivity';
+import { SearchResults } from './SearchResults';
+
+const FILTERS: { name: keyof SearchFilters; label: string; icon: GlyphName }[] = [
+  { name: 'openNow', label: 'Open now', icon: 'clock-outline' },
+  { name: 'hasFood', label: 'Has food', icon: 'silverware-fork-knife' },
+  { name: 'eventsThisMonth', label: 'Events this month', icon: 'calendar-outline' },
+  { name: 'favourites', label: 'Favourites', icon: 'heart-outline' },
+];
+
+export function SearchScreen(): ReactElement {
+  const online = useOnline();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState<SearchFilters>({});
+  const outcome = useSearch(text, filters);
+  const startOver = (): void => {
+    setText('');
+    setFilters({});
+  };
+
+  const body = isSearch(text, filters) ? (
+    <SearchResults outcome={outcome} text={text} filters={filters} onStartOver={startOver} />
+  ) : (
+    <Blank
+      icon="magnify"
+      title="Find a new favourite"
+      message="Search by winery, town, tag or wine, or start with one of these."
+    >
+      {SUGGESTED_TAGS.map((tag) => (
+        <Action key={tag} label={tag} icon="tag-outline" emphasis="tonal" onPress={() => setText(tag)} />
+      ))}
+    </Blank>
+  );
+  return (
+    <Screen tab title="Search">
+      <View style={styles.controls}>
+        <TextBox
+          labelHidden
+          label="Search wineries"
+          placeholder="Winery, town, tag or wine"
+          value={text}
+          maxLength={100}
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+          onChangeText={setText}
+        />
+        <ChipRow>
+          {FILTERS.map(({ name, ...chip }) => (
+            <Chip
+              key={name}
+              {...chip}
+              selected={filters[name]}
+              onPress={() => setFilters({ ...filters, [name]: filters[name] ? undefined : true })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {!online && outcome.storedAt > 0 && <OfflineBanner updatedAt={outcome.storedAt} />}
+      {filters.favourites ? <SignedInOnly title="Sign in to keep favourites">{body}</SignedInOnly> : body}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.xs, gap: space.xs },
+});

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { IconAction } from '@/components/ui/Action';
+import { useFavourites, useSetFavourite } from '@/hooks/favourites';
+import { useColors } from '@/lib/theme';
+import { useOnline } from '@/stores/connectivity';
+import { useUser } from '@/stores/session';
+
+export function FavouriteButton({ wineryId }: { wineryId: string }): ReactElement {
+  const { primary } = useColors();
+  const online = useOnline();
+  const signedIn = useUser() !== null;
+  const saved = useFavourites().data?.some(({ id }) => id === wineryId) ?? false;
+  const change = useSetFavourite(wineryId);
+  // The heart answers at once, and turns back if the server refuses.
+  const favourite = change.isPending ? change.variables : saved;
+  return (
+    <IconAction
+      icon={favourite ? 'heart' : 'heart-outline'}
+      label={favourite ? 'Remove from favourites' : 'Add to favourites'}
+      color={favourite ? primary : undefined}
+      disabled={!online || change.isPending}
+      onPress={() => (signedIn ? change.mutate(!favourite) : router.push('/sign-in'))}
+    />
+  );
+}
