@@ -1,7 +1,11 @@
 // A quarter of a million places take about 100 MB as objects. These lists hold them in a few buffers.
 
+// Room for all of them from the start: pages never written cost no memory, while outgrown buffers do.
+const EXPECTED_ITEMS = 2 ** 18;
+const EXPECTED_TEXT_BYTES = 16;
+
 export class IntegerList {
-  private values = new Int32Array(1024);
+  private values = new Int32Array(EXPECTED_ITEMS);
   length = 0;
 
   push(value: number): void {
@@ -20,7 +24,7 @@ export class IntegerList {
 }
 
 export class TextList {
-  private bytes = Buffer.alloc(4096);
+  private bytes = Buffer.alloc(EXPECTED_ITEMS * EXPECTED_TEXT_BYTES);
   private readonly ends = new IntegerList();
 
   push(text: string): void {
