@@ -18,7 +18,7 @@ import { PERSONAL, queryClient } from '@/lib/query-client';
 import { useSession } from '@/stores/session';
 
 // Drafts and hidden records are in these, so none of them is stored on the device.
-const CONSOLE = [PERSONAL, 'console'];
+export const CONSOLE = [PERSONAL, 'console'];
 
 /** Waits for a write, then for the console to show it. Every other screen catches up behind. */
 export async function written<T>(write: Promise<T>): Promise<T> {

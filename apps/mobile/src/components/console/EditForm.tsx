@@ -10,7 +10,7 @@ interface Versioned {
 
 interface Props<Value> extends Pick<
   RecordFormProps<Value, unknown>,
-  'fields' | 'schema' | 'confirm' | 'header' | 'footer' | 'preview'
+  'fields' | 'schema' | 'confirm' | 'header' | 'footer' | 'preview' | 'scrollRef'
 > {
   record: Versioned;
   loadLatest(): Promise<Versioned>;

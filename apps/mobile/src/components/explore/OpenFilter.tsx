@@ -1,10 +1,12 @@
-import { formatTime, localDate } from '@winery-guide/rules';
+import { addDays, formatTime, localDate, localTime } from '@winery-guide/rules';
 import { useState, type ReactElement } from 'react';
 import { WhenPicker, nameDay, type When } from '@/components/form/WhenPicker';
 import { Action } from '@/components/ui/Action';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow, useReader } from '@/stores/clock';
+
+const AFTERNOON = '14:00';
 
 export type OpenChoice = 'any' | 'now' | When;
 
@@ -17,7 +19,10 @@ interface Props {
 
 export function OpenFilter({ choice, timezone, onChange }: Props): ReactElement {
   const reader = useReader();
-  const today = localDate(timezone ?? reader.timezone, useNow());
+  const now = useNow();
+  const zone = timezone ?? reader.timezone;
+  const today = localDate(zone, now);
+  const nextAfternoon = { date: addDays(today, localTime(zone, now) < AFTERNOON ? 0 : 1), time: AFTERNOON };
   const chosen = typeof choice === 'object' ? choice : undefined;
   const [draft, setDraft] = useState<When>();
   const finish = (next: OpenChoice): void => {
@@ -39,7 +44,7 @@ export function OpenFilter({ choice, timezone, onChange }: Props): ReactElement 
           chosen ? `${nameDay(chosen.date, today, reader)} at ${formatTime(chosen.time, reader)}` : 'Open at…'
         }
         selected={chosen !== undefined}
-        onPress={() => setDraft(chosen ?? { date: today, time: '14:00' })}
+        onPress={() => setDraft(chosen ?? nextAfternoon)}
       />
       {draft && (
         <Sheet

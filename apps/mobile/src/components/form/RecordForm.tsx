@@ -1,6 +1,6 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { hasStatus } from '@winery-guide/client';
-import { Fragment, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import type { ZodType } from 'zod';
 import { Action } from '@/components/ui/Action';
@@ -35,6 +35,8 @@ export interface RecordFormProps<Value, Result> {
   conflict?: { loadTheirs(): Promise<void>; overwrite(value: Value): Promise<Result> };
   /** Whether leaving with unsaved changes asks first. */
   guarded?: boolean;
+  /** For a field that scrolls the form itself. */
+  scrollRef?: RefObject<ScrollView | null>;
   header?: ReactNode;
   /** As a function, it is given a way to leave without that question, as after deleting. */
   footer?: ReactNode | ((release: (navigate: () => void) => void) => ReactNode);
@@ -47,7 +49,8 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
   const { fields, schema, submitLabel, confirm, save, onSaved, conflict, guarded = true, footer } = props;
   const online = useOnline();
   const colors = useColors();
-  const body = useRef<ScrollView>(null);
+  const ownBody = useRef<ScrollView>(null);
+  const body = props.scrollRef ?? ownBody;
   const [opened] = useState(props.record ?? {});
   const [savedDrafts, setSavedDrafts] = useState(() => draftsOf(fields, opened));
   const [faults, setFaults] = useState<Faults>({});

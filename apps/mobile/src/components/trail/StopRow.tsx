@@ -77,7 +77,7 @@ export function StopRow({ stop, date, selected, onSelect, onTick }: Props): Reac
             style={styles.tick}
           >
             <Glyph
-              name={ticked ? 'check-circle' : 'check-circle-outline'}
+              name={ticked ? 'check-circle' : 'circle-outline'}
               size={26}
               color={ticked ? colors.primary : colors.outline}
             />

@@ -55,7 +55,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             <IconAction icon="close" label="Close" onPress={onClose} />
           </View>
           <Body contentContainerStyle={styles.body}>{children}</Body>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -75,5 +75,10 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
   },
   body: { paddingTop: space.sm },
-  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+  footer: {
+    padding: space.lg,
+    paddingTop: space.md,
+    gap: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -8,7 +8,7 @@ import { useNow, useReader } from '@/stores/clock';
 
 const ICONS: Record<OpeningTone, GlyphName> = {
   open: 'check-circle',
-  closing: 'clock-alert',
+  closing: 'timer-sand',
   appointment: 'calendar-account-outline',
   closed: 'clock-outline',
   unknown: 'help-circle-outline',

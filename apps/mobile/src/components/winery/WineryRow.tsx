@@ -35,13 +35,17 @@ export const WineryRow = memo(function WineryRow({ winery, from, at, children }:
       <View style={layout.wrap}>
         {winery.town !== '' && <Fact icon="map-marker-outline">{winery.town}</Fact>}
         {fee && <Fact icon="glass-wine">{fee}</Fact>}
-        {winery.tags.slice(0, MOST_TAGS).map((tag, index) => (
-          <Tag key={index}>{tag}</Tag>
-        ))}
       </View>
+      {winery.tags.length > 0 && (
+        <View style={[layout.wrap, styles.tags]}>
+          {winery.tags.slice(0, MOST_TAGS).map((tag, index) => (
+            <Tag key={index}>{tag}</Tag>
+          ))}
+        </View>
+      )}
       {children}
     </Row>
   );
 });
 
-const styles = StyleSheet.create({ distance: { flexShrink: 0 } });
+const styles = StyleSheet.create({ distance: { flexShrink: 0 }, tags: { marginTop: 2 } });

@@ -31,7 +31,7 @@ export function DayTotals({ day, date }: { day: DayOut; date: string }): ReactEl
       last ? `until ${formatPlanTime(last.winery.timezone, last.leavesAt, date, reader)}` : 'in all',
     ],
     [formatDistance(km, reader), 'stop to stop'],
-    [feeTotal || '–', unlistedFees > 0 ? `fees each, ${unlistedFees} not listed` : 'fees each'],
+    [feeTotal || '–', unlistedFees > 0 ? `fees, ${unlistedFees} not listed` : 'fees a person'],
   ];
   return (
     <View style={[layout.apart, styles.totals]}>

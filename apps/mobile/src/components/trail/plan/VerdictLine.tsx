@@ -19,8 +19,8 @@ export const VERDICTS: Record<
   { icon: GlyphName; tone: OpeningTone; ink: 'open' | 'caution' | 'error' | 'onSurfaceVariant' }
 > = {
   open: { icon: 'check-circle', tone: 'open', ink: 'open' },
-  closesDuring: { icon: 'clock-alert', tone: 'closing', ink: 'caution' },
-  opensLater: { icon: 'clock-alert', tone: 'closed', ink: 'caution' },
+  closesDuring: { icon: 'timer-sand', tone: 'closing', ink: 'caution' },
+  opensLater: { icon: 'clock-outline', tone: 'closed', ink: 'caution' },
   appointment: { icon: 'calendar-account-outline', tone: 'appointment', ink: 'caution' },
   closed: { icon: 'close-circle', tone: 'closed', ink: 'error' },
   unknown: { icon: 'help-circle-outline', tone: 'unknown', ink: 'onSurfaceVariant' },

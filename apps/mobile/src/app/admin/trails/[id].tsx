@@ -1,0 +1,1 @@
+export { EditTrailScreen as default } from '@/components/trail/editor/AdminTrailScreens';

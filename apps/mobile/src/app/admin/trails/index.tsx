@@ -1,0 +1,1 @@
+export { AdminTrailsScreen as default } from '@/components/trail/editor/AdminTrailScreens';

@@ -1,0 +1,1 @@
+export { NewTrailScreen as default } from '@/components/trail/editor/AdminTrailScreens';

@@ -1,0 +1,1 @@
+export { StopNotesScreen as default } from '@/components/trail/editor/StopNotesScreen';
