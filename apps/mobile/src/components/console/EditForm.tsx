@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { RecordForm, type RecordFormProps } from '@/components/form/RecordForm';
 import { goBack } from '@/components/ui/Screen';
 import { written } from '@/hooks/console';
-import { notify } from '@/lib/notices';
 
 interface Versioned {
   updatedAt?: string;
@@ -38,10 +37,7 @@ export function EditForm<Value extends object>({
         loadTheirs: async () => setOpened(await loadLatest()),
         overwrite: async (value) => saveOver(await loadLatest(), value),
       }}
-      onSaved={() => {
-        notify('Saved');
-        goBack();
-      }}
+      onSaved={goBack}
     />
   );
 }

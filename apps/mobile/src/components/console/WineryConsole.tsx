@@ -52,10 +52,15 @@ function Menu({ winery }: { winery: WineryDetail }): ReactElement {
       <MenuRow
         icon="inbox-outline"
         label="Inbox"
-        detail={unread ? `${unread} unread` : undefined}
+        detail={unread ? `${unread} unread` : 'Messages from visitors'}
         to={`${home}/inbox`}
       />
-      <MenuRow icon="map-marker-path" label="Trail notes" to={`${home}/trails`} />
+      <MenuRow
+        icon="map-marker-path"
+        label="Trail notes"
+        detail="What you offer on each trail"
+        to={`${home}/trails`}
+      />
       {useIsAdmin() && (
         <MenuRow
           icon="account-multiple-outline"

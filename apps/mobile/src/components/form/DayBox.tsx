@@ -67,7 +67,7 @@ export function DayBox({ label, value, error, hint, from, yearly, onChange }: Pr
       />
       {picking && (
         <MonthCalendar
-          date={date}
+          date={date ?? from}
           onChange={(picked) => {
             setPicking(false);
             onChange(yearly ? writeMonthDay(picked.slice(5), reader) : writeDate(picked, reader));

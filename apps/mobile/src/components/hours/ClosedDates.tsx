@@ -22,7 +22,7 @@ export function ClosedDates({ dates, today, onChange }: Props): ReactElement {
     formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekdayMonthDay' : 'full', reader);
   return (
     <>
-      <View>
+      <View style={layout.tight}>
         {dateRanges(dates.filter((date) => date >= today)).map(({ from, to }) => {
           const name = spanOf(write(from), write(to));
           return (

@@ -41,6 +41,8 @@ export function CopyToDays({ day, chosen, onChange }: Props): ReactElement {
               <Chip
                 key={label}
                 label={label}
+                // As wide as the tick that replaces it, so that no chip moves from under the next tap.
+                icon="plus"
                 selected={selected}
                 onPress={() => onChange(selected ? rest : [...rest, ...days])}
               />

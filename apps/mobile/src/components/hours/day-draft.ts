@@ -3,7 +3,7 @@ import { dayHoursSchema, faultsByField, type DayHours } from '@winery-guide/sche
 import { UNREAD_TIME, writeTime } from '@/components/form/TimeBox';
 import type { Faults } from '@/lib/fields/field';
 
-export const DAY_KINDS = { open: 'Open', closed: 'Closed', appointment: 'By appointment', allDay: 'All day' };
+export const DAY_KINDS = { open: 'Open', closed: 'Closed', allDay: 'All day', appointment: 'By appointment' };
 export type DayKind = keyof typeof DAY_KINDS;
 export type TimeKey = 'open' | 'close' | 'breakStart' | 'breakEnd';
 
