@@ -6,12 +6,12 @@ import { layout } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Words';
 import { space } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
-import { TextBox } from './TextBox';
+import { TextBox, type TextBoxProps } from './TextBox';
 
 const BOXES = {
-  month: { label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
-  day: { label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
-  year: { label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+  month: { label: 'Month', placeholder: 'MM' },
+  day: { label: 'Day', placeholder: 'DD' },
+  year: { label: 'Year', placeholder: 'YYYY' },
 } as const;
 
 function partOrder(locale: string): (keyof DateParts)[] {
@@ -37,6 +37,8 @@ export function DateBoxes({ label, value, error, onChange, onSubmit }: Props): R
           <TextBox
             key={part}
             {...BOXES[part]}
+            // The browser's names, which React Native translates for phones but leaves out of its types.
+            autoComplete={`bday-${part}` as TextBoxProps['autoComplete']}
             inputMode="numeric"
             value={value[part]}
             onChangeText={(text) => onChange({ ...value, [part]: text })}
