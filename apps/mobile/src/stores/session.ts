@@ -29,7 +29,9 @@ export async function resumeSession(): Promise<void> {
     ...[useSession, useFavouriteStore, useDrafts].map((store) => store.persist.rehydrate()),
   ]);
   // The iOS keychain outlives an uninstall, so a token alone is no session.
-  useSession.setState(({ user }) => (token && user ? { token } : { token: null, user: null }));
+  if (!useSession.getState().user) return;
+  if (token) useSession.setState({ token });
+  else await endSession();
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
