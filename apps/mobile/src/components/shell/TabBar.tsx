@@ -30,12 +30,8 @@ function badge(unread: number, colors: Colors): TabOptions {
   if (unread === 0) return {};
   return {
     tabBarAccessibilityLabel: `Messages, ${unread} unread`,
-    tabBarBadge: unread,
-    tabBarBadgeStyle: {
-      backgroundColor: colors.primary,
-      color: colors.onPrimary,
-      fontFamily: typeface.strong,
-    },
+    tabBarBadge: '',
+    tabBarBadgeStyle: [styles.dot, { backgroundColor: colors.error }],
   };
 }
 
@@ -74,5 +70,6 @@ export function TabBar(): ReactElement {
 
 const styles = StyleSheet.create({
   pill: { width: 56, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  dot: { top: 0, minWidth: 10, height: 10, borderRadius: 5 },
   label: { fontFamily: typeface.strong, fontWeight: '400', fontSize: 12, lineHeight: 16, marginTop: 2 },
 });
