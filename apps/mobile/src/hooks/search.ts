@@ -64,7 +64,7 @@ export function useSearch(text: string, filters: SearchFilters): SearchOutcome {
 
   const near = useMemo(() => sourceOf(nearby.data?.items), [nearby.data?.items]);
   const kept = useMemo(() => sourceOf(favourites.data), [favourites.data]);
-  const farther = asksServer ? server.data : undefined;
+  const farther = asksServer || !online ? server.data : undefined;
   const far = useMemo(() => sourceOf(farther?.items), [farther]);
   const candidates = useMemo(() => {
     const loaded = [

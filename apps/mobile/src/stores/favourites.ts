@@ -10,8 +10,8 @@ interface Favourites {
 export const useFavouriteStore = persistedStore<Favourites>('favourites', { loadedAt: 0 });
 
 export function markFavourite(id: string, winery: WinerySummary | undefined): void {
-  useFavouriteStore.setState(({ wineries = [] }) => {
+  useFavouriteStore.setState(({ wineries = [], loadedAt }) => {
     const others = wineries.filter((other) => other.id !== id);
-    return { wineries: winery ? [winery, ...others] : others };
+    return { wineries: winery ? [winery, ...others] : others, loadedAt: loadedAt || Date.now() };
   });
 }

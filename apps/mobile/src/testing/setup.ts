@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { resetCalendar } from './calendar';
 import { resetDevice } from './device';
+import { resetPhotoLibrary } from './photo-library';
 import { guide } from './stand-in';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://guide.example.com';
@@ -58,6 +60,12 @@ jest.mock('expo-location', () => {
   };
 });
 
+jest.mock('expo-calendar', () => require('./calendar').calendarModule);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => require('./photo-library').fileSystemModule);
+jest.mock('expo-image-manipulator', () => require('./photo-library').manipulatorModule);
+jest.mock('expo-image-picker', () => require('./photo-library').pickerModule);
+
 // Jest lays nothing out, so the list is told that it has a phone's screen to fill.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = { x: 0, y: 0, width: 400, height: 900 };
@@ -75,5 +83,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   guide.reset();
   resetDevice();
+  resetCalendar();
+  resetPhotoLibrary();
   await AsyncStorage.clear();
 });

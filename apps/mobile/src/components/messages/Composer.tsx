@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { isUnreachable } from '@winery-guide/client';
 import { messageInputSchema } from '@winery-guide/schemas';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -13,6 +14,8 @@ import { RADIUS, space, useColors } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';
 import { editDraft, useDrafts } from '@/stores/drafts';
 
+const REFUSED = 'Not sent. Your message is kept here.';
+const UNCONFIRMED = 'This may not have arrived. Sending it again will not post it twice.';
 const bodySchema = messageInputSchema.shape.body;
 
 export function Composer({ threadId }: { threadId: string }): ReactElement {
@@ -52,11 +55,11 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
         placeholder="Write a message"
         value={body}
         error={fault}
-        readOnly={!online}
+        editable={online}
         contentStyle={styles.words}
         onChangeText={(text) => editDraft(threadId, { body: text })}
       />
-      {sending.isError && draft && <Problem>Not sent. Your message is kept here.</Problem>}
+      {sending.isError && draft && <Problem>{isUnreachable(sending.error) ? UNCONFIRMED : REFUSED}</Problem>}
       <View style={layout.inline}>
         <IconAction
           icon="image-plus"

@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { TextBox } from '@/components/form/TextBox';
-import { Action } from '@/components/ui/Action';
+import { Action, IconAction } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { GlyphName } from '@/components/ui/Glyph';
+import { layout } from '@/components/ui/Layout';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { isSearch, useSearch, type SearchFilters } from '@/hooks/search';
@@ -47,17 +48,21 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen tab title="Search">
       <View style={styles.controls}>
-        <TextBox
-          labelHidden
-          label="Search wineries"
-          placeholder="Winery, town, tag or wine"
-          value={text}
-          maxLength={100}
-          autoCorrect={false}
-          autoCapitalize="none"
-          returnKeyType="search"
-          onChangeText={setText}
-        />
+        <View style={layout.inline}>
+          <TextBox
+            labelHidden
+            label="Search wineries"
+            placeholder="Winery, town, tag or wine"
+            value={text}
+            maxLength={100}
+            autoCorrect={false}
+            autoCapitalize="none"
+            returnKeyType="search"
+            onChangeText={setText}
+            style={layout.fill}
+          />
+          {text !== '' && <IconAction icon="close" label="Clear the words" onPress={() => setText('')} />}
+        </View>
         <ChipRow>
           {FILTERS.map(({ name, ...chip }) => (
             <Chip

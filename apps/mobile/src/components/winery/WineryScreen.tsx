@@ -126,7 +126,7 @@ export function WineryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingTop: 0, paddingBottom: space.xl },
+  introduction: { paddingTop: space.sm, paddingBottom: space.xl },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });
