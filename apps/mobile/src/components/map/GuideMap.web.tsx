@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Glyph } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
@@ -16,7 +16,7 @@ import { useCamera } from './useCamera';
 export const mapAvailable: boolean = true;
 
 export function GuideMap(props: GuideMapProps): ReactElement {
-  const { land } = mapPalette(useTheme().dark);
+  const { land, minorName } = mapPalette(useTheme().dark);
   const online = useOnline();
   const [container, setContainer] = useState<HTMLDivElement | null>(null);
   const [engine, setEngine] = useState<Engine | 'failed'>();
@@ -46,6 +46,7 @@ export function GuideMap(props: GuideMapProps): ReactElement {
       onLayout={({ nativeEvent: { layout: box } }) => box.width > 0 && setSize(box)}
     >
       <div ref={setContainer} style={CONTAINER} hidden={engine === 'failed'} />
+      {!engine && <ActivityIndicator aria-label="Loading the map" color={minorName} style={layout.fill} />}
       {running && <Drawing {...props} engine={running} releaseCamera={releaseCamera} />}
       {engine === 'failed' &&
         (props.fallback ?? (
