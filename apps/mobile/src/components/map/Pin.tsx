@@ -105,8 +105,8 @@ export function Pin(props: PinProps): ReactElement {
 
 function Badge({ tone, beside, small }: { tone: OpeningTone; beside: number; small: boolean }): ReactElement {
   const colors = useColors();
-  const size = small ? BADGE_SIZE - 3 : BADGE_SIZE;
-  const reach = beside * 0.4;
+  const size = small || tone === 'open' ? BADGE_SIZE - 3 : BADGE_SIZE;
+  const reach = beside * 0.38;
   const fill = toneColor(tone, colors);
   return (
     <View

@@ -12,7 +12,7 @@ test('a fitted view holds every point, clear of its edges, and is no wider than 
   const middle = toPixel(center, zoom);
   const pixels = points.map((point) => toPixel(point, zoom));
   expect(Math.max(...pixels.map(({ x }) => Math.abs(x - middle.x)))).toBeLessThan(390 / 2 - 44);
-  expect(Math.max(...pixels.map(({ y }) => Math.abs(y - middle.y)))).toBeCloseTo(300 / 2 - 44);
+  expect(Math.max(...pixels.map(({ y }) => Math.abs(y - middle.y)))).toBeCloseTo(300 / 2 - 42);
 });
 
 test('one point, or several at one spot, is shown with its surroundings', () => {

@@ -5,7 +5,7 @@ const WORLD_SIZE = 512;
 const FURTHEST_LATITUDE = 85;
 const RADIANS = Math.PI / 180;
 /** Room for a pin at the edge of a fitted view, clear of the zoom buttons and the credit. */
-const FIT_PADDING = { x: 68, y: 44 };
+const FIT_PADDING = { x: 68, y: 42 };
 /** About 11 km across a phone, so that a lone pin has a town or a shore beside it. */
 export const CLOSEST_FIT = 11;
 export const CLOSEST_ZOOM = 17;

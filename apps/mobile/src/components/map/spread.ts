@@ -7,7 +7,7 @@ export const STOP_PITCH = { full: 32, compact: 24 };
 /** However crowded, a pin stays this close to its place. */
 export const FURTHEST_NUDGE = 30;
 /** A stop pushed this far makes them all compact. */
-const CROWDED_NUDGE = 15;
+const CROWDED_NUDGE = 11;
 const ROUNDS = 40;
 
 export interface Arrangement {
