@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { chip, fill } from './testing/console';
 import { button, expect, inspect, link, test, text, visit } from './testing/fixtures';
 
+test.use({ viewport: { width: 320, height: 640 } });
+
 test('one winery is found among thousands, and imported drafts are published at once', async ({
   page,
   guide,

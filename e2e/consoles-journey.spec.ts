@@ -86,7 +86,7 @@ test('from an empty guide, staff are invited and fill in a winery, and a visitor
     await fill(page, { 'First closed day': `Dec 24 ${NEXT_YEAR}` });
     await button(page, 'Last closed day: pick from a calendar').click();
     await inspect(page, 'hours-calendar');
-    await fill(page, { 'Last closed day': '26 dec' });
+    await page.getByTestId(`react-native-paper-dates-day-${NEXT_YEAR}-11-26`).click();
     await button(page, 'Done').click();
     await button(page, 'Add a season').click();
     await fill(page, { 'First day': 'Feb 29' });

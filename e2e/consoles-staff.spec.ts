@@ -3,6 +3,8 @@ import { chip, fill, saveForm } from './testing/console';
 import { box, button, expect, inspect, link, test, text, visit } from './testing/fixtures';
 import type { Guide } from './testing/server';
 
+test.use({ viewport: { width: 320, height: 640 } });
+
 const RIESLING = { name: 'Dry Riesling', type: 'white', abv: 12 } as const;
 const staffOf = (guide: Guide, { id }: { id: string }) => inviteStaff(guide.connect, guide.admin.api, [id]);
 
@@ -13,6 +15,7 @@ test('acceptance 3, publish a winery: it is seen in Explore, and at its geocoded
   const staff = await staffOf(guide, await draftWinery(guide.admin.api));
   await visit(page, '/', { as: staff });
   await expect(text(page, 'No wineries nearby yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Map' }).click();
   await button(page, 'Account').click();
   await link(page, 'Staff console').click();
   await button(page, 'New winery').click();
@@ -27,6 +30,9 @@ test('acceptance 3, publish a winery: it is seen in Explore, and at its geocoded
   await inspect(page, 'console-wineries');
   await button(page, 'Back').click();
   await button(page, 'Back').click();
+  // Screens that were loaded before show it with no reload.
+  await expect(button(page, /^Heron Bend/)).toBeAttached();
+  await page.getByRole('tab', { name: 'Explore' }).click();
   await expect(link(page, /Heron Bend/)).toContainText('Hammondsport');
 
   const guest = guide.connect(null);

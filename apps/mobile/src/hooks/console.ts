@@ -15,6 +15,7 @@ import type {
 } from '@winery-guide/schemas';
 import { api } from '@/lib/api';
 import { PERSONAL, queryClient } from '@/lib/query-client';
+import { useOnline } from '@/stores/connectivity';
 import { useSession } from '@/stores/session';
 
 // Drafts and hidden records are in these, so none of them is stored on the device.
@@ -35,7 +36,8 @@ export function useManagedWineries(filter: ManagedQuery): UseInfiniteQueryResult
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
+    // The last search's rows stay until the next one's come, unless those will not.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
   });
 }
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { RADIUS } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
 
 interface Props {
@@ -21,17 +23,23 @@ export function MonthCalendar({ date, earliest, onChange }: Props): ReactElement
   const { locale } = useReader();
   // Month and day names follow the locale; the buttons speak English like the rest of the app.
   registerTranslation(locale, en);
+  // It paints its heading in the colour of a raised dialog, which would show here as patches.
+  const theme = useTheme();
+  const { surface, elevation } = theme.colors;
+  const flat = { ...theme, colors: { ...theme.colors, elevation: { ...elevation, level3: surface } } };
   return (
-    <View style={styles.month}>
-      <Calendar
-        mode="single"
-        locale={locale}
-        date={date ? toDeviceDate(date) : undefined}
-        validRange={earliest ? { startDate: toDeviceDate(earliest) } : undefined}
-        onChange={({ date: picked }) => picked && onChange(fromDeviceDate(picked))}
-      />
+    <View style={[styles.month, { backgroundColor: surface }]}>
+      <ThemeProvider theme={flat}>
+        <Calendar
+          mode="single"
+          locale={locale}
+          date={date ? toDeviceDate(date) : undefined}
+          validRange={earliest ? { startDate: toDeviceDate(earliest) } : undefined}
+          onChange={({ date: picked }) => picked && onChange(fromDeviceDate(picked))}
+        />
+      </ThemeProvider>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ month: { height: 410 } });
+const styles = StyleSheet.create({ month: { height: 410, borderRadius: RADIUS, overflow: 'hidden' } });
