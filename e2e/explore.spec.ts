@@ -1,9 +1,24 @@
 import { WATKINS_GLEN, everyDay, publishWinery } from '@winery-guide/client/testing';
 import { writeFile } from 'node:fs/promises';
-import { box, button, expect, inspect, link, passAgeGate, readyForOffline, test, text, visit } from './testing/fixtures';
+import {
+  box,
+  button,
+  expect,
+  inspect,
+  link,
+  passAgeGate,
+  readyForOffline,
+  test,
+  text,
+  visit,
+} from './testing/fixtures';
 
 const SATURDAY = (time: string) => new Date(`2027-06-05T${time}:00-04:00`);
-const room = (open: string, close: string) => ({ name: 'Tasting room', hours: everyDay(open, close), feeCents: 1500 });
+const room = (open: string, close: string) => ({
+  name: 'Tasting room',
+  hours: everyDay(open, close),
+  feeCents: 1500,
+});
 const north = (km: number) => ({ lat: WATKINS_GLEN.lat + km / 111.2, lng: WATKINS_GLEN.lng });
 
 test('acceptance 1, age gate: someone of 19 is blocked with an explanation', async ({ page }) => {
@@ -18,11 +33,20 @@ test('acceptance 1, age gate: someone of 19 is blocked with an explanation', asy
   await inspect(page, 'age-blocked');
 });
 
-test('acceptance 2, empty start: "No wineries nearby yet", then the nearest town with one', async ({ page, guide }) => {
+test('acceptance 2, empty start: "No wineries nearby yet", then the nearest town with one', async ({
+  page,
+  guide,
+}) => {
   await visit(page);
   await expect(text(page, 'No wineries nearby yet')).toBeVisible();
 
-  await publishWinery(guide.admin.api, { name: 'Far Cellars', town: 'Napa', lat: 38.3, lng: -122.29, rooms: [room('10:00', '17:00')] });
+  await publishWinery(guide.admin.api, {
+    name: 'Far Cellars',
+    town: 'Napa',
+    lat: 38.3,
+    lng: -122.29,
+    rooms: [room('10:00', '17:00')],
+  });
   await page.clock.setFixedTime(SATURDAY('14:00'));
   await page.reload();
   await expect(button(page, /^Try Napa/)).toBeVisible();
@@ -31,7 +55,10 @@ test('acceptance 2, empty start: "No wineries nearby yet", then the nearest town
   await expect(link(page, 'Far Cellars')).toContainText('Open now · Closes at 5 PM PDT');
 });
 
-test('acceptance 4, overnight hours: 18:00–02:00 is "Open now" at 01:00, and closes on the minute', async ({ page, guide }) => {
+test('acceptance 4, overnight hours: 18:00–02:00 is "Open now" at 01:00, and closes on the minute', async ({
+  page,
+  guide,
+}) => {
   await publishWinery(guide.admin.api, { name: 'Night Cellars', rooms: [room('18:00', '02:00')] });
   await page.clock.install({ time: SATURDAY('01:00') });
   await visit(page);
@@ -57,7 +84,10 @@ test('with location denied it asks for a place, and remembers it', async ({ page
   await inspect(page, 'change-place');
 });
 
-test('the filters cover wineries beyond the first page, and only a rounded position is sent', async ({ page, guide }) => {
+test('the filters cover wineries beyond the first page, and only a rounded position is sent', async ({
+  page,
+  guide,
+}) => {
   const rows = Array.from({ length: 700 }, (_, index) => {
     const { lat, lng } = north(index / 10);
     return `Winery ${index},${lat},${lng},${index === 650 ? 'Mo-Su 18:00-23:00' : 'Mo-Su 10:00-17:00'}`;
@@ -67,7 +97,10 @@ test('the filters cover wineries beyond the first page, and only a rounded posit
   await expect.poll(async () => (await guide.admin.api.wineries.list()).items.length).toBe(50);
 
   const sent: string[] = [];
-  page.on('request', (request) => request.url().includes('lat=') && sent.push(new URL(request.url()).searchParams.get('lat')));
+  page.on(
+    'request',
+    (request) => request.url().includes('lat=') && sent.push(new URL(request.url()).searchParams.get('lat')),
+  );
   await page.clock.setFixedTime(SATURDAY('20:00'));
   await visit(page, '/', { at: { lat: 42.38449, lng: -76.87 } });
   await expect(text(page, '1 of 700 wineries open now')).toBeVisible();
@@ -86,7 +119,11 @@ test('the filters cover wineries beyond the first page, and only a rounded posit
   await inspect(page, 'explore');
 });
 
-test('acceptance 10, offline list: reopened with no network it shows the list, with right labels, and recovers', async ({ page, context, guide }) => {
+test('acceptance 10, offline list: reopened with no network it shows the list, with right labels, and recovers', async ({
+  page,
+  context,
+  guide,
+}) => {
   await publishWinery(guide.admin.api, { name: 'Glen Cellars', rooms: [room('10:00', '17:00')] });
   await page.clock.setFixedTime(SATURDAY('14:00'));
   await visit(page);

@@ -1,6 +1,17 @@
 import type { Page } from '@playwright/test';
 import { everyDay, inviteStaff, publishTrail, publishWinery } from '@winery-guide/client/testing';
-import { box, button, expect, inspect, link, passAgeGate, readyForOffline, test, text, visit } from './testing/fixtures';
+import {
+  box,
+  button,
+  expect,
+  inspect,
+  link,
+  passAgeGate,
+  readyForOffline,
+  test,
+  text,
+  visit,
+} from './testing/fixtures';
 import type { Guide } from './testing/server';
 
 const FRIDAY_NIGHT = new Date('2027-06-04T21:00:00-04:00');
@@ -25,31 +36,37 @@ async function publishWineries({ admin }: Guide, opens = ['10:00', '10:00', '12:
 }
 
 const pin = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^Stop ${name}`) });
+const candidate = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name });
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Visited ${name}` });
 const storedStops = async ({ admin }: Guide) =>
-  (await admin.api.trails.list()).items[0].stops.map(({ winery, offeringNote }) => `${winery.name}: ${offeringNote}`);
+  (await admin.api.trails.list()).items[0].stops.map(
+    ({ winery, offeringNote }) => `${winery.name}: ${offeringNote}`,
+  );
 
-test('an administrator builds a trail, reorders it by button and by dragging, and publishes it', async ({ page, guide }) => {
+test('an administrator builds a trail, reorders it by button and by dragging, and publishes it', async ({
+  page,
+  guide,
+}) => {
   await publishWineries(guide);
   await visit(page, '/admin/trails', { as: guide.admin });
   await button(page, 'New trail').click();
   await box(page, 'Name').fill('West Shore');
   await button(page, 'Add stops').click();
   await box(page, 'Find a winery').fill('cedar');
-  await button(page, /^Add Cedar/).click();
+  await candidate(page, 'Cedar').click();
   await box(page, 'Find a winery').fill('');
-  await expect(button(page, /^Add Birch/)).toContainText('from the last stop');
+  await expect(candidate(page, 'Birch')).toContainText('from the last stop');
   await inspect(page, 'trail-add-stops');
-  await button(page, /^Add Birch/).click();
-  await button(page, /^Add Alder/).click();
+  await candidate(page, 'Birch').click();
+  await candidate(page, 'Alder').click();
   await button(page, 'Done').click();
 
-  await button(page, 'Edit stop Alder Cellars').click();
+  await button(page, /^\d Alder Cellars/).click();
   await box(page, 'Offering note for Alder Cellars').fill('Start with the Riesling.');
   await button(page, 'Move Alder Cellars up').click();
   await expect(pin(page, '2, Alder')).toBeVisible();
   await inspect(page, 'trail-editor');
-  await button(page, 'Edit stop Alder Cellars').click();
+  await button(page, /^\d Alder Cellars/).click();
 
   const handle = page.getByTestId('Drag Cedar Cellars');
   await page.getByTestId('Drag Birch Cellars').hover();
@@ -69,10 +86,18 @@ test('an administrator builds a trail, reorders it by button and by dragging, an
   await button(page, 'Save').click();
   await expect(link(page, 'West Shore')).toContainText('Published · 3 stops');
   await inspect(page, 'admin-trails');
-  expect(await storedStops(guide)).toEqual(['Alder Cellars: Start with the Riesling.', 'Birch Cellars: ', 'Cedar Cellars: ']);
+  expect(await storedStops(guide)).toEqual([
+    'Alder Cellars: Start with the Riesling.',
+    'Birch Cellars: ',
+    'Cedar Cellars: ',
+  ]);
 });
 
-test('a visitor plans Saturday on Friday night, loses the network and finishes the trail', async ({ page, context, guide }) => {
+test('a visitor plans Saturday on Friday night, loses the network and finishes the trail', async ({
+  page,
+  context,
+  guide,
+}) => {
   await publishTrail(guide.admin.api, await publishWineries(guide), { name: 'West Shore' });
   await page.clock.setFixedTime(FRIDAY_NIGHT);
   await visit(page, '/trails');
@@ -101,7 +126,7 @@ test('a visitor plans Saturday on Friday night, loses the network and finishes t
   await page.reload();
   await expect(button(page, /^Next: Birch Cellars/)).toContainText('Open now · Closes at 5 PM');
   await page.evaluate(() => void (window.open = (url) => void (document.body.dataset.opened = String(url))));
-  await button(page, 'Directions to Birch Cellars').click();
+  await button(page, 'Go to Birch Cellars').click();
   await expect(page.locator('body')).toHaveAttribute('data-opened', /destination=42\.45\d*,-77\.19/);
   await inspect(page, 'trail-on-the-road');
 
@@ -114,7 +139,10 @@ test('a visitor plans Saturday on Friday night, loses the network and finishes t
   await expect(text(page, /That’s your day done/)).toBeVisible();
 });
 
-test('on a 35-stop trail a pin brings its row into view, and a row moves the map', async ({ page, guide }) => {
+test('on a 35-stop trail a pin brings its row into view, and a row moves the map', async ({
+  page,
+  guide,
+}) => {
   const trail = await publishTrail(guide.admin.api, await publishWineries(guide, Array(35).fill('10:00')));
   await visit(page, `/trails/${trail.id}`);
   await expect(pin(page, '30,')).toBeAttached();
@@ -133,7 +161,10 @@ test('on a 35-stop trail a pin brings its row into view, and a row moves the map
   await inspect(page, 'trail-wide');
 });
 
-test('a hidden stop is left out, kept through an edit, and returns in its place; a deleted one goes', async ({ page, guide }) => {
+test('a hidden stop is left out, kept through an edit, and returns in its place; a deleted one goes', async ({
+  page,
+  guide,
+}) => {
   const { api } = guide.admin;
   const [alder, birch, cedar] = await publishWineries(guide);
   const { id } = await publishTrail(api, [alder, birch, cedar]);
@@ -156,14 +187,20 @@ test('a hidden stop is left out, kept through an edit, and returns in its place;
   await expect(pin(page, '2, Cedar')).toBeVisible();
 });
 
-test("staff edit their own stop's note, which makes an open editor's save stale", async ({ page, browser, guide }) => {
+test("staff edit their own stop's note, which makes an open editor's save stale", async ({
+  page,
+  browser,
+  guide,
+}) => {
   const wineries = await publishWineries(guide);
   const { id } = await publishTrail(guide.admin.api, wineries, { name: 'West Shore' });
   await visit(page, `/admin/trails/${id}`, { as: guide.admin });
   await box(page, 'Description').fill('A quiet road.');
 
   const staffPage = await (await browser.newContext({ baseURL: guide.url })).newPage();
-  await visit(staffPage, `/manage/${wineries[1].id}/trails`, { as: await inviteStaff(guide.connect, guide.admin.api, [wineries[1].id]) });
+  await visit(staffPage, `/manage/${wineries[1].id}/trails`, {
+    as: await inviteStaff(guide.connect, guide.admin.api, [wineries[1].id]),
+  });
   await box(staffPage, 'West Shore').fill('Ask for the library wines.');
   await inspect(staffPage, 'trail-notes');
   await button(staffPage, 'Save').click();
@@ -181,7 +218,9 @@ test("staff edit their own stop's note, which makes an open editor's save stale"
 });
 
 test('a shared trail opens after the age gate', async ({ page, guide }) => {
-  const { id } = await publishTrail(guide.admin.api, await publishWineries(guide, ['10:00']), { name: 'One Stop' });
+  const { id } = await publishTrail(guide.admin.api, await publishWineries(guide, ['10:00']), {
+    name: 'One Stop',
+  });
   await page.goto(`/trails/${id}`);
   await passAgeGate(page);
   await expect(pin(page, '1, Alder')).toBeInViewport();

@@ -17,12 +17,7 @@ export function PlaceBar({ origin, onChange }: { origin: Origin; onChange(): voi
     origin.label ?? (search === 'denied' || search === 'unavailable' ? 'your last location' : 'you');
   return (
     <View>
-      <Tap
-        role="button"
-        aria-label={`Near ${place}. Change place`}
-        onPress={onChange}
-        style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
-      >
+      <Tap role="button" onPress={onChange} style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
         <Glyph name={origin.label ? 'map-marker' : 'crosshairs-gps'} color={colors.primary} />
         <Text variant="bodyLarge" style={layout.fill}>{`Near ${place}`}</Text>
         <Text variant="labelLarge" style={{ color: colors.primary }}>

@@ -8,7 +8,7 @@ import { Tap } from '@/components/ui/Tap';
 import type { NoticeAction } from '@/lib/notices';
 import { CARD_SHADOW, RADIUS, space, useColors } from '@/lib/theme';
 
-const ABOVE_TAB_BAR = 72;
+const ABOVE_TAB_BAR = 84;
 
 function Notice({
   text1,

@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GuideMap, mapAvailable } from '@/components/map/GuideMap';
+import { MapButtons } from '@/components/map/MapButtons';
 import type { GuideMapProps } from '@/components/map/types';
-import { Glyph } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
-import { Tap } from '@/components/ui/Tap';
-import { CARD_SHADOW, TARGET, WIDE_WINDOW, space, useColors } from '@/lib/theme';
+import { WIDE_WINDOW, space } from '@/lib/theme';
 
 const LIST_WIDTH = 440;
 
@@ -18,7 +17,6 @@ interface Props {
 
 /** A map above its list on a phone, and beside it in a wide window. With no map, the list stands alone. */
 export function MapAndList({ map, share = 0.36, children }: Props): ReactElement {
-  const colors = useColors();
   const { width, height } = useWindowDimensions();
   const [enlarged, setEnlarged] = useState(false);
   if (!mapAvailable) return <View style={[layout.fill, layout.readable]}>{children}</View>;
@@ -30,17 +28,16 @@ export function MapAndList({ map, share = 0.36, children }: Props): ReactElement
       <View style={{ flex: beside ? 1 : mapShare }}>
         <GuideMap {...map} style={layout.fill} />
         {!beside && (
-          <Tap
-            role="button"
-            aria-label={enlarged ? 'Make the map smaller' : 'Make the map larger'}
-            onPress={() => setEnlarged(!enlarged)}
-            style={[styles.resize, { backgroundColor: colors.surface }]}
-          >
-            <Glyph
-              name={enlarged ? 'arrow-collapse-vertical' : 'arrow-expand-vertical'}
-              color={colors.onSurface}
-            />
-          </Tap>
+          <MapButtons
+            style={styles.resize}
+            buttons={[
+              {
+                icon: enlarged ? 'arrow-collapse-vertical' : 'arrow-expand-vertical',
+                label: enlarged ? 'Make the map smaller' : 'Make the map larger',
+                onPress: () => setEnlarged(!enlarged),
+              },
+            ]}
+          />
         )}
       </View>
       <View style={beside ? { width: Math.min(LIST_WIDTH, width * 0.6) } : { flex: 1 - mapShare }}>
@@ -52,13 +49,5 @@ export function MapAndList({ map, share = 0.36, children }: Props): ReactElement
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row-reverse' },
-  resize: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: TARGET / 2,
-    boxShadow: CARD_SHADOW,
-  },
+  resize: { top: space.sm, left: space.sm },
 });

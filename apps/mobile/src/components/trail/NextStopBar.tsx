@@ -66,7 +66,7 @@ export function NextStopBar({ itinerary: { stops, next, day }, onShow, onPlan }:
         </Text>
         {!dayAhead && <OpeningLine winery={winery} />}
       </Tap>
-      <Action label="Go" emphasis="filled" {...directions} />
+      <Action label="Go" emphasis="filled" {...directions} spokenAs={`Go to ${winery.name}`} />
     </View>
   );
 }

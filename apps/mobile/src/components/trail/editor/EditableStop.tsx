@@ -44,13 +44,7 @@ export function EditableStop({
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
-        <Tap
-          role="button"
-          aria-label={`Edit stop ${name}`}
-          aria-expanded={expanded}
-          onPress={onToggle}
-          style={styles.summary}
-        >
+        <Tap role="button" aria-expanded={expanded} onPress={onToggle} style={styles.summary}>
           <StopNumber order={number} faded={!isVisible(stop)} />
           <View style={layout.fill}>
             <Text variant="titleMedium">{name}</Text>

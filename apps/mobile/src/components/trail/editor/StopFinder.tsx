@@ -64,7 +64,7 @@ export function StopFinder({ stops, onAdd, onClose }: Props): ReactElement {
               <Tap
                 key={winery.id}
                 role="button"
-                aria-label={dotted(`Add ${winery.name}`, winery.town)}
+                accessibilityHint="Adds it as the last stop"
                 disabled={full}
                 onPress={() => onAdd(draftStop(winery))}
                 style={[layout.inline, styles.candidate, { borderColor: colors.outlineVariant }]}
