@@ -2,6 +2,7 @@ import { DAY_MS } from '@winery-guide/rules';
 import { betterAuth, type Auth, type BetterAuthOptions } from 'better-auth';
 import { bearer } from 'better-auth/plugins/bearer';
 import type { Engine } from './migrations/columns';
+import { passwords } from './passwords';
 import type { Database } from './schema/tables';
 
 const SESSION_SECONDS = (90 * DAY_MS) / 1000;
@@ -9,7 +10,7 @@ const SESSION_SECONDS = (90 * DAY_MS) / 1000;
 const OPTIONS = {
   // Better Auth's own routes are not mounted, so it builds no links from this.
   baseURL: 'http://localhost',
-  emailAndPassword: { enabled: true },
+  emailAndPassword: { enabled: true, password: passwords },
   session: { expiresIn: SESSION_SECONDS },
   user: { additionalFields: { birthDate: { type: 'string', required: false } } },
   advanced: { ipAddress: { disableIpTracking: true } },

@@ -32,6 +32,13 @@ it('shows its own writes at once, and another server’s soon, under one sign-in
   await expect.poll(() => named(guide.guest, 'shared')).toEqual([]);
 });
 
+it('ends a session on every server at once', async () => {
+  const visitor = await guide.newVisitor();
+  await visitor.api.account.get();
+  await (await secondServer()).client(visitor.token).auth.logout();
+  await expect(visitor.api.account.get()).rejects.toMatchObject({ status: 401 });
+});
+
 it('holds the message limit, and posts a retry once, across two servers', async () => {
   const { id: wineryId } = await publishWinery(guide.admin);
   const visitor = await guide.newVisitor();

@@ -91,6 +91,14 @@ it('pages through exactly what a plain filter and sort give, whatever edits came
   });
 });
 
+it('gives a search’s matches nearest first at any distance, also when they are many', () => {
+  const all = Array.from({ length: 1200 }, (_, n) =>
+    summary({ id: `w${n}`, name: n % 2 ? 'Oak Hill' : 'Elm Hill', lat: n % 80, lng: n % 170 }),
+  );
+  const asked = { lat: 10, lng: 10, q: 'oak', limit: 250 };
+  expect(allPages(holding(...all), asked)).toEqual(byBruteForce(all, asked));
+});
+
 it('neither skips nor repeats when the winery at the cursor goes', () => {
   for (const from of [{}, { lat: 42, lng: -77 }]) {
     const wineries = holding(...[...'abcd'].map((id) => summary({ id })));

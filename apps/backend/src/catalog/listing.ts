@@ -2,39 +2,51 @@ import { passesFilters } from '@winery-guide/rules';
 import { LIMITS, type Point, type WineryQuery } from '@winery-guide/schemas';
 import { invalid } from '../refusal';
 import type { Entry } from './entry';
-import { byDistance, byName, cursorAfter, distanceCursor, indexAfter, nameCursor } from './ordering';
+import { byDistance, cursorAfter, distanceCursor, indexAfter, nameCursor } from './ordering';
 import { measure, type Hit } from './point-index';
 import type { PublishedWineries } from './published';
 
 const OPENING_BRACKET = '{"items":[';
 /** Room for a comma, the name `distanceKm` and the longest number. */
 const DISTANCE_BYTES = 48;
+/** Up to this many search matches, sorting them beats walking outwards until a page is full. */
+const FEW_MATCHES = 500;
 
-type Filter = ((entry: Entry) => boolean) | undefined;
+interface Narrowing {
+  matches?: ReadonlyMap<string, unknown>;
+  filter?: (entry: Entry) => boolean;
+}
 type Row = Entry | Hit<Entry>;
 
 function nearby(
   wineries: PublishedWineries,
   from: Point,
-  { q, cursor }: WineryQuery,
+  { cursor }: WineryQuery,
   count: number,
-  filter: Filter,
+  { matches, filter }: Narrowing,
 ): Row[] {
   const after = cursor ? distanceCursor(cursor) : undefined;
   const accepts = (hit: Hit<Entry>): boolean =>
     (!after || byDistance(hit, after) > 0) && (!filter || filter(hit.place));
-  if (!q) return wineries.points.nearest(from, count, LIMITS.nearbyKm, after || filter ? accepts : undefined);
-  const matches = wineries.matching(q).map((entry) => measure(from, entry));
-  return matches.filter(accepts).sort(byDistance).slice(0, count);
+  if (matches && matches.size <= FEW_MATCHES) {
+    const hits = Array.from(matches.keys(), (id) => measure(from, wineries.get(id)!));
+    return hits.filter(accepts).sort(byDistance).slice(0, count);
+  }
+  return wineries.points.nearest(
+    from,
+    count,
+    matches ? Infinity : LIMITS.nearbyKm,
+    after || filter ? accepts : undefined,
+  );
 }
 
 function alphabetical(
   wineries: PublishedWineries,
-  { q, cursor }: WineryQuery,
+  { cursor }: WineryQuery,
   count: number,
-  filter: Filter,
+  { filter }: Narrowing,
 ): Row[] {
-  const sorted = q ? wineries.matching(q).sort(byName) : wineries.inNameOrder();
+  const sorted = wineries.inNameOrder();
   const rows: Entry[] = [];
   let index = cursor ? indexAfter(sorted, nameCursor(cursor)) : 0;
   for (; index < sorted.length && rows.length < count; index++) {
@@ -42,6 +54,20 @@ function alphabetical(
     if (!filter || filter(entry)) rows.push(entry);
   }
   return rows;
+}
+
+function narrowingOf(
+  wineries: PublishedWineries,
+  query: WineryQuery,
+  now: number,
+  openAt: number,
+): Narrowing {
+  if (!query.q && !query.openNow && !query.hasFood && !query.eventsThisMonth) return {};
+  const matches = query.q ? wineries.matching(query.q) : undefined;
+  return {
+    matches,
+    filter: (entry) => (!matches || matches.has(entry.id)) && passesFilters(entry, query, now, openAt),
+  };
 }
 
 /** Copies each winery's ready bytes into one buffer; building this JSON afresh would be most of the cost. */
@@ -73,14 +99,13 @@ export function listWineries(wineries: PublishedWineries, query: WineryQuery, no
     throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither');
   }
   const openAt = at ? Date.parse(at) : now;
-  const filtered = query.openNow || query.hasFood || query.eventsThisMonth;
-  const filter: Filter = filtered ? (entry) => passesFilters(entry, query, now, openAt) : undefined;
+  const narrowing = narrowingOf(wineries, query, now, openAt);
 
   // One more than a page shows whether there is a next one.
   const rows =
     lat === undefined || lng === undefined
-      ? alphabetical(wineries, query, limit + 1, filter)
-      : nearby(wineries, { lat, lng }, query, limit + 1, filter);
+      ? alphabetical(wineries, query, limit + 1, narrowing)
+      : nearby(wineries, { lat, lng }, query, limit + 1, narrowing);
   const nextCursor = rows.length > limit ? cursorAfter(rows[limit - 1]!) : undefined;
   return pageJson(rows.slice(0, limit), nextCursor, now, openAt);
 }

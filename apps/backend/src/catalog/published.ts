@@ -30,8 +30,9 @@ export class PublishedWineries {
     return (this.sorted ??= [...this.entries.values()].sort(byName));
   }
 
-  matching(query: string): Entry[] {
-    return Array.from(this.words.find(query).keys(), (id) => this.entries.get(id)!);
+  /** The ids of the wineries that match a search. */
+  matching(query: string): ReadonlyMap<string, unknown> {
+    return this.words.find(query);
   }
 
   closestTo(point: Point): Hit<Entry> | undefined {

@@ -1,25 +1,29 @@
 import { isOfAge } from '@winery-guide/rules';
 import { LIMITS, type Registration, type Session, type UserProfile } from '@winery-guide/schemas';
-import { hashPassword } from 'better-auth/crypto';
+import type { OperandExpression } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { engineOf } from '../database/open';
 import { emptyJournal } from '../database/sqlite';
 import { stamp, write } from '../database/write';
-import { conflict, found, invalid, signInNeeded } from '../refusal';
+import { passwords } from '../passwords';
+import { conflict, found, invalid } from '../refusal';
 import type { Database, UserRow } from '../schema/tables';
 import type { Services } from '../services';
 
-export async function loadUser(db: Database, id: string): Promise<UserProfile> {
+export async function findUser(
+  db: Database,
+  userId: string | OperandExpression<string>,
+): Promise<UserProfile | undefined> {
   const rows = await db
     .selectFrom('user')
     .leftJoin('staff', 'staff.userId', 'user.id')
-    .select(['email', 'name', 'birthDate', 'role', 'createdAt', 'wineryId'])
-    .where('id', '=', id)
+    .select(['id', 'email', 'name', 'birthDate', 'role', 'createdAt', 'wineryId'])
+    .where('id', '=', userId)
     .orderBy('wineryId')
     .execute();
   const [user] = rows;
-  if (!user) throw signInNeeded();
-  const { email, name, birthDate, role, createdAt } = user;
+  if (!user) return undefined;
+  const { id, email, name, birthDate, role, createdAt } = user;
   const wineryIds = rows.flatMap(({ wineryId }) => wineryId ?? []);
   return {
     id,
@@ -30,6 +34,10 @@ export async function loadUser(db: Database, id: string): Promise<UserProfile> {
     wineryIds,
     createdAt: new Date(createdAt).toISOString(),
   };
+}
+
+export async function loadUser(db: Database, id: string): Promise<UserProfile> {
+  return found(await findUser(db, id), 'Account');
 }
 
 export function userWithEmail(db: Database, email: string): Promise<UserRow | undefined> {
@@ -71,7 +79,7 @@ export async function replacePassword(
   password: string,
   whose: (db: Database) => Promise<string>,
 ): Promise<void> {
-  const hash = await hashPassword(password);
+  const hash = await passwords.hash(password);
   await write(services, async ({ db }) => {
     const userId = await whose(db);
     for (const table of ['account', 'session', 'passwordResets'] as const) {
