@@ -1,7 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { PHONE, launchOptions } from './testing/chromium';
+import { PHONE, chromiumPath, launchOptions } from './testing/chromium';
+
+if (!chromiumPath)
+  console.log('Chromium was not found on PATH or in CHROMIUM, so the browser tests did not run.');
 
 export default defineConfig({
+  testMatch: chromiumPath ? '*.spec.ts' : ['package.spec.ts', 'prebuild.spec.ts'],
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const APP_ID = 'app.wineryguide.mobile';
+const APP_ID = process.env.APP_ID ?? 'app.wineryguide.mobile';
 const WINE = '#5D1D2E';
 const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -19,6 +19,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Only a build without an https server, which is one for development, may reach a local one in the clear.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !server },
+    },
     associatedDomains: server ? [`applinks:${server}`] : undefined,
   },
   android: {

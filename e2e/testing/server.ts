@@ -20,7 +20,7 @@ export async function freePort() {
 }
 
 /** The built server on a new, empty guide with one administrator. */
-export async function startGuide() {
+export async function startGuide(command = COMMAND) {
   const folder = await mkdtemp(join(tmpdir(), 'winery-guide-'));
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
@@ -28,13 +28,13 @@ export async function startGuide() {
 
   /** Runs `winery-guide` on this guide, and gives what it printed. */
   async function run(args: string[], input = '') {
-    const running = promisify(execFile)(COMMAND, args, { env, maxBuffer: 1e8 });
+    const running = promisify(execFile)(command, args, { env, maxBuffer: 1e8 });
     running.child.stdin?.end(input);
     return (await running).stdout;
   }
 
   await run(['admin', 'admin@example.com'], `${TEST_PASSWORD}\n`);
-  const server = spawn(COMMAND, ['serve'], { env, stdio: ['ignore', 'ignore', 'inherit'] });
+  const server = spawn(command, ['serve'], { env, stdio: ['ignore', 'ignore', 'inherit'] });
   const exited = once(server, 'exit');
   while (!(await fetch(`${url}/api/health`).catch(() => undefined))?.ok) {
     if (server.exitCode !== null) throw new Error('The server did not start. Run `npm run build` first.');
