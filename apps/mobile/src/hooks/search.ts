@@ -80,6 +80,7 @@ export function useSearch(text: string, filters: SearchFilters): SearchOutcome {
   }, [near, kept, far, origin, nearby.dataUpdatedAt, favourites.dataUpdatedAt, server.dataUpdatedAt]);
 
   const wineries = useMemo(() => {
+    if (!isSearch(q, filters)) return [];
     const favouriteIds = new Set(kept.wineries.map(({ id }) => id));
     return matching(candidates, q).filter(
       (winery) => (!filters.favourites || favouriteIds.has(winery.id)) && passesFilters(winery, filters, now),

@@ -1,18 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { WinerySummary } from '@winery-guide/schemas';
+import { SUGGESTED_TAGS, type WinerySummary } from '@winery-guide/schemas';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank, Waiting } from '@/components/ui/Blank';
 import { Fact, Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
-import type { SearchFilters, SearchOutcome } from '@/hooks/search';
+import { isSearch, type SearchFilters, type SearchOutcome } from '@/hooks/search';
 import { failureText } from '@/lib/notices';
 import { space } from '@/lib/theme';
 import { counted, dotted } from '@/lib/wording';
 import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';
 import { matchedWine } from './matches';
+
+const DRAWN_BEYOND_SCREEN = 100;
 
 function Result({ winery, text }: { winery: WinerySummary; text: string }): ReactElement {
   const wine = useMemo(() => matchedWine(winery, text), [winery, text]);
@@ -34,41 +36,59 @@ interface Props {
   outcome: SearchOutcome;
   text: string;
   filters: SearchFilters;
-  onStartOver(): void;
+  /** Starts over with these words and no filter. */
+  onSearch(words: string): void;
 }
 
-export function SearchResults({ outcome, text, filters, onStartOver }: Props): ReactElement {
-  const { wineries, waiting } = outcome;
+function NoRows({ outcome, text, filters, onSearch }: Props): ReactElement {
   const note = shortfall(outcome, useOnline());
-  const list = useRef<FlashListRef<WinerySummary>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
-
-  if (wineries.length === 0 && waiting) return <Waiting label="Searching" />;
-  if (wineries.length === 0) {
+  if (!isSearch(text, filters)) {
     return (
-      <Blank
-        icon="magnify-close"
-        title="No wineries match"
-        message={note ?? 'Try other words, or fewer filters.'}
-      >
-        <Action label="Clear the search" emphasis="tonal" onPress={onStartOver} />
+      <Blank icon="magnify" title="Find a new favourite" message="Type above, or start with one of these.">
+        {SUGGESTED_TAGS.map((tag) => (
+          <Action key={tag} label={tag} icon="tag-outline" emphasis="tonal" onPress={() => onSearch(tag)} />
+        ))}
       </Blank>
     );
   }
+  if (outcome.waiting) return <Waiting label="Searching" />;
+  return (
+    <Blank
+      icon="magnify-close"
+      title="No wineries match"
+      message={note ?? 'Try other words, or fewer filters.'}
+    >
+      <Action label="Clear the search" emphasis="tonal" onPress={() => onSearch('')} />
+    </Blank>
+  );
+}
+
+/** The list stays mounted and draws little beyond the screen, since new rows are most of a keystroke's cost. */
+export function SearchResults(props: Props): ReactElement {
+  const { outcome, text, filters } = props;
+  const { wineries, waiting } = outcome;
+  const note = shortfall(outcome, useOnline());
+  const count = dotted(counted(wineries.length, 'winery', 'wineries'), waiting && 'looking farther…');
+  const list = useRef<FlashListRef<WinerySummary>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
   return (
     <FlashList
       ref={list}
       data={wineries}
+      drawDistance={DRAWN_BEYOND_SCREEN}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Result winery={item} text={text} />}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={<NoRows {...props} />}
       ListHeaderComponent={
-        <Muted role="status" style={styles.note}>
-          {dotted(counted(wineries.length, 'winery', 'wineries'), waiting && 'looking farther…')}
-        </Muted>
+        wineries.length > 0 ? (
+          <Muted role="status" style={styles.note}>
+            {count}
+          </Muted>
+        ) : null
       }
-      ListFooterComponent={note ? <Muted style={styles.note}>{note}</Muted> : null}
+      ListFooterComponent={wineries.length > 0 && note ? <Muted style={styles.note}>{note}</Muted> : null}
     />
   );
 }

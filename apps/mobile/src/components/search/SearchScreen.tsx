@@ -1,16 +1,14 @@
-import { SUGGESTED_TAGS } from '@winery-guide/schemas';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { TextBox } from '@/components/form/TextBox';
-import { Action, IconAction } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { IconAction } from '@/components/ui/Action';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { isSearch, useSearch, type SearchFilters } from '@/hooks/search';
+import { useSearch, type SearchFilters } from '@/hooks/search';
 import { space } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';
 import { SearchResults } from './SearchResults';
@@ -27,24 +25,12 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({});
   const outcome = useSearch(text, filters);
-  const startOver = (): void => {
-    setText('');
+  const search = (words: string): void => {
+    setText(words);
     setFilters({});
   };
 
-  const body = isSearch(text, filters) ? (
-    <SearchResults outcome={outcome} text={text} filters={filters} onStartOver={startOver} />
-  ) : (
-    <Blank
-      icon="magnify"
-      title="Find a new favourite"
-      message="Search by winery, town, tag or wine, or start with one of these."
-    >
-      {SUGGESTED_TAGS.map((tag) => (
-        <Action key={tag} label={tag} icon="tag-outline" emphasis="tonal" onPress={() => setText(tag)} />
-      ))}
-    </Blank>
-  );
+  const body = <SearchResults outcome={outcome} text={text} filters={filters} onSearch={search} />;
   return (
     <Screen tab title="Search">
       <View style={styles.controls}>
