@@ -50,7 +50,7 @@ export function openingLabel(
 
   const headline = `Open ${tense}`;
   if (changesAt === null) return { tone: state, headline, detail: 'Open 24 hours' };
-  const lastHour = changesAt - at < HOUR_MS;
+  const lastHour = changesAt - at <= HOUR_MS;
   const detail =
     lastHour && tense === 'now'
       ? `Closes in ${Math.ceil((changesAt - at) / MINUTE_MS)} min`

@@ -1,12 +1,11 @@
-import { MINUTE_MS } from '@winery-guide/rules';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/ui/Action';
 import { Blank, Waiting } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { useFollowedDevice } from '@/hooks/followed-device';
 import { useNearby } from '@/hooks/nearby';
 import { space } from '@/lib/theme';
 import { followDevice, usePlace } from '@/stores/place';
@@ -15,20 +14,6 @@ import { NothingNearby } from './NothingNearby';
 import { OpenFilter, type OpenChoice } from './OpenFilter';
 import { PlaceBar } from './PlaceBar';
 import { PlaceForm } from './PlaceForm';
-
-/** Takes a position on arriving, on returning to the app, and every two minutes while it is in view. */
-function keepFollowingDevice(): () => void {
-  const follow = (): void => {
-    if (AppState.currentState !== 'background') followDevice();
-  };
-  follow();
-  const timer = setInterval(follow, 2 * MINUTE_MS);
-  const returns = AppState.addEventListener('change', follow);
-  return () => {
-    clearInterval(timer);
-    returns?.remove();
-  };
-}
 
 function NoPlaceYet(): ReactElement {
   const waiting = usePlace(({ search }) => search === 'idle' || search === 'locating');
@@ -52,7 +37,7 @@ export function ExploreScreen(): ReactElement {
   const query = useNearby(origin);
   const [choice, setChoice] = useState<OpenChoice>('any');
   const [changingPlace, setChangingPlace] = useState(false);
-  useFocusEffect(useCallback(() => keepFollowingDevice(), []));
+  useFollowedDevice();
 
   const changePlace = (): void => setChangingPlace(true);
   const stopChangingPlace = (): void => setChangingPlace(false);

@@ -9,6 +9,7 @@ import type { MapMarker } from './types';
 const SELECTED_SIZE = 42;
 const HALO_SIZE = 60;
 const BADGE_SIZE = 15;
+const DOT_SIZE = 10;
 
 /** Each tone has a sign of its own, so that colour is never the only difference. */
 const SIGNS: Record<OpeningTone, GlyphName> = {
@@ -47,15 +48,16 @@ function paintOf({ kind, tone, done, muted }: MapMarker, colors: Colors): Paint 
   return { fill: colors.primary, ink: colors.onPrimary, ring: colors.surface };
 }
 
-function sizeOf({ marker: { kind, text = '', muted }, selected, compact }: PinProps): number {
+function sizeOf({ marker: { kind, text = '', muted, dot }, selected, compact }: PinProps): number {
   if (kind === 'cluster') return Math.min(TARGET, 27 + 4 * text.length);
   if (selected) return SELECTED_SIZE;
+  if (dot) return DOT_SIZE;
   return kind === 'stop' && (compact || muted) ? STOP_PITCH.compact - 1 : STOP_PITCH.full - 2;
 }
 
 /** A pin covers those north of it, which keeps the badge on its shoulder in view. */
 export function layerOf({ marker, selected }: PinProps): number {
-  const tier = selected ? 3 : marker.muted ? 1 : 2;
+  const tier = selected ? 3 : marker.muted || marker.dot ? 1 : 2;
   return Math.round((tier * 180 - marker.lat) * 10_000);
 }
 
@@ -68,9 +70,10 @@ export function Pin(props: PinProps): ReactElement {
   const halo = selected ? HALO_SIZE : kind === 'cluster' ? size + 10 : 0;
   const { fill, ink, ring } = paintOf(marker, colors);
   const small = compact && !selected;
+  const bare = marker.dot && !selected;
   // In a crowd, only the stops that need care carry a badge.
   const quiet = tone === undefined || tone === 'unknown' || (small && tone === 'open');
-  const badged = kind === 'stop' && !done && !muted && !quiet;
+  const badged = kind === 'stop' && !done && !muted && !quiet && !bare;
   const fontSize = kind === 'cluster' ? 14 - Math.max(0, (text?.length ?? 0) - 2) : size * 0.47;
 
   return (
@@ -86,7 +89,7 @@ export function Pin(props: PinProps): ReactElement {
           { backgroundColor: fill, borderColor: ring },
         ]}
       >
-        {text !== undefined && !done ? (
+        {bare ? null : text !== undefined && !done ? (
           <Text allowFontScaling={false} style={[styles.text, { color: ink, fontSize }]}>
             {text}
           </Text>

@@ -29,11 +29,19 @@ test('stops at one spot each show their number, and the line goes through them i
   expect(line).toEqual(markers.map(({ lat, lng }) => ({ lat, lng })));
 });
 
-test('a crowd turns compact, and no stop strays far from its place', () => {
-  const crowd = stops(100, 0.001);
+test('a small crowd turns compact, and no stop strays far from its place', () => {
+  const crowd = stops(6, 0.001);
   const { markers, compact } = spreadStops(crowd, [], ZOOM);
   expect(compact).toBe(true);
   markers.forEach((marker, index) => expect(apart(marker, crowd[index])).toBeLessThan(FURTHEST_NUDGE + 0.01));
+});
+
+test('a large crowd keeps its shape: the ends are numbered, and stops with no room are dots', () => {
+  const crowd = stops(100, 0.001);
+  const { markers, line } = spreadStops(crowd, crowd, ZOOM);
+  expect(markers).toMatchObject(crowd);
+  expect(line).toEqual(crowd);
+  expect(markers.filter(({ dot }) => !dot).map(({ id }) => id)).toEqual(['0', '17', '34', '51', '68', '99']);
 });
 
 test('a winery and a pin that can be dragged are never moved', () => {

@@ -8,6 +8,8 @@ export const STOP_PITCH = { full: 32, compact: 24 };
 export const FURTHEST_NUDGE = 30;
 /** A stop pushed this far makes them all compact. */
 const CROWDED_NUDGE = 11;
+/** Pushing more stops than this so far would lose the trail's shape. */
+const MOST_DISPLACED = 6;
 const ROUNDS = 40;
 
 export interface Arrangement {
@@ -38,6 +40,19 @@ function nudgeApart(places: readonly Pixel[], pitch: number): Pixel[] {
   return pins;
 }
 
+/** The stops whose numbers have no room, when the two ends and then the earlier stops keep theirs. */
+function crowdedOut(stops: readonly MapMarker[], places: readonly Pixel[]): Set<MapMarker> {
+  const numbered: Pixel[] = [];
+  const dots = new Set<MapMarker>();
+  for (const index of new Set([0, stops.length - 1, ...stops.keys()])) {
+    const { x, y } = places[index]!;
+    if (numbered.some((other) => Math.hypot(other.x - x, other.y - y) < STOP_PITCH.full))
+      dots.add(stops[index]!);
+    else numbered.push({ x, y });
+  }
+  return dots;
+}
+
 /** Moves stops that would cover each other just far enough to show every number. The line follows them. */
 export function spreadStops(
   markers: readonly MapMarker[],
@@ -52,6 +67,10 @@ export function spreadStops(
   const roomy = nudgeApart(places, STOP_PITCH.full);
   const compact = roomy.some((pin, index) => shift(pin, index) > CROWDED_NUDGE);
   const pins = compact ? nudgeApart(places, STOP_PITCH.compact) : roomy;
+  if (pins.filter((pin, index) => shift(pin, index) > CROWDED_NUDGE).length > MOST_DISPLACED) {
+    const dots = crowdedOut(stops, places);
+    return { compact, line, markers: markers.map((marker) => ({ ...marker, dot: dots.has(marker) })) };
+  }
   const drawnAt = new Map(
     stops.flatMap((stop, index) =>
       shift(pins[index]!, index) > 0.01 ? [[stop, toPoint(pins[index]!, zoom)]] : [],

@@ -18,6 +18,8 @@ export interface MapMarker extends Point {
   done?: boolean;
   /** A stop that is hidden or left out of the plan. */
   muted?: boolean;
+  /** Set by the map on a stop that has no room for its number at this zoom. */
+  dot?: boolean;
   draggable?: boolean;
 }
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { everyDay, publishTrail, publishWinery } from '@winery-guide/client/testing';
-import * as Linking from 'expo-linking';
-import { Platform, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { launch, pass, press, setNetwork } from '@/testing/app';
 import { googleMap, showMap } from '@/testing/google-map';
 import { signInAdmin } from '@/testing/stand-in';
@@ -9,7 +8,7 @@ import { signInAdmin } from '@/testing/stand-in';
 jest.mock('expo-constants', () => require('@/testing/google-map').withMapsKeys());
 
 const HOURS = { Alder: ['10:00', '17:00'], Birch: ['10:00', '15:45'], Cedar: ['15:00', '20:00'] };
-const stop = (name) => screen.getByRole('button', { name: new RegExp(`^\\d ?${name} Cellars`) });
+const stop = (name) => screen.getByRole('button', { name: `${name} Cellars` });
 const pins = () => screen.getAllByTestId('google-marker').map(({ props }) => props.accessibilityLabel);
 
 async function publish() {

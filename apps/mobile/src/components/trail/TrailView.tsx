@@ -14,6 +14,7 @@ import type { GuideMapHandle, MapMarker } from '@/components/map/types';
 import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
+import { useFollowedDevice } from '@/hooks/followed-device';
 import { hapticTick } from '@/lib/device/haptics';
 import { space } from '@/lib/theme';
 import { useNow, useReader } from '@/stores/clock';
@@ -60,6 +61,8 @@ export function TrailView({ trail }: { trail: TrailListing }): ReactElement {
   const now = useNow();
   const reader = useReader();
   const origin = useOrigin();
+  // Someone who came by a shared link is not asked for their position.
+  useFollowedDevice(origin !== null);
   const progress = useProgress(trail.id);
   const map = useRef<GuideMapHandle>(null);
   const list = useRef<FlashListRef<ItineraryStop>>(null);

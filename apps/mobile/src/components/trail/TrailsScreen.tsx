@@ -12,6 +12,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Fact, Muted, Name } from '@/components/ui/Words';
+import { useFollowedDevice } from '@/hooks/followed-device';
 import { usePullToRefresh } from '@/hooks/pull-to-refresh';
 import { useTrails } from '@/hooks/trails';
 import { space, useColors } from '@/lib/theme';
@@ -55,6 +56,7 @@ function TrailCard({ trail, origin }: { trail: TrailListing; origin: Point | nul
 export function TrailsScreen(): ReactElement {
   const query = useTrails();
   const origin = useOrigin();
+  useFollowedDevice();
   const pull = usePullToRefresh(query.refetch);
   const trails = useMemo(
     () =>

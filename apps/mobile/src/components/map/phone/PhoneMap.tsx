@@ -107,7 +107,7 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
             <PhoneMarker
               key={id}
               at={marker}
-              look={[dark, tone, text, done, muted, compact, pin.selected].join()}
+              look={[dark, tone, text, done, muted, marker.dot, compact, pin.selected].join()}
               accessibilityLabel={marker.label}
               zIndex={layerOf(pin)}
               draggable={marker.draggable}

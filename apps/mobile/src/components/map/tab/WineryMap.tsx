@@ -5,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { WineryPin } from '@/hooks/pins';
 import { space } from '@/lib/theme';
 import { useNow, useReader } from '@/stores/clock';
+import { useFollowedDevice } from '@/hooks/followed-device';
 import { useOrigin } from '@/stores/place';
 import { indexPins } from '../clusters';
 import { GuideMap } from '../GuideMap';
@@ -24,6 +25,7 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
   const now = useNow();
   const reader = useReader();
   const origin = useOrigin();
+  useFollowedDevice(origin !== null);
   const floating = useFloating();
   const map = useRef<GuideMapHandle>(null);
   const [view, setView] = useState<MapViewport>();

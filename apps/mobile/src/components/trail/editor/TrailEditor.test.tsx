@@ -3,6 +3,14 @@ import { publishTrail, publishWinery } from '@winery-guide/client/testing';
 import { launch, press, type } from '@/testing/app';
 import { signInAdmin } from '@/testing/stand-in';
 
+// Reanimated's Jest mock cannot run the sortable list, so dragging is tested in Chromium.
+jest.mock('react-native-sortables', () => {
+  const { View } = require('react-native');
+  const Grid = ({ data, renderItem }) =>
+    data.map((item, index) => <View key={item.id}>{renderItem({ item, index })}</View>);
+  return { Grid, Handle: View };
+});
+
 test('stops are added, moved, noted and removed, a hidden one too, with no map', async () => {
   const admin = await signInAdmin();
   const wineries = [];
