@@ -2,6 +2,7 @@ packages:
   - apps/*
   - packages/*
   - e2e
+  - bench
 
 catalog:
   '@types/node': ^20.19.43

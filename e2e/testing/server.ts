@@ -9,7 +9,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-const COMMAND = join(import.meta.dirname, '../../bin/winery-guide');
+export const COMMAND = join(import.meta.dirname, '../../bin/winery-guide');
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -19,9 +19,10 @@ export async function freePort() {
   return port;
 }
 
-/** The built server on a new, empty guide with one administrator. */
-export async function startGuide(command = COMMAND) {
+/** The built server on a new guide with one administrator, empty unless `fill` puts a database in its folder. */
+export async function startGuide(command = COMMAND, fill?: (folder: string) => Promise<void>) {
   const folder = await mkdtemp(join(tmpdir(), 'winery-guide-'));
+  await fill?.(folder);
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const env = { PATH: process.env.PATH, DATA_DIR: folder, PORT: String(port) };

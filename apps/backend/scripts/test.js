@@ -1,29 +1,7 @@
 // Runs the suite on SQLite, then on a throwaway PostgreSQL cluster where PostgreSQL is installed.
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
-
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
-
-function findPostgres() {
-  const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  const folders = [
-    ...process.env.PATH.split(delimiter),
-    ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-  ];
-  return folders.find((folder) => ['initdb', 'postgres'].every((name) => existsSync(join(folder, name))));
-}
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
+import { findPostgres, withThrowawayCluster } from './postgres.js';
 
 async function passesOn(name, url) {
   console.log(`\nBackend tests on ${name}`);
@@ -35,36 +13,14 @@ async function passesOn(name, url) {
   return code === 0;
 }
 
-async function passesOnThrowawayCluster(binaries) {
-  const folder = mkdtempSync(join(tmpdir(), 'winery-guide-postgres-'));
-  // PostgreSQL refuses to run as root.
-  const postgresId = (flag) => Number(execFileSync('id', [flag, 'postgres']));
-  const owner = process.getuid?.() === 0 ? { uid: postgresId('-u'), gid: postgresId('-g') } : undefined;
-  if (owner) chownSync(folder, owner.uid, owner.gid);
-  const run = (name, ...args) =>
-    execFileSync(join(binaries, name), ['-D', join(folder, 'data'), ...args], { ...owner, cwd: folder });
-
-  const port = await freePort();
-  // Ctrl-C reaches Vitest too. This process stays to stop the cluster.
-  process.on('SIGINT', () => {});
-  try {
-    run('initdb', '--username=guide', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
-    const options = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off -c max_connections=400`;
-    run('pg_ctl', 'start', '--wait', '--log=postgres.log', `--options=${options}`);
-    try {
-      return await passesOn('PostgreSQL', `postgres://guide@127.0.0.1:${port}/postgres`);
-    } finally {
-      run('pg_ctl', 'stop', '--mode=immediate');
-    }
-  } finally {
-    rmSync(folder, { recursive: true, force: true });
-  }
-}
-
 async function passesOnPostgres() {
   if (process.env.TEST_DATABASE_URL) return passesOn('PostgreSQL', process.env.TEST_DATABASE_URL);
   const binaries = findPostgres();
-  if (binaries) return passesOnThrowawayCluster(binaries);
+  if (binaries) {
+    // Ctrl-C reaches Vitest too. This process stays to stop the cluster.
+    process.on('SIGINT', () => {});
+    return withThrowawayCluster(binaries, (url) => passesOn('PostgreSQL', url), ['max_connections=400']);
+  }
   console.log('PostgreSQL is not installed, so the backend tests ran on SQLite only.');
   return true;
 }
