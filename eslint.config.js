@@ -34,7 +34,13 @@ export default defineConfig(
     ignores: TESTS,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
-  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: TESTS,
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
   {
     files: ['apps/mobile/src/**/*.tsx'],
     plugins: { 'react-native-a11y': accessibility },

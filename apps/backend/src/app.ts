@@ -39,7 +39,7 @@ export function createApp(services: Services): OpenAPIHono {
   addReference(app);
 
   // Not a wildcard route, which every API call would then have to be matched against too.
-  const web = webApp(services.settings.WEB_DIR);
+  const web = webApp(services.settings);
   app.notFound((context) =>
     /^\/api(\/|$)/.test(context.req.path)
       ? jsonReply(context, { message: 'No such call. /api/docs lists them all.' }, 404)

@@ -91,3 +91,16 @@ it('serves the API reference from this server alone', async () => {
   );
   expect((await get(source)).text).toContain('createApiReference');
 });
+
+it('serves the files that let shared links open the phone app, once the operator adds them', async () => {
+  const path = '/.well-known/apple-app-site-association';
+  expect(await get(path)).toMatchObject({ status: 404 });
+  const file = join(guide.services.settings.DATA_DIR, 'well-known/apple-app-site-association');
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, '{"applinks":{}}');
+  expect(await get(path)).toMatchObject({
+    status: 200,
+    text: '{"applinks":{}}',
+    'content-type': 'application/json',
+  });
+});
