@@ -1,5 +1,6 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { TINY_JPEG } from '@winery-guide/client/testing';
-import { press } from '@/testing/app';
+import { pass, press } from '@/testing/app';
 import { openConsole } from '@/testing/console';
 
 jest.mock('@/lib/device/photo', () => ({
@@ -20,7 +21,9 @@ test('photos are added, reordered and deleted, and undo nobody’s edit of the p
   await press('Show first: photo 2');
   expect((await stored()).photoIds).toEqual([mine, theirs]);
   await press('Delete photo 1');
-  await press('Delete');
+  fireEvent.press(within(screen.getByLabelText('Delete photo 1?')).getByText('Delete'));
+  await pass();
+  await pass();
   expect(await stored()).toMatchObject({
     name: 'Renamed',
     phone: '555 0100',

@@ -9,7 +9,7 @@ import { Tap } from '@/components/ui/Tap';
 import { RADIUS, space, useColors } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
 import { DaySheet } from './DaySheet';
-import { MONDAY_FIRST, dayOf } from './describe-week';
+import { MONDAY_FIRST, dayOf, hasNoHours } from './describe-week';
 import { HoursText } from './HoursText';
 
 interface Props {
@@ -42,7 +42,7 @@ export function WeekEditor({ label, week, onChange }: Props): ReactElement {
       {editing !== undefined && (
         <DaySheet
           hours={dayOf(week, editing)}
-          startOpen={week.every(({ open, byAppointment }) => !open && !byAppointment)}
+          startOpen={hasNoHours(week)}
           onDone={(days) => {
             setEditing(undefined);
             onChange(week.map((old) => days.find(({ day }) => day === old.day) ?? old));

@@ -9,6 +9,10 @@ export function dayOf(week: DayHours[], day: number): DayHours {
   return week.find((entry) => entry.day === day) ?? { day };
 }
 
+export function hasNoHours(week: DayHours[]): boolean {
+  return week.every(({ open, byAppointment }) => !open && !byAppointment);
+}
+
 /** A week in few lines, with neighbouring days of the same hours joined: "Mon – Fri: 10 AM – 5 PM". */
 export function describeWeek(week: DayHours[], reader: Reader): string {
   const runs: { from: string; to: string; hours: string }[] = [];

@@ -146,6 +146,11 @@ test('closed dates go in and out by range, and history makes room but for yester
   expect((await stored()).closedDates).toEqual(['2027-06-04', '2027-06-05', '2027-06-06', '2027-06-07']);
 });
 
+test('a room with no hours is not listed as closed', async () => {
+  await openConsole({ rooms: [{ name: 'Barn', hours: BARN.hours.map(({ day }) => ({ day })) }] }, '/rooms');
+  expect(screen.getByText('No usual hours')).toBeOnTheScreen();
+});
+
 test('the preview counts the other rooms, as visitors’ label does', async () => {
   await openConsole({ rooms: [BARN] }, '/rooms/new');
   expect(preview()).toHaveTextContent(/This room:.*Hours not listed.*Visitors see:.*Open now/);

@@ -10,7 +10,7 @@ import {
 import type { Section, SectionRecord, WineryDetail } from '@winery-guide/schemas';
 import type { ReactNode } from 'react';
 import { confirmHours } from '@/components/hours/confirm-hours';
-import { describeWeek, spanOf } from '@/components/hours/describe-week';
+import { describeWeek, hasNoHours, spanOf } from '@/components/hours/describe-week';
 import { HoursPreview } from '@/components/hours/HoursPreview';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { describeEventTime, describeWine, wineKindNames } from '@/components/winery/describe';
@@ -61,7 +61,7 @@ export const sectionGuides: { [S in Section]: SectionGuide<S> } = {
     icon: 'clock-outline',
     invitation: 'Its hours tell visitors when you are open.',
     summary: ({ hours, seasons }, { reader }) =>
-      describeWeek(hours, reader) +
+      (hasNoHours(hours) ? 'No usual hours' : describeWeek(hours, reader)) +
       (seasons?.length ? `\n${counted(seasons.length, 'season')} with other hours` : ''),
     blank: ({ winery }) => ({
       name: winery.rooms.length === 0 ? 'Tasting room' : '',
