@@ -16,6 +16,7 @@ interface Narrowing {
   matches?: ReadonlyMap<string, unknown>;
   filter?: (entry: Entry) => boolean;
 }
+type Allocate = (leastBytes: number) => Buffer;
 type Row = Entry | Hit<Entry>;
 
 function nearby(
@@ -71,14 +72,20 @@ function narrowingOf(
 }
 
 /** Copies each winery's ready bytes into one buffer; building this JSON afresh would be most of the cost. */
-function pageJson(rows: Row[], nextCursor: string | undefined, now: number, openAt: number): Buffer {
+function pageJson(
+  rows: Row[],
+  nextCursor: string | undefined,
+  now: number,
+  openAt: number,
+  allocate: Allocate,
+): Buffer {
   const parts = rows.map((row) => {
     const [entry, km] = 'km' in row ? [row.place, row.km] : [row, null];
     return { start: entry.listingStart(now), km, end: entry.hours.listingEnd(openAt) };
   });
   const closing = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
   const room = parts.reduce((sum, { start, end }) => sum + start.length + DISTANCE_BYTES + end.length, 0);
-  const page = Buffer.allocUnsafe(OPENING_BRACKET.length + room + closing.length);
+  const page = allocate(OPENING_BRACKET.length + room + closing.length);
 
   let size = page.write(OPENING_BRACKET, 'latin1');
   for (const { start, km, end } of parts) {
@@ -93,7 +100,12 @@ function pageJson(rows: Row[], nextCursor: string | undefined, now: number, open
 }
 
 /** The answer to `GET /wineries`, as JSON. */
-export function listWineries(wineries: PublishedWineries, query: WineryQuery, now: number): Buffer {
+export function listWineries(
+  wineries: PublishedWineries,
+  query: WineryQuery,
+  now: number,
+  allocate: Allocate = Buffer.allocUnsafe,
+): Buffer {
   const { lat, lng, at, limit = LIMITS.pageSize } = query;
   if ((lat === undefined) !== (lng === undefined)) {
     throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither');
@@ -107,5 +119,5 @@ export function listWineries(wineries: PublishedWineries, query: WineryQuery, no
       ? alphabetical(wineries, query, limit + 1, narrowing)
       : nearby(wineries, { lat, lng }, query, limit + 1, narrowing);
   const nextCursor = rows.length > limit ? cursorAfter(rows[limit - 1]!) : undefined;
-  return pageJson(rows.slice(0, limit), nextCursor, now, openAt);
+  return pageJson(rows.slice(0, limit), nextCursor, now, openAt, allocate);
 }

@@ -9,6 +9,7 @@ import {
 import { listWineries } from '../catalog/listing';
 import { changeStatus, createWinery, deleteWinery, updateWinery } from '../controllers/wineries';
 import { getWinery } from '../controllers/winery-content';
+import { borrowBuffer } from '../middleware/reply-buffers';
 import type { Routes } from './route';
 
 const STATUS_ROUTES = [
@@ -27,7 +28,8 @@ export const wineryRoutes: Routes = (route, services) => {
       query: wineryQuerySchema,
       returns: pageOf(wineryListingSchema),
     },
-    ({ query }) => listWineries(services.catalog.current(), query, Date.now()),
+    ({ query, context }) =>
+      listWineries(services.catalog.current(), query, Date.now(), (size) => borrowBuffer(context, size)),
   );
 
   route(
