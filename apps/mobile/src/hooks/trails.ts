@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { ApiError } from '@winery-guide/client';
 import { summarize, visibleTrails } from '@winery-guide/rules';
-import type { TrailListing } from '@winery-guide/schemas';
+import type { TrailListing, WinerySummary } from '@winery-guide/schemas';
 import { useMemo } from 'react';
 import type { Loadable } from '@/components/ui/Loaded';
 import { api } from '@/lib/api';
@@ -25,23 +25,25 @@ async function loadTrail(id: string): Promise<TrailListing> {
   };
 }
 
-/** Takes hours from the nearby list where it is newer: a closure seen at breakfast holds on last night's trail. */
-function useFreshestHours(trails: TrailListing[] | undefined, updatedAt: number): TrailListing[] | undefined {
+/** The nearby list, where it is newer: a closure seen at breakfast must hold on last night's trail. */
+function useNewerWineries(updatedAt: number): WinerySummary[] | undefined {
   const nearby = useStoredNearby();
-  const newer = nearby.dataUpdatedAt > updatedAt ? nearby.data?.items : undefined;
-  return useMemo(() => {
-    if (!newer) return trails;
-    const byId = new Map(newer.map((winery) => [winery.id, winery]));
-    return trails?.map((trail) => ({
-      ...trail,
-      stops: trail.stops.map((stop) => ({ ...stop, winery: byId.get(stop.wineryId) ?? stop.winery })),
-    }));
-  }, [trails, newer]);
+  return nearby.dataUpdatedAt > updatedAt ? nearby.data?.items : undefined;
+}
+
+function refreshed(trails: TrailListing[], newer: WinerySummary[] = []): TrailListing[] {
+  const byId = new Map(newer.map((winery) => [winery.id, winery]));
+  return trails.map((trail) => ({
+    ...trail,
+    stops: trail.stops.map((stop) => ({ ...stop, winery: byId.get(stop.wineryId) ?? stop.winery })),
+  }));
 }
 
 export function useTrails(): Loadable<TrailListing[]> {
-  const { data, error, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery(trailsQuery);
-  return { data: useFreshestHours(data, dataUpdatedAt), error, dataUpdatedAt, errorUpdatedAt, refetch };
+  const { data: stored, error, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery(trailsQuery);
+  const newer = useNewerWineries(dataUpdatedAt);
+  const data = useMemo(() => stored && refreshed(stored, newer), [stored, newer]);
+  return { data, error, dataUpdatedAt, errorUpdatedAt, refetch };
 }
 
 /** A trail from its own request or, where that is newer or all there is, from the stored list. */
@@ -57,9 +59,7 @@ export function useTrail(id: string): Loadable<TrailListing> {
   const listed = list.dataUpdatedAt > ownAt ? list.data?.find((trail) => trail.id === id) : undefined;
   const trail = listed ?? own;
   const dataUpdatedAt = listed ? list.dataUpdatedAt : ownAt;
-  const data = useFreshestHours(
-    useMemo(() => trail && [trail], [trail]),
-    dataUpdatedAt,
-  )?.[0];
+  const newer = useNewerWineries(dataUpdatedAt);
+  const data = useMemo(() => trail && refreshed([trail], newer)[0], [trail, newer]);
   return { data, error, dataUpdatedAt, errorUpdatedAt, refetch };
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/query-client';
 import { useConnectivity } from '@/stores/connectivity';
@@ -29,7 +29,7 @@ export const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Ends the running app as the phone would: memory goes, and what was stored stays. */
 async function quit() {
-  cleanup();
+  await cleanupAsync();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of STORES) store.setState(store.getInitialState(), true);
   queryClient.clear();

@@ -37,6 +37,17 @@ export function suggestedChoices(wineries: readonly PlannedWinery[], now: number
   };
 }
 
+/** The next quarter hour, once a plan's start is more than one behind: its verdicts no longer hold. */
+export function startFromNow(
+  { visits: [first] }: DayOut,
+  now: number,
+): Pick<PlanChoices, 'date' | 'start'> | undefined {
+  const step = START_STEP_MINUTES * MINUTE_MS;
+  if (!first || now <= first.arrivesAt + step) return undefined;
+  const start = Math.ceil(now / step) * step;
+  return { date: localDate(first.winery.timezone, start), start: localTime(first.winery.timezone, start) };
+}
+
 /** A plan is over once its last visit's day has ended; its verdicts then say nothing about today. */
 export function isOver({ visits }: DayOut, now: number): boolean {
   const last = visits.at(-1);

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { isOpenAt } from '../opening/opening';
 import { timeOfMinutes } from '../time/calendar';
 import { betterStart } from './better-start';
-import { isOver, nextStop, suggestedChoices, withDelay } from './on-the-road';
+import { isOver, nextStop, startFromNow, suggestedChoices, withDelay } from './on-the-road';
 import { planDay } from './plan';
 
 const MINUTE = 60_000;
@@ -91,6 +91,13 @@ describe('a day on a trail', () => {
     const late = withDelay(day, { w0: saturday('12:43'), w1: saturday('12:43') });
     expect(late).toMatchObject({ lateMinutes: 60, fitting: 2 });
     expect(late.visits[2]).toMatchObject({ arrivesAt: saturday('13:00'), verdict: 'closed' });
+  });
+
+  test('offers to start from now once its start has passed', () => {
+    const wineries = trail(allDay);
+    const day = planDay(wineries, choose(wineries));
+    expect(startFromNow(day, saturday('10:15'))).toBeUndefined();
+    expect(startFromNow(day, saturday('13:02'))).toEqual({ date: '2027-06-05', start: '13:15' });
   });
 
   test('leads on from the furthest tick, and back to a skipped stop only at the end', () => {

@@ -3,10 +3,13 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GuideMap, mapAvailable } from '@/components/map/GuideMap';
 import { MapButtons } from '@/components/map/MapButtons';
 import type { GuideMapProps } from '@/components/map/types';
+import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { WIDE_WINDOW, space } from '@/lib/theme';
 
 const LIST_WIDTH = 440;
+/** With less height than this for its text size, a phone needs all of it for the list. */
+const CRAMPED_HEIGHT = 480;
 
 interface Props {
   map: GuideMapProps;
@@ -17,15 +20,17 @@ interface Props {
 
 /** A map above its list on a phone, and beside it in a wide window. With no map, the list stands alone. */
 export function MapAndList({ map, share = 0.36, children }: Props): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [enlarged, setEnlarged] = useState(false);
   if (!mapAvailable) return <View style={[layout.fill, layout.readable]}>{children}</View>;
 
   const beside = width >= WIDE_WINDOW || width > height;
-  const mapShare = enlarged ? 0.68 : share;
+  const folded = !beside && !enlarged && height / fontScale < CRAMPED_HEIGHT;
+  const mapShare = enlarged ? 0.68 : folded ? 0 : share;
   return (
     <View style={[layout.fill, beside && styles.beside]}>
-      <View style={{ flex: beside ? 1 : mapShare }}>
+      {folded && <Action label="Show the map" icon="map-outline" onPress={() => setEnlarged(true)} />}
+      <View style={folded ? styles.folded : { flex: beside ? 1 : mapShare }}>
         <GuideMap {...map} style={layout.fill} />
         {!beside && (
           <MapButtons
@@ -49,5 +54,6 @@ export function MapAndList({ map, share = 0.36, children }: Props): ReactElement
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row-reverse' },
+  folded: { display: 'none' },
   resize: { top: space.sm, left: space.sm },
 });

@@ -98,6 +98,27 @@ test('the plan and ticks survive a restart, an edit of the trail and the loss of
   expect(screen.getByText('About Cedar')).toBeOnTheScreen();
 });
 
+test('a late start is offered new times, which are judged again', async () => {
+  const { path } = await publish();
+  await launch(path);
+  await press('Plan the day');
+  jest.setSystemTime(new Date('2027-06-05T16:20:00-04:00'));
+  await launch(path);
+  await press('Not there yet? Start at 4:30 PM');
+  expect(stop('Birch')).toHaveTextContent(/Closed then/);
+});
+
+test('a closure that Explore has seen holds on a trail stored before it', async () => {
+  const { api, wineries, path } = await publish();
+  const [{ id, rooms }] = wineries;
+  await launch(path);
+  await api.sections.update(id, 'rooms', rooms[0].id, { ...rooms[0], closedDates: ['2027-06-05'] });
+  await launch('/');
+  await setNetwork(false);
+  await launch(path);
+  expect(stop('Alder')).toHaveTextContent(/Opens at 10 AM tomorrow/);
+});
+
 test('yesterday’s plan gives way to today’s labels', async () => {
   const { path } = await publish();
   await launch(path);

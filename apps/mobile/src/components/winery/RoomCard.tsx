@@ -40,13 +40,13 @@ function ComingWeek({ room, today }: { room: TastingRoom; today: string }): Reac
         return (
           <View
             key={date}
-            style={[layout.spread, styles.day, isToday && { backgroundColor: colors.primaryContainer }]}
+            style={[layout.apart, styles.day, isToday && { backgroundColor: colors.primaryContainer }]}
           >
-            <Text variant={variant} style={[styles.weekday, ink]}>
+            <Text variant={variant} style={ink}>
               {isToday ? `${weekday} (today)` : weekday}
             </Text>
             <Text variant={variant} style={[styles.hours, ink]}>
-              {describeHours(hoursOn(room, date), reader)}
+              {describeHours(hoursOn(room, date), reader).replaceAll(', ', '\n')}
             </Text>
           </View>
         );
@@ -133,7 +133,6 @@ export function RoomCard({ room, timezone, labelled }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   week: { marginHorizontal: -space.sm },
-  day: { paddingHorizontal: space.sm, paddingVertical: 5, borderRadius: space.sm },
-  weekday: { maxWidth: '55%' },
-  hours: { flex: 1, textAlign: 'right' },
+  day: { alignItems: 'flex-start', paddingHorizontal: space.sm, paddingVertical: 5, borderRadius: space.sm },
+  hours: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -26,7 +26,6 @@ interface Cast {
 /** `test`, with a guide of its own and whichever of the cast it names. */
 export function testWithCast(openGuide: OpenGuide) {
   return test.extend<Cast>({
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     connect: async ({}, provide) => {
       const guide = await openGuide(ADMIN);
       await provide(guide.connect);

@@ -11,11 +11,13 @@ import { formatPlanTime } from './VerdictLine';
 export function FitLine({ day: { visits, fitting } }: { day: DayOut }): ReactElement {
   const colors = useColors();
   const all = fitting === visits.length && fitting > 0;
+  const unknown = visits.filter(({ verdict }) => verdict === 'unknown').length;
+  const unlisted = unknown > 0 ? `; ${counted(unknown, 'lists', 'list')} no hours, so call ahead` : '';
   return (
     <Fact icon={all ? 'check-circle' : 'alert-circle'} color={all ? colors.open : colors.caution}>
       {visits.length === 0
         ? 'Choose at least one stop'
-        : `${fitting} of ${counted(visits.length, 'stop')} open for your whole visit`}
+        : `${fitting} of ${counted(visits.length, 'stop')} open for your whole visit${unlisted}`}
     </Fact>
   );
 }
@@ -31,7 +33,9 @@ export function DayTotals({ day, date }: { day: DayOut; date: string }): ReactEl
       last ? `until ${formatPlanTime(last.winery.timezone, last.leavesAt, date, reader)}` : 'in all',
     ],
     [formatDistance(km, reader), 'stop to stop'],
-    [feeTotal || '–', unlistedFees > 0 ? `fees, ${unlistedFees} not listed` : 'fees a person'],
+    feeTotal
+      ? [feeTotal, unlistedFees > 0 ? `fees, ${unlistedFees} not listed` : 'fees a person']
+      : ['Ask', 'fees not listed'],
   ];
   return (
     <View style={[layout.apart, styles.totals]}>

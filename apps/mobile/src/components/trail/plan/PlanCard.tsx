@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { nameDay } from '@/components/form/WhenPicker';
-import { Action } from '@/components/ui/Action';
+import { IconAction } from '@/components/ui/Action';
 import { Card, layout } from '@/components/ui/Layout';
 import { Fact, Muted } from '@/components/ui/Words';
 import { space, useColors } from '@/lib/theme';
@@ -33,10 +33,10 @@ export function PlanCard({ wineries, choices, day, underWay, onChange, onEdit }:
         <Text role="heading" aria-level={2} variant="titleMedium" style={layout.fill}>
           {`${nameDay(choices.date, today, reader)} from ${formatTime(choices.start, reader)}`}
         </Text>
-        <Action
-          label="Change"
-          spokenAs="Change the plan"
+        <IconAction
+          label="Change the plan"
           icon="pencil-outline"
+          color={colors.primary}
           style={styles.change}
           onPress={onEdit}
         />

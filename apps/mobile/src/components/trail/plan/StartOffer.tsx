@@ -1,4 +1,4 @@
-import { betterStart, formatTime, type DayOut, type PlanChoices } from '@winery-guide/rules';
+import { betterStart, formatTime, startFromNow, type DayOut, type PlanChoices } from '@winery-guide/rules';
 import type { WinerySummary } from '@winery-guide/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { Action } from '@/components/ui/Action';
@@ -12,12 +12,23 @@ interface Props {
   onChange(choices: PlanChoices): void;
 }
 
-/** When a stop misses, offers the start time or direction that fits the most. */
+/** Offers a new start when the planned one has passed, or the start or direction that fits more stops. */
 export function StartOffer({ wineries, choices, day, onChange }: Props): ReactElement | null {
   const reader = useReader();
   const now = useNow();
   const offer = useMemo(() => betterStart(wineries, choices, now), [wineries, choices, now]);
-  if (day.fitting === day.visits.length) return null;
+  const restart = startFromNow(day, now);
+  if (restart) {
+    return (
+      <Action
+        label={`Not there yet? Start at ${formatTime(restart.start, reader)}`}
+        icon="update"
+        emphasis="tonal"
+        onPress={() => onChange({ ...choices, ...restart })}
+      />
+    );
+  }
+  if (day.visits.every(({ verdict }) => verdict === 'open' || verdict === 'unknown')) return null;
   if (!offer)
     return (
       <Muted variant="bodySmall">
