@@ -158,3 +158,27 @@ test('a refused save scrolls to its first fault', async ({ page, guide }) => {
   await button(page, 'Save').click();
   await expect(text(page, 'Required')).toBeInViewport();
 });
+
+test('the browser’s Back asks before dropping typing', async ({ page, guide }) => {
+  const winery = await draftWinery(guide.admin.api);
+  await visit(page, `/manage/${winery.id}`, { as: guide.admin });
+  await link(page, /^Profile and pin/).click();
+  await fill(page, { Name: 'Half typed' });
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(box(page, 'Name')).toHaveValue('Half typed');
+  await saveForm(page);
+  await expect(page.getByRole('heading', { name: 'Half typed' })).toBeVisible();
+
+  await link(page, /^Wines/).click();
+  await button(page, 'Add wine').click();
+  await fill(page, { Name: 'Not wanted' });
+  await page.goBack();
+  await expect(page).toHaveURL(/wines\/new$/);
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL(/wines$/);
+  await expect(button(page, 'Add wine')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(`/manage/${winery.id}`);
+  await expect(link(page, /^Profile and pin/)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
+import { goBack } from '@/components/ui/Screen';
 import { page } from '@/lib/device/page';
 import { ask } from '@/stores/question';
 
@@ -32,6 +33,15 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     released.current = false;
     return page.askBeforeClosing();
   }, [unsaved]);
+
+  useEffect(() => {
+    if (!unsaved) return undefined;
+    return page.interceptBack(() => {
+      const guarding = navigation.isFocused() && !released.current;
+      if (guarding) goBack();
+      return guarding;
+    });
+  }, [unsaved, navigation]);
 
   return {
     release(navigate) {

@@ -4,4 +4,6 @@ export const page = {
   keepForOffline: (): void => undefined,
   /** Returns the way to stop asking. */
   askBeforeClosing: (): (() => void) => () => undefined,
+  /** Stays on the page at the browser's Back, if `takesOver` says so. Returns the way to stop. */
+  interceptBack: (() => () => undefined) as (takesOver: () => boolean) => () => void,
 };
