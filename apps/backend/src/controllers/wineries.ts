@@ -9,7 +9,7 @@ import { isAdmin } from './roles';
 import { loadProfile, wineryRow } from './winery-content';
 import { insertWineries, profileColumns } from './winery-rows';
 
-export const STATUS_CHANGES = {
+const STATUS_CHANGES = {
   publish: { status: 'published', hidden: 0 },
   unpublish: { status: 'draft', hidden: 0 },
   hide: { hidden: 1 },

@@ -87,6 +87,7 @@ export function useSendDraft(threadId: string): UseMutationResult<Message, Error
   const queryKey = conversationKey(threadId);
   return useMutation({
     mutationFn: (draft) => post(threadId, draft),
+    meta: { explainsNoAnswer: true },
     onSuccess(posted, sent) {
       settleDraft(threadId, sent, posted);
       hapticTick();

@@ -1,5 +1,5 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { hasStatus } from '@winery-guide/client';
+import { hasStatus, isUnreachable } from '@winery-guide/client';
 import { MINUTE_MS } from '@winery-guide/rules';
 import { failureText, notify } from './notices';
 
@@ -20,8 +20,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
   mutationCache: new MutationCache({
-    onError: (error) => {
-      if (!hasStatus(error, 401)) notify(failureText(error));
+    onError: (error, _variables, _result, { meta }) => {
+      const explained = hasStatus(error, 401) || (meta?.explainsNoAnswer && isUnreachable(error));
+      if (!explained) notify(failureText(error));
     },
   }),
 });

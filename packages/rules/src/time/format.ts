@@ -65,6 +65,22 @@ export function formatDate(date: string, style: keyof typeof DATE_STYLES, { loca
   return dateTimeFormat(locale, DATE_STYLES[style]).format(dayOfDate(date) * DAY_MS);
 }
 
+const PLAINLY_NEAR_DAYS = 180;
+
+/** A date in a short style, or in full where it is far enough from today for the year to be in doubt. */
+export function formatDateNear(
+  date: string,
+  today: string,
+  style: keyof typeof DATE_STYLES,
+  reader: Reader,
+): string {
+  return formatDate(
+    date,
+    Math.abs(dayOfDate(date) - dayOfDate(today)) > PLAINLY_NEAR_DAYS ? 'full' : style,
+    reader,
+  );
+}
+
 /** A season's MM-DD as "Nov 1". */
 export function formatMonthDay(monthDay: string, reader: Reader): string {
   return formatDate(`2000-${monthDay}`, 'monthDay', reader);

@@ -1,11 +1,10 @@
 import type { UserProfile } from '@winery-guide/schemas';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Action } from '@/components/ui/Action';
-import { Glyph, type GlyphName } from '@/components/ui/Glyph';
-import { Card, Row, layout } from '@/components/ui/Layout';
+import { Card, layout } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { Muted, Name } from '@/components/ui/Words';
 import { useFreshUser } from '@/hooks/account';
@@ -38,14 +37,6 @@ function Welcome(): ReactElement {
   );
 }
 
-function PageRow({ icon, label, to }: { icon: GlyphName; label: string; to: Href }): ReactElement {
-  return (
-    <Row leading={<Glyph name={icon} size={24} />} onPress={() => router.push(to)}>
-      <Text variant="titleMedium">{label}</Text>
-    </Row>
-  );
-}
-
 export function AccountScreen(): ReactElement {
   const user = useFreshUser();
   return (
@@ -54,15 +45,15 @@ export function AccountScreen(): ReactElement {
         {user ? <Identity user={user} /> : <Welcome />}
         {user && user.role !== 'visitor' && (
           <View>
-            <PageRow icon="store-edit-outline" label="Staff console" to="/manage" />
+            <MenuRow icon="store-edit-outline" label="Staff console" to="/manage" />
             {user.role === 'admin' && (
-              <PageRow icon="shield-account-outline" label="Admin console" to="/admin" />
+              <MenuRow icon="shield-account-outline" label="Admin console" to="/admin" />
             )}
           </View>
         )}
         {user && <FavouriteList />}
         <ThemeChoice />
-        <PageRow icon="shield-lock-outline" label="Privacy and data credits" to="/privacy" />
+        <MenuRow icon="shield-lock-outline" label="Privacy and data credits" to="/privacy" />
         {user && <Leaving />}
       </ScrollView>
     </Screen>

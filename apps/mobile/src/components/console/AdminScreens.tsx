@@ -7,7 +7,7 @@ import { api } from '@/lib/api';
 import { EmailForm } from './EmailForm';
 import { LinkCard } from './LinkCard';
 import { Members } from './Members';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
 
 export function AdminHome(): ReactElement {
   return (

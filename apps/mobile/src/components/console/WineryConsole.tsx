@@ -7,7 +7,7 @@ import { api } from '@/lib/api';
 import { sectionGuides } from '@/lib/fields/sections';
 import { space } from '@/lib/theme';
 import { HideAction, useIsAdmin } from './Hiding';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { StatusCard } from './StatusCard';
 import { WineryFrame } from './WineryFrame';
 import { WriteAction, deletion } from './WriteAction';

@@ -10,7 +10,7 @@ import { describeEventTime } from '@/components/winery/describe';
 import { WineryRecord } from '@/components/winery/WineryRecord';
 import { addToCalendar } from '@/lib/device/calendar';
 import type { Venue } from '@/lib/device/calendar-entry';
-import { useReader } from '@/stores/clock';
+import { useNow, useReader } from '@/stores/clock';
 
 function EventDetails({ event, venue }: { event: WineryEvent; venue: Venue }): ReactElement {
   const { title, priceNote, description } = event;
@@ -23,7 +23,7 @@ function EventDetails({ event, venue }: { event: WineryEvent; venue: Venue }): R
       </Text>
       <Card>
         <Fact icon="calendar-outline">
-          <Text variant="titleMedium">{describeEventTime(event, useReader())}</Text>
+          <Text variant="titleMedium">{describeEventTime(event, useNow(), useReader())}</Text>
         </Fact>
         {place !== '' && <Fact icon="map-marker-outline">{place}</Fact>}
         {priceNote ? <Fact icon="ticket-outline">{priceNote}</Fact> : null}

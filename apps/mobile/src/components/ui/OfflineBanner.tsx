@@ -1,4 +1,4 @@
-import { formatDate, formatZonedTime, localDate, type Reader } from '@winery-guide/rules';
+import { formatDateNear, formatZonedTime, localDate, type Reader } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useColors } from '@/lib/theme';
@@ -11,7 +11,7 @@ export function formatMoment(instant: number, now: number, reader: Reader): stri
   const time = formatZonedTime(reader.timezone, instant, reader);
   const today = localDate(reader.timezone, now);
   if (date === today) return time;
-  return `${formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'full', reader)}, ${time}`;
+  return `${formatDateNear(date, today, 'monthDay', reader)}, ${time}`;
 }
 
 export function OfflineBanner({ updatedAt }: { updatedAt: number }): ReactElement {

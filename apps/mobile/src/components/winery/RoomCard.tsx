@@ -4,6 +4,7 @@ import {
   describeHours,
   foreignZoneName,
   formatDate,
+  formatDateNear,
   formatMoney,
   formatMonthDay,
   hoursOn,
@@ -81,8 +82,7 @@ function Seasons({ room, today }: { room: TastingRoom; today: string }): ReactEl
 }
 
 function describeClosures(room: TastingRoom, today: string, reader: Reader): string | undefined {
-  const day = (date: string): string =>
-    formatDate(date, date < addDays(today, 330) ? 'monthDay' : 'full', reader);
+  const day = (date: string): string => formatDateNear(date, today, 'monthDay', reader);
   const ranges = dateRanges(room.closedDates.filter((date) => date >= today));
   const named = ranges.slice(0, MOST_CLOSURES).map(({ from, to }) => spanOf(day(from), day(to)));
   if (ranges.length > MOST_CLOSURES) named.push(`and ${ranges.length - MOST_CLOSURES} more`);

@@ -8,7 +8,7 @@ import { Row, layout } from '@/components/ui/Layout';
 import { Fact, Heading, Muted } from '@/components/ui/Words';
 import { bottleColors, space } from '@/lib/theme';
 import { counted, dotted } from '@/lib/wording';
-import { useReader } from '@/stores/clock';
+import { useNow, useReader } from '@/stores/clock';
 import { describeEventTime, describeWine } from './describe';
 import { RoomCard } from './RoomCard';
 
@@ -42,6 +42,7 @@ function Entry({ title, text }: { title: string; text?: string | null }): ReactE
 
 export function WinerySections({ winery }: { winery: WineryContent }): ReactElement {
   const reader = useReader();
+  const now = useNow();
   const { id, timezone, rooms } = winery;
   const price = (cents: number): string =>
     formatMoney({ cents, currency: rooms[0]?.currency ?? 'USD' }, reader.locale);
@@ -85,7 +86,7 @@ export function WinerySections({ winery }: { winery: WineryContent }): ReactElem
         {winery.events.map((event) => (
           <Row key={event.id} onPress={() => router.push(`/wineries/${id}/events/${event.id}`)}>
             <Entry title={event.title} />
-            <Fact icon="calendar-outline">{describeEventTime(event, reader)}</Fact>
+            <Fact icon="calendar-outline">{describeEventTime(event, now, reader)}</Fact>
           </Row>
         ))}
       </Section>

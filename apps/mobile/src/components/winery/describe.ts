@@ -1,5 +1,5 @@
 import {
-  formatDate,
+  formatDateNear,
   formatTime,
   formatZonedTime,
   localDate,
@@ -24,10 +24,14 @@ export function describeWine({ vintage, type, abv }: Wine): string {
 }
 
 /** "Sat, Jan 9, 6 PM – 9 PM", in the event's own zone. */
-export function describeEventTime({ startsAt, endsAt, timezone }: WineryEvent, reader: Reader): string {
+export function describeEventTime(
+  { startsAt, endsAt, timezone }: WineryEvent,
+  now: number,
+  reader: Reader,
+): string {
   const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];
   const day = (instant: number): string =>
-    `${formatDate(localDate(timezone, instant), 'weekdayMonthDay', reader)}, `;
+    `${formatDateNear(localDate(timezone, instant), localDate(timezone, now), 'weekdayMonthDay', reader)}, `;
   const endDay = day(end) === day(start) ? '' : day(end);
   return `${day(start)}${formatTime(localTime(timezone, start), reader)} – ${endDay}${formatZonedTime(timezone, end, reader)}`;
 }

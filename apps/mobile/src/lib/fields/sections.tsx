@@ -122,7 +122,7 @@ export const sectionGuides: { [S in Section]: SectionGuide<S> } = {
     icon: 'calendar-star',
     invitation: 'Visitors can add an event to their calendar.',
     summary: (event, { now, reader }) =>
-      dotted(!isUpcoming(event, now) && 'Past', describeEventTime(event, reader)),
+      dotted(!isUpcoming(event, now) && 'Past', describeEventTime(event, now, reader)),
     fields: ({ winery, today, reader }) => [
       title,
       eventTimeField(winery.timezone, today, reader),

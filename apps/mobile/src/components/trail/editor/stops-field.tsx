@@ -44,6 +44,8 @@ function StopsEditor({
         rowGap={space.sm}
         overDrag="vertical"
         dragActivationDelay={0}
+        // Otherwise a quick first movement counts as scrolling, though it starts on the handle.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         itemEntering={null}
         itemExiting={null}
