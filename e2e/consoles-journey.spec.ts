@@ -172,7 +172,7 @@ test('from an empty guide, staff are invited and fill in a winery, and a visitor
       'Feb 29',
       '2024 · White · 12.5% ABV',
       '10% off',
-      /Oct 2, 6\sPM – 9\sPM EDT/,
+      /October 2, \d{4}, 6\sPM – 9\sPM EDT/,
       '$18.50',
       'Cellar tour',
       'Case discount',

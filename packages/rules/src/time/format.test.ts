@@ -39,7 +39,7 @@ it('writes a duration', () => {
   expect([0, 45, 60, 135].map(formatDuration)).toEqual(['0 min', '45 min', '1 h', '2 h 15 min']);
 });
 
-test('a date names its year only when it is far from today', () => {
+it('names a date’s year only when it is far from today', () => {
   const near = (date) => formatDateNear(date, '2027-12-01', 'monthDay', { locale: 'en-US', timezone: 'UTC' });
   expect(['2028-01-15', '2028-12-05', '2026-12-05'].map(near)).toEqual([
     'Jan 15',
