@@ -44,7 +44,8 @@ function byBruteForce(summaries, query) {
       opening: openingJson(openingAt(winery, NOW)),
     }))
     .filter((winery) => query.q || winery.distanceKm <= 100)
-    .sort((a, b) => a.distanceKm - b.distanceKm || byName(keyOf(a), keyOf(b)));
+    .sort((a, b) => a.distanceKm - b.distanceKm || byName(keyOf(a), keyOf(b)))
+    .map((winery) => ({ ...winery, distanceKm: near ? Math.round(winery.distanceKm * 1e6) / 1e6 : null }));
 }
 
 // A coarse grid across the date line, so that many wineries share a spot or a distance.

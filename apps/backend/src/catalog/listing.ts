@@ -5,10 +5,10 @@ import type { Entry } from './entry';
 import { byDistance, cursorAfter, distanceCursor, indexAfter, nameCursor } from './ordering';
 import { measure, type Hit } from './point-index';
 import type { PublishedWineries } from './published';
+import { MOST_KM_BYTES, writeKm } from './write-km';
 
 const OPENING_BRACKET = '{"items":[';
-/** Room for a comma, the name `distanceKm` and the longest number. */
-const DISTANCE_BYTES = 48;
+const END_BYTES = MOST_KM_BYTES + '},'.length;
 /** Up to this many search matches, sorting them beats walking outwards until a page is full. */
 const FEW_MATCHES = 500;
 
@@ -81,20 +81,21 @@ function pageJson(
 ): Buffer {
   const parts = rows.map((row) => {
     const [entry, km] = 'km' in row ? [row.place, row.km] : [row, null];
-    return { start: entry.listingStart(now), km, end: entry.hours.listingEnd(openAt) };
+    return { start: entry.listingStart(now), middle: entry.hours.listingMiddle(openAt), km };
   });
   const closing = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
-  const room = parts.reduce((sum, { start, end }) => sum + start.length + DISTANCE_BYTES + end.length, 0);
+  const room = parts.reduce((sum, { start, middle }) => sum + start.length + middle.length + END_BYTES, 0);
   const page = allocate(OPENING_BRACKET.length + room + closing.length);
 
   let size = page.write(OPENING_BRACKET, 'latin1');
-  for (const { start, km, end } of parts) {
+  for (const { start, middle, km } of parts) {
     if (size > OPENING_BRACKET.length) page[size++] = ','.charCodeAt(0);
     page.set(start, size);
     size += start.length;
-    size += page.write(`,"distanceKm":${km}`, size, 'latin1');
-    page.set(end, size);
-    size += end.length;
+    page.set(middle, size);
+    size += middle.length;
+    size = km === null ? size + page.write('null', size, 'latin1') : writeKm(page, size, km);
+    page[size++] = '}'.charCodeAt(0);
   }
   return page.subarray(0, size + page.write(closing, size, 'latin1'));
 }

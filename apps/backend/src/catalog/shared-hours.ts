@@ -1,5 +1,8 @@
 import { MINUTE_MS, openingAt, openingJson, type WineryHours } from '@winery-guide/rules';
 import type { Schedule } from '@winery-guide/schemas';
+import { hash } from 'node:crypto';
+
+const encoder = new TextEncoder();
 
 /** One set of opening hours in one zone, worked out once a minute for all the wineries that keep it. */
 export class SharedHours implements WineryHours {
@@ -8,18 +11,22 @@ export class SharedHours implements WineryHours {
   readonly rooms: readonly Schedule[];
   users = 0;
   private minute = NaN;
-  private json = Buffer.alloc(0);
+  private json = new Uint8Array();
 
-  constructor(key: string) {
+  constructor(key: string, timezone: string, rooms: readonly Schedule[]) {
     this.key = key;
-    [this.timezone, this.rooms] = JSON.parse(key) as [string, Schedule[]];
+    this.timezone = timezone;
+    this.rooms = rooms;
   }
 
-  /** The end of a listing: its `opening` and closing brace. Hours and clocks change only on the minute. */
-  listingEnd(at: number): Buffer {
+  /** A listing from its `opening` up to its distance. Hours and clocks change only on the minute. */
+  listingMiddle(at: number): Uint8Array {
     const minute = Math.floor(at / MINUTE_MS);
     if (minute !== this.minute) {
-      this.json = Buffer.from(`,"opening":${JSON.stringify(openingJson(openingAt(this, at)))}}`);
+      // Not Buffer.from: each of these would keep a whole block of Node's buffer pool alive.
+      this.json = encoder.encode(
+        `,"opening":${JSON.stringify(openingJson(openingAt(this, at)))},"distanceKm":`,
+      );
       this.minute = minute;
     }
     return this.json;
@@ -31,9 +38,10 @@ export class HoursPool {
 
   take({ timezone, rooms }: WineryHours): SharedHours {
     const schedules = rooms.map(({ hours, closedDates, seasons }) => ({ hours, closedDates, seasons }));
-    const key = JSON.stringify([timezone, schedules]);
+    // A digest, since the text itself would be a second copy of every winery's hours.
+    const key = hash('sha256', timezone + JSON.stringify(schedules), 'base64');
     let shared = this.byKey.get(key);
-    if (!shared) this.byKey.set(key, (shared = new SharedHours(key)));
+    if (!shared) this.byKey.set(key, (shared = new SharedHours(key, timezone, schedules)));
     shared.users++;
     return shared;
   }
