@@ -4,7 +4,7 @@ import { afterAll, describe, expect, test, vi } from 'vitest';
 import { timeOfMinutes } from '../time/calendar';
 import cases from './cases.json';
 import { labelText, openingLabel } from './label';
-import { openingAt } from './opening';
+import { isOpenAt, openingAt } from './opening';
 
 afterAll(() => vi.unstubAllEnvs());
 
@@ -122,7 +122,9 @@ describe('against a clock stepped minute by minute', () => {
         const today = walls[step][0];
         const appointment = walls[flip]?.[0] !== today && naive.some((one) => one.byAppointment(today));
 
-        const { state, changesAt } = openingAt({ timezone, rooms }, start + step * MINUTE + 20_000);
+        const at = start + step * MINUTE + 20_000;
+        const { state, changesAt } = openingAt({ timezone, rooms }, at);
+        expect(isOpenAt({ timezone, rooms }, at)).toBe(state === 'open');
         expect(state).toBe(open ? 'open' : appointment ? 'appointment' : 'closed');
         expect(Math.min(((changesAt ?? Infinity) - start) / MINUTE, walls.length)).toBe(flip);
       },

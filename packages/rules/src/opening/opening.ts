@@ -35,6 +35,10 @@ function coveredUntil({ rooms }: Timetable, minute: number): number {
   return Math.min(until, (today + 1) * MINUTES_A_DAY);
 }
 
+function covered(timetable: Timetable, minute: number): boolean {
+  return coveredUntil(timetable, minute) > minute;
+}
+
 function nextClosing(timetable: Timetable, from: number, lastDay: number): number | undefined {
   for (let minute = from; minute < (lastDay + 1) * MINUTES_A_DAY;) {
     const until = coveredUntil(timetable, minute);
@@ -74,7 +78,7 @@ export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening
   let offset = clock.offsetAt(at);
   let minute = Math.floor((at + offset) / MINUTE_MS);
   const today = Math.floor(minute / MINUTES_A_DAY);
-  const open = coveredUntil(timetable, minute) > minute;
+  const open = covered(timetable, minute);
 
   // A clock change on the way may skip the flip or bring it about, so the search restarts from there.
   let changesAt: number | null = null;
@@ -87,7 +91,7 @@ export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening
     if (clockChange !== undefined) {
       offset = clock.offsetAt(from);
       minute = (from + offset) / MINUTE_MS;
-      if (coveredUntil(timetable, minute) > minute === open) continue;
+      if (covered(timetable, minute) === open) continue;
     }
     changesAt = from;
     break;
@@ -99,8 +103,9 @@ export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening
   return { state: byAppointment ? 'appointment' : 'closed', changesAt };
 }
 
-export function isOpenAt(winery: WineryHours, at: number): boolean {
-  return openingAt(winery, at).state === 'open';
+/** Spares a filter the search for the next change. */
+export function isOpenAt({ timezone, rooms }: WineryHours, at: number): boolean {
+  return covered(timetableOf(rooms), Math.floor((at + zoneClock(timezone).offsetAt(at)) / MINUTE_MS));
 }
 
 /** An opening as the API writes it. */

@@ -19,8 +19,7 @@ function dateTimeFormat(locale: string, options: Intl.DateTimeFormatOptions): In
   return format;
 }
 
-/** An HH:mm time as "5 PM", "1:30 PM" or "17:00". */
-export function formatTime(time: string, { locale, uses24HourClock }: Reader): string {
+function writeTime(time: string, { locale, uses24HourClock }: Reader): string {
   const hour12 =
     uses24HourClock === undefined
       ? dateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12
@@ -31,6 +30,17 @@ export function formatTime(time: string, { locale, uses24HourClock }: Reader): s
   return dateTimeFormat(locale, options)
     .format(minutesOf(time) * MINUTE_MS)
     .replace(/\s/g, ' ');
+}
+
+// A list shows the same few times in every row, and a day has only so many.
+const writtenTimes = new Map<string, string>();
+
+/** An HH:mm time as "5 PM", "1:30 PM" or "17:00". */
+export function formatTime(time: string, reader: Reader): string {
+  const key = `${time} ${reader.locale} ${reader.uses24HourClock}`;
+  let written = writtenTimes.get(key);
+  if (!written) writtenTimes.set(key, (written = writeTime(time, reader)));
+  return written;
 }
 
 /** The zone's short name, such as "PDT", or nothing when the reader's clock shows the same time. */

@@ -1,4 +1,5 @@
 import { minutesOf } from '@winery-guide/schemas';
+import { isOpenAt } from '../opening/opening';
 import { timeOfMinutes } from '../time/calendar';
 import { instantAt } from '../time/zone-clock';
 import { judgeVisit, planDay, type PlanChoices, type PlannedWinery } from './plan';
@@ -40,6 +41,8 @@ export function betterStart(
       const shift = startsAt - first.arrivesAt;
       const fitting = visits.filter(
         ({ winery, arrivesAt, leavesAt }) =>
+          // The cheap check first: most starts find most of a long trail shut.
+          isOpenAt(winery, arrivesAt + shift) &&
           judgeVisit(winery, arrivesAt + shift, leavesAt + shift).verdict === 'open',
       ).length;
       if (fitting > (best ?? planned).fitting) best = { start, reversed, fitting };
