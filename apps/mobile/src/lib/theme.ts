@@ -1,5 +1,6 @@
 import type { OpeningTone } from '@winery-guide/rules';
 import type { Wine } from '@winery-guide/schemas';
+import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
@@ -71,7 +72,8 @@ function fontsOf(base: MD3Theme): MD3Theme['fonts'] {
         : 'body';
     return [variant, { ...font, fontFamily: typeface[role], fontWeight: '400', letterSpacing: 0 }];
   });
-  return Object.fromEntries(fonts);
+  // In a browser a sheet's styles become classes once, where plain objects are converted at every render.
+  return StyleSheet.create(Object.fromEntries(fonts));
 }
 
 function themeOf(base: MD3Theme, palette: typeof light): GuideTheme {

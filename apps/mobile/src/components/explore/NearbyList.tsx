@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { instantAt, isOpenAt } from '@winery-guide/rules';
 import type { Point, WinerySummary } from '@winery-guide/schemas';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
@@ -13,6 +13,9 @@ import { space } from '@/lib/theme';
 import { counted } from '@/lib/wording';
 import { useNow } from '@/stores/clock';
 import type { OpenChoice } from './OpenFilter';
+
+/** FlashList's default on a phone. In a browser it would draw twice as far beyond the screen. */
+const DRAW_DISTANCE = 250;
 
 interface Props {
   nearby: Nearby;
@@ -31,11 +34,15 @@ export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Pro
   const { wineries, complete } = nearby;
   const now = useNow();
   const pull = usePullToRefresh(onRefresh);
+  // Counting reads every winery's hours, so the first rows do not wait for it.
+  const counting = useDeferredValue(true, false) || choice !== 'any';
   const open = useMemo(
-    () => wineries.filter((winery) => isOpenAt(winery, chosenInstant(winery, choice) ?? now)),
-    [wineries, choice, now],
+    () =>
+      counting ? wineries.filter((winery) => isOpenAt(winery, chosenInstant(winery, choice) ?? now)) : [],
+    [counting, wineries, choice, now],
   );
   const shown = choice === 'any' ? wineries : open;
+  const total = counted(wineries.length, 'winery', 'wineries');
   const tense = typeof choice === 'object' ? 'then' : 'now';
 
   if (shown.length === 0 && complete) {
@@ -54,12 +61,15 @@ export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Pro
       // A new filter starts at the top, with the nearest.
       key={JSON.stringify(choice)}
       data={shown}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <WineryRow winery={item} from={origin} at={chosenInstant(item, choice)} />}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Muted style={styles.count}>
-          {`${open.length} of ${counted(wineries.length, 'winery', 'wineries')} open ${tense}${complete ? '' : ', of those loaded so far'}`}
+          {counting
+            ? `${open.length} of ${total} open ${tense}${complete ? '' : ', of those loaded so far'}`
+            : total}
         </Muted>
       }
       {...pull}

@@ -1,6 +1,7 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
@@ -26,6 +27,8 @@ export function AppRoot(): ReactElement | null {
     Figtree_400Regular,
     Figtree_600SemiBold,
     Fraunces_600SemiBold,
+    // Otherwise each icon is first drawn empty, and every row laid out twice.
+    ...MaterialCommunityIcons.font,
   });
   const [stateLoaded, setStateLoaded] = useState(false);
   const adult = useSettings((settings) => settings.age === 'adult');
