@@ -116,6 +116,18 @@ it('turns the opening over on the minute, and lets `at` move nothing else', () =
   expect([stateAt(NOW, { at: '2027-06-05T09:00:00-04:00' }), stateAt(NOW)]).toEqual(['closed', 'open']);
 });
 
+it('never serves a kept opening that has stopped being true, over a week with a clock change', () => {
+  const hours = everyDay('18:00', '02:00').map((day) =>
+    day.day % 3 === 1 ? { day: day.day, byAppointment: true } : day,
+  );
+  const winery = summary({ rooms: [{ ...RECORDS.rooms, hours, closedDates: ['2027-11-05'] }] });
+  const wineries = holding(winery);
+  for (let quarter = 0; quarter < 7 * 96; quarter++) {
+    const now = Date.parse('2027-11-03T00:00:00Z') + quarter * 15 * 60_000;
+    expect(list(wineries, {}, now).items[0].opening).toEqual(openingJson(openingAt(winery, now)));
+  }
+});
+
 it('drops an event from a listing as it ends', () => {
   const event = { ...RECORDS.events, startsAt: '2027-06-05T20:00:00Z', endsAt: '2027-06-05T21:00:00Z' };
   const wineries = holding(summary({ events: [event, RECORDS.events] }));

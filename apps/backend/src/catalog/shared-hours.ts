@@ -1,16 +1,17 @@
-import { MINUTE_MS, openingAt, openingJson, type WineryHours } from '@winery-guide/rules';
+import { nextMidnight, openingAt, openingJson, type WineryHours } from '@winery-guide/rules';
 import type { Schedule } from '@winery-guide/schemas';
 import { hash } from 'node:crypto';
 
 const encoder = new TextEncoder();
 
-/** One set of opening hours in one zone, worked out once a minute for all the wineries that keep it. */
+/** One set of opening hours in one zone, worked out once for all the wineries that keep it. */
 export class SharedHours implements WineryHours {
   readonly key: string;
   readonly timezone: string;
   readonly rooms: readonly Schedule[];
   users = 0;
-  private minute = NaN;
+  private from = Infinity;
+  private until = -Infinity;
   private json = new Uint8Array();
 
   constructor(key: string, timezone: string, rooms: readonly Schedule[]) {
@@ -19,15 +20,14 @@ export class SharedHours implements WineryHours {
     this.rooms = rooms;
   }
 
-  /** A listing from its `opening` up to its distance. Hours and clocks change only on the minute. */
+  /** A listing from its `opening` up to its distance. That holds until it opens or closes, or the day ends. */
   listingMiddle(at: number): Uint8Array {
-    const minute = Math.floor(at / MINUTE_MS);
-    if (minute !== this.minute) {
+    if (at < this.from || at >= this.until) {
+      const opening = openingAt(this, at);
       // Not Buffer.from: each of these would keep a whole block of Node's buffer pool alive.
-      this.json = encoder.encode(
-        `,"opening":${JSON.stringify(openingJson(openingAt(this, at)))},"distanceKm":`,
-      );
-      this.minute = minute;
+      this.json = encoder.encode(`,"opening":${JSON.stringify(openingJson(opening))},"distanceKm":`);
+      this.from = at;
+      this.until = Math.min(opening.changesAt ?? Infinity, nextMidnight(this.timezone, at));
     }
     return this.json;
   }

@@ -100,3 +100,8 @@ export function localTime(timezone: string, instant: number): string {
 export function instantAt(timezone: string, date: string, time: string): number {
   return zoneClock(timezone).instantOf(dayOfDate(date) * DAY_MS + minutesOf(time) * MINUTE_MS);
 }
+
+/** When the zone's date next changes. */
+export function nextMidnight(timezone: string, instant: number): number {
+  return zoneClock(timezone).instantOf((localDay(timezone, instant) + 1) * DAY_MS);
+}
