@@ -11,9 +11,12 @@ import { useDebounced } from './debounced';
 import { useFavourites } from './favourites';
 import { useNearby, useStoredNearby } from './nearby';
 
+const NEAREST_SHOWN = 10;
+
 export type SearchFilters = WineryFilters & { favourites?: boolean };
 
 export interface SearchOutcome {
+  /** The matches or, before there is anything to match, the nearest few. */
   wineries: WinerySummary[];
   /** More may yet arrive. */
   waiting: boolean;
@@ -80,12 +83,12 @@ export function useSearch(text: string, filters: SearchFilters): SearchOutcome {
   }, [near, kept, far, origin, nearby.dataUpdatedAt, favourites.dataUpdatedAt, server.dataUpdatedAt]);
 
   const wineries = useMemo(() => {
-    if (!isSearch(q, filters)) return [];
+    if (!isSearch(q, filters)) return origin ? matching(candidates.slice(0, NEAREST_SHOWN), '') : [];
     const favouriteIds = new Set(kept.wineries.map(({ id }) => id));
     return matching(candidates, q).filter(
       (winery) => (!filters.favourites || favouriteIds.has(winery.id)) && passesFilters(winery, filters, now),
     );
-  }, [candidates, kept, q, filters, now]);
+  }, [candidates, kept, q, filters, now, origin]);
 
   const waiting = asksServer
     ? q !== paused || server.isPending || server.isPlaceholderData

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { SUGGESTED_TAGS, type WinerySummary } from '@winery-guide/schemas';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank, Waiting } from '@/components/ui/Blank';
-import { Fact, Muted } from '@/components/ui/Words';
+import { layout } from '@/components/ui/Layout';
+import { Fact, Heading, Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
 import { isSearch, type SearchFilters, type SearchOutcome } from '@/hooks/search';
 import { failureText } from '@/lib/notices';
@@ -40,17 +41,22 @@ interface Props {
   onSearch(words: string): void;
 }
 
-function NoRows({ outcome, text, filters, onSearch }: Props): ReactElement {
-  const note = shortfall(outcome, useOnline());
-  if (!isSearch(text, filters)) {
-    return (
-      <Blank icon="magnify" title="Find a new favourite" message="Type above, or start with one of these.">
+function Suggestions({ outcome, onSearch }: Props): ReactElement {
+  return (
+    <View style={[styles.note, layout.stack]}>
+      <Heading>Find a new favourite</Heading>
+      <View style={layout.wrap}>
         {SUGGESTED_TAGS.map((tag) => (
           <Action key={tag} label={tag} icon="tag-outline" emphasis="tonal" onPress={() => onSearch(tag)} />
         ))}
-      </Blank>
-    );
-  }
+      </View>
+      <Muted>{outcome.wineries.length > 0 ? 'Or start with the nearest' : 'Or type above'}</Muted>
+    </View>
+  );
+}
+
+function NoRows({ outcome, onSearch }: Props): ReactElement {
+  const note = shortfall(outcome, useOnline());
   if (outcome.waiting) return <Waiting label="Searching" />;
   return (
     <Blank
@@ -63,12 +69,13 @@ function NoRows({ outcome, text, filters, onSearch }: Props): ReactElement {
   );
 }
 
-/** The list stays mounted and draws little beyond the screen, since new rows are most of a keystroke's cost. */
+/** New rows are most of a keystroke's cost, so the list keeps its rows to reuse and draws few off screen. */
 export function SearchResults(props: Props): ReactElement {
   const { outcome, text, filters } = props;
   const { wineries, waiting } = outcome;
   const note = shortfall(outcome, useOnline());
   const count = dotted(counted(wineries.length, 'winery', 'wineries'), waiting && 'looking farther…');
+  const searching = isSearch(text, filters);
   const list = useRef<FlashListRef<WinerySummary>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
   return (
@@ -80,15 +87,19 @@ export function SearchResults(props: Props): ReactElement {
       renderItem={({ item }) => <Result winery={item} text={text} />}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={<NoRows {...props} />}
+      ListEmptyComponent={searching ? <NoRows {...props} /> : null}
       ListHeaderComponent={
-        wineries.length > 0 ? (
+        !searching ? (
+          <Suggestions {...props} />
+        ) : wineries.length > 0 ? (
           <Muted role="status" style={styles.note}>
             {count}
           </Muted>
         ) : null
       }
-      ListFooterComponent={wineries.length > 0 && note ? <Muted style={styles.note}>{note}</Muted> : null}
+      ListFooterComponent={
+        searching && wineries.length > 0 && note ? <Muted style={styles.note}>{note}</Muted> : null
+      }
     />
   );
 }

@@ -40,11 +40,24 @@ export function matching(candidates: Candidate[], text: string): WinerySummary[]
     .map(({ winery }) => winery);
 }
 
+const wineSearches = new WeakMap<WinerySummary, WinerySearch>();
+
+/** A search over one winery: once without any wine, under the id '', and once with each wine alone. */
+function wineSearchOf(winery: WinerySummary): WinerySearch {
+  let search = wineSearches.get(winery);
+  if (!search) {
+    const withOneWine = winery.wineNames.map((wine) => ({ ...winery, id: wine, wineNames: [wine] }));
+    wineSearches.set(
+      winery,
+      (search = new WinerySearch([{ ...winery, id: '', wineNames: [] }, ...withOneWine])),
+    );
+  }
+  return search;
+}
+
 /** The wine that makes a winery match, unless its name, town and tags match as well without one. */
 export function matchedWine(winery: WinerySummary, text: string): string | undefined {
-  const withoutWine = { ...winery, id: '', wineNames: [] };
-  const withOneWine = winery.wineNames.map((wine) => ({ ...winery, id: wine, wineNames: [wine] }));
-  const costs = new WinerySearch([withoutWine, ...withOneWine]).find(text);
+  const costs = wineSearchOf(winery).find(text);
   const least = Math.min(...costs.values());
   return costs.get('') === least ? undefined : winery.wineNames.find((wine) => costs.get(wine) === least);
 }
