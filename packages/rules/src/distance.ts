@@ -1,8 +1,8 @@
 import type { Point } from '@winery-guide/schemas';
 
-const EARTH_RADIUS_KM = 6371;
+export const EARTH_RADIUS_KM = 6371;
 const KM_A_MILE = 1.609344;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 const MILE_REGIONS = ['US', 'GB'];
 
 export type DistanceUnit = 'km' | 'mi';

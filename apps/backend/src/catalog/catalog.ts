@@ -6,6 +6,7 @@ import { currentRevision } from '../database/outage';
 import type { Log } from '../log';
 import { unavailable } from '../refusal';
 import type { Database } from '../schema/tables';
+import { neighboursTogether } from './ordering';
 import { PublishedWineries } from './published';
 
 const POLL_MS = 200;
@@ -77,10 +78,12 @@ export class Catalog {
     const restoredFromBackup = revision < this.revision;
     const changes = await this.db
       .selectFrom('wineryChanges')
-      .select('wineryId')
+      .leftJoin('wineries', 'wineries.id', 'wineryId')
+      .select(['wineryId', 'lat', 'lng'])
       .where('revision', '>', restoredFromBackup ? 0 : this.revision)
       .execute();
-    const ids = changes
+    // Neighbours that are loaded together lie together in memory, where a nearby search reads them faster.
+    const ids = neighboursTogether(changes)
       .map(({ wineryId }) => wineryId)
       .concat(restoredFromBackup ? this.published.ids() : []);
     for (const batch of inBatches(ids, WINERIES_AT_A_TIME)) {

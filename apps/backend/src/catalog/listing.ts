@@ -79,22 +79,18 @@ function pageJson(
   openAt: number,
   allocate: Allocate,
 ): Buffer {
-  const parts = rows.map((row) => {
-    const [entry, km] = 'km' in row ? [row.place, row.km] : [row, null];
-    return { start: entry.listingStart(now), middle: entry.hours.listingMiddle(openAt), km };
-  });
+  const listings = rows.map((row) => ('km' in row ? row.place : row).listing(now, openAt));
   const closing = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
-  const room = parts.reduce((sum, { start, middle }) => sum + start.length + middle.length + END_BYTES, 0);
+  const room = listings.reduce((sum, { length }) => sum + length + END_BYTES, 0);
   const page = allocate(OPENING_BRACKET.length + room + closing.length);
 
   let size = page.write(OPENING_BRACKET, 'latin1');
-  for (const { start, middle, km } of parts) {
-    if (size > OPENING_BRACKET.length) page[size++] = ','.charCodeAt(0);
-    page.set(start, size);
-    size += start.length;
-    page.set(middle, size);
-    size += middle.length;
-    size = km === null ? size + page.write('null', size, 'latin1') : writeKm(page, size, km);
+  for (let index = 0; index < rows.length; index++) {
+    const [row, listing] = [rows[index]!, listings[index]!];
+    if (index > 0) page[size++] = ','.charCodeAt(0);
+    page.set(listing, size);
+    size += listing.length;
+    size = 'km' in row ? writeKm(page, size, row.km) : size + page.write('null', size, 'latin1');
     page[size++] = '}'.charCodeAt(0);
   }
   return page.subarray(0, size + page.write(closing, size, 'latin1'));
