@@ -21,17 +21,30 @@ export function recordOf({ id, wineryId, fields, hidden, updatedAt }: RecordRow)
   return { id, wineryId, ...JSON.parse(fields), updatedAt, ...(hidden ? { hidden: true } : {}) };
 }
 
+// Named one by one: spreading a row takes ten times as long, which a large guide's start would feel.
 function withoutContent(row: WineryRow): WineryContent {
-  const { hidden, sortName, searchText, importKey, ...profile } = row;
-  return {
-    ...profile,
+  const { id, name, description, address, town, postalCode, phone, website, lat, lng, timezone } = row;
+  const winery: Winery & Partial<SectionLists> = {
+    id,
+    name,
+    description,
+    address,
+    town,
+    postalCode,
+    phone,
+    website,
+    lat,
+    lng,
+    timezone,
     tags: JSON.parse(row.tags) as string[],
     approximate: row.approximate === 1,
     status: statusOf(row),
+    updatedAt: row.updatedAt,
     photoIds: [],
     hiddenPhotoIds: [],
-    ...(Object.fromEntries(SECTIONS.map((section) => [section, []])) as unknown as SectionLists),
   };
+  for (const section of SECTIONS) winery[section] = [];
+  return winery as WineryContent;
 }
 
 /** Wineries as their staff see them, by id. Sections that are not asked for are left empty. */
