@@ -9,7 +9,7 @@ const SERVED = '../../dist/web';
 
 await generateSW({
   globDirectory: EXPORTED,
-  globPatterns: ['**/*.{html,js,mjs,css,ico}', 'assets/**/.pnpm/**/*.ttf'],
+  globPatterns: ['**/*.{html,js,mjs,css,ico,ttf}', 'assets/**/.pnpm/**/*.ttf'],
   // Fonts are exported under node_modules/.pnpm, which Workbox skips by default.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { dayHoursSchema, minutesUntil, scheduleSchema, weekSchema } from './hours';
+import { dayHoursSchema, scheduleSchema, weekSchema } from './hours';
+import { minutesUntil } from './minutes';
 import { faults, week } from './testing/faults';
 
 const faultyFields = (open, close, breakStart, breakEnd) =>

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
+import { minutesUntil } from './minutes';
 import { calendarDate, listOf } from './primitives';
-
-export const MINUTES_A_DAY = 1440;
 
 const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 const clockTime = z.string().regex(CLOCK_TIME, 'Enter a time as HH:mm');
@@ -10,15 +9,6 @@ const clockTime = z.string().regex(CLOCK_TIME, 'Enter a time as HH:mm');
 const monthAndDay = z
   .string()
   .refine((value) => calendarDate.safeParse(`2000-${value}`).success, 'Enter a day as MM-DD');
-
-export function minutesOf(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-/** Minutes from one clock time until the clock next reads another; a whole day when they are equal. */
-export function minutesUntil(from: string, to: string): number {
-  return (minutesOf(to) - minutesOf(from) + MINUTES_A_DAY) % MINUTES_A_DAY || MINUTES_A_DAY;
-}
 
 const dayFields = z.object({
   day: z.int().min(0).max(6),

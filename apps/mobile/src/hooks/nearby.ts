@@ -4,7 +4,7 @@ import { LIMITS, type NearestTown, type Point, type WinerySummary } from '@winer
 import { useEffect, useMemo } from 'react';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/query-client';
-import { storedQuery, useStoredCopy } from '@/lib/stored-query';
+import { restore, storedQuery, useStoredCopy } from '@/lib/stored-query';
 import { usePlace, type Origin } from '@/stores/place';
 
 // One list is kept, wherever it was loaded, so that it goes on serving a visitor who drives out of signal.
@@ -40,6 +40,11 @@ async function loadNearby(signal: AbortSignal): Promise<NearbyList> {
 }
 
 const nearbyQuery = { ...storedQuery(NEARBY_KEY, loadNearby), gcTime: Infinity };
+
+/** Starts reading the stored list, so that it is there by the time that Explore is drawn. */
+export function readNearbyAhead(): void {
+  void restore(NEARBY_KEY);
+}
 
 export interface Nearby {
   /** In range of the origin, nearest first. */

@@ -17,11 +17,21 @@ const shelfKey = (key: StoredKey): string => `v1/${key.map(encodeURIComponent).j
 // The cache is a convenience: a full or unreadable one must not fail a read that the server can answer.
 const ignore = (): undefined => undefined;
 
-async function restore(key: StoredKey): Promise<void> {
+const reading = new Map<string, Promise<Stored<unknown> | undefined>>();
+
+function readOnce(name: string): Promise<Stored<unknown> | undefined> {
+  const read = reading.get(name) ?? cacheShelf.read<Stored<unknown>>(name).catch(ignore);
+  reading.set(name, read);
+  return read.finally(() => reading.delete(name));
+}
+
+/** Puts the device's copy into a query that has no data yet. However new, the server is still asked. */
+export async function restore(key: StoredKey): Promise<void> {
   if (queryClient.getQueryData(key) !== undefined) return;
-  const stored = await cacheShelf.read<Stored<unknown>>(shelfKey(key)).catch(ignore);
+  const stored = await readOnce(shelfKey(key));
   if (stored && queryClient.getQueryData(key) === undefined) {
     queryClient.setQueryData(key, stored.data, { updatedAt: stored.savedAt });
+    void queryClient.invalidateQueries({ queryKey: key, exact: true, refetchType: 'none' });
   }
 }
 

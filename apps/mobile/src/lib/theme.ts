@@ -1,7 +1,9 @@
 import type { OpeningTone } from '@winery-guide/rules';
 import type { Wine } from '@winery-guide/schemas';
 import { StyleSheet } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know where these two are, and would bring in the whole library.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 12;
@@ -15,6 +17,7 @@ export const typeface = {
   title: 'Fraunces_600SemiBold',
   body: 'Figtree_400Regular',
   strong: 'Figtree_600SemiBold',
+  glyphs: 'Glyphs',
 } as const;
 
 const light = {
@@ -64,23 +67,28 @@ export type GuideTheme = MD3Theme & { colors: Colors };
 
 // Each weight is a font of its own, so asking for a weight as well would embolden it twice.
 function fontsOf(base: MD3Theme): MD3Theme['fonts'] {
-  const fonts = Object.entries(base.fonts).map(([variant, font]) => {
+  const variants = Object.entries(base.fonts).map(([variant, font]) => {
     const role = /^(display|headline|titleLarge)/.test(variant)
       ? 'title'
       : /^(title|label)/.test(variant)
         ? 'strong'
         : 'body';
-    return [variant, { ...font, fontFamily: typeface[role], fontWeight: '400', letterSpacing: 0 }];
+    return [
+      variant,
+      { ...font, fontFamily: typeface[role], fontWeight: '400', letterSpacing: 0, textAlign: 'left' },
+    ];
   });
   // In a browser a sheet's styles become classes once, where plain objects are converted at every render.
-  return StyleSheet.create(Object.fromEntries(fonts));
+  return StyleSheet.create(Object.fromEntries(variants));
 }
+
+export const fonts = fontsOf(MD3LightTheme);
 
 function themeOf(base: MD3Theme, palette: typeof light): GuideTheme {
   const { surface, surfaceVariant } = palette;
   return {
     ...base,
-    fonts: fontsOf(base),
+    fonts,
     colors: {
       ...base.colors,
       ...palette,

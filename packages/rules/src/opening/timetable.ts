@@ -56,7 +56,7 @@ function planOf({ open, close, breakStart, breakEnd, byAppointment }: DayHours):
 }
 
 function weekOf(hours: DayHours[]): DayPlan[] {
-  const week = Array.from({ length: 7 }, () => CLOSED);
+  const week = new Array<DayPlan>(7).fill(CLOSED);
   for (const day of hours) week[day.day] = planOf(day);
   return week;
 }

@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { instantAt, isOpenAt } from '@winery-guide/rules';
 import type { Point, WinerySummary } from '@winery-guide/schemas';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
+import { useAfterFirstPaint } from '@/hooks/after-first-paint';
 import type { Nearby } from '@/hooks/nearby';
 import { usePullToRefresh } from '@/hooks/pull-to-refresh';
 import { space } from '@/lib/theme';
@@ -16,6 +17,9 @@ import type { OpenChoice } from './OpenFilter';
 
 /** FlashList's default on a phone. In a browser it would draw twice as far beyond the screen. */
 const DRAW_DISTANCE = 250;
+
+/** Left to itself, FlashList fills the screen two rows at a time, with a layout after each. */
+const FIRST_ROWS = { initialDrawBatchSize: 6 };
 
 interface Props {
   nearby: Nearby;
@@ -35,7 +39,7 @@ export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Pro
   const now = useNow();
   const pull = usePullToRefresh(onRefresh);
   // Counting reads every winery's hours, so the first rows do not wait for it.
-  const counting = useDeferredValue(true, false) || choice !== 'any';
+  const counting = useAfterFirstPaint() || choice !== 'any';
   const open = useMemo(
     () =>
       counting ? wineries.filter((winery) => isOpenAt(winery, chosenInstant(winery, choice) ?? now)) : [],
@@ -62,6 +66,7 @@ export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Pro
       key={JSON.stringify(choice)}
       data={shown}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_ROWS}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <WineryRow winery={item} from={origin} at={chosenInstant(item, choice)} />}
       maintainVisibleContentPosition={{ disabled: true }}

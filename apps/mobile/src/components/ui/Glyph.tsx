@@ -1,26 +1,33 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
-import type { ColorValue } from 'react-native';
-import { useColors } from '@/lib/theme';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type ColorValue, type TextStyle } from 'react-native';
+import { reused } from '@/lib/reused-style';
+import { typeface, useColors } from '@/lib/theme';
+import codes from '../../../assets/glyphs.json';
 
-export type GlyphName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+/** `npm run glyphs -- NAME` adds another of the Material Design Icons. */
+export type GlyphName = keyof typeof codes;
 
 interface Props {
   name: GlyphName;
   size?: number;
   color?: ColorValue;
+  style?: TextStyle;
 }
 
 /** An icon beside words that say the same, so screen readers skip it. */
-export function Glyph({ name, size = 20, color }: Props): ReactElement {
+export const Glyph = memo(function Glyph({ name, size = 20, color, style }: Props): ReactElement {
   const colors = useColors();
   return (
-    <MaterialCommunityIcons
+    <Text
       aria-hidden
-      selectable={false}
-      name={name}
-      size={size}
-      color={color ?? colors.onSurfaceVariant}
-    />
+      allowFontScaling={false}
+      style={[styles.glyph, reused({ fontSize: size, color: color ?? colors.onSurfaceVariant }), style]}
+    >
+      {String.fromCodePoint(codes[name])}
+    </Text>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: typeface.glyphs, fontWeight: 'normal', userSelect: 'none' },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { reused } from '@/lib/reused-style';
 import { CARD_SHADOW, RADIUS, READABLE_WIDTH, space, useColors } from '@/lib/theme';
 import { Glyph } from './Glyph';
 import { Tap } from './Tap';
@@ -60,7 +61,7 @@ interface RowProps {
 /** A full-width list row with a divider. */
 export function Row({ children, onPress, leading, trailing }: RowProps): ReactElement {
   const colors = useColors();
-  const style = [styles.row, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }];
+  const style = [styles.row, reused({ backgroundColor: colors.surface, borderColor: colors.outlineVariant })];
   const content = (
     <>
       {leading}

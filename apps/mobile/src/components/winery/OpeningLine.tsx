@@ -1,9 +1,9 @@
 import { openingLabel, type OpeningTone, type Tense, type WineryHours } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
+import { Text } from 'react-native';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { Fact } from '@/components/ui/Words';
-import { toneColor, useColors } from '@/lib/theme';
+import { fonts, toneColor, useColors } from '@/lib/theme';
 import { useNow, useReader } from '@/stores/clock';
 
 const ICONS: Record<OpeningTone, GlyphName> = {
@@ -24,9 +24,7 @@ export function OpeningLine({ winery, at }: { winery: WineryHours; at?: number }
     <Fact icon={ICONS[tone]} color={color}>
       {detail ? (
         <>
-          <Text variant="labelLarge" style={{ color }}>
-            {headline}
-          </Text>
+          <Text style={fonts.labelLarge}>{headline}</Text>
           {` · ${detail}`}
         </>
       ) : (
