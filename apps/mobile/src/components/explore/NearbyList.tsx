@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { instantAt, isOpenAt } from '@winery-guide/rules';
 import type { Point, WinerySummary } from '@winery-guide/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
+import { LongList } from '@/components/ui/LongList';
 import { Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
 import { useAfterFirstPaint } from '@/hooks/after-first-paint';
@@ -14,12 +14,6 @@ import { space } from '@/lib/theme';
 import { counted } from '@/lib/wording';
 import { useNow } from '@/stores/clock';
 import type { OpenChoice } from './OpenFilter';
-
-/** FlashList's default on a phone. In a browser it would draw twice as far beyond the screen. */
-const DRAW_DISTANCE = 250;
-
-/** Left to itself, FlashList fills the screen two rows at a time, with a layout after each. */
-const FIRST_ROWS = { initialDrawBatchSize: 6 };
 
 interface Props {
   nearby: Nearby;
@@ -61,16 +55,11 @@ export function NearbyList({ nearby, origin, choice, onShowAll, onRefresh }: Pro
     );
   }
   return (
-    <FlashList
-      // A new filter starts at the top, with the nearest.
-      key={JSON.stringify(choice)}
-      data={shown}
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_ROWS}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <WineryRow winery={item} from={origin} at={chosenInstant(item, choice)} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
+    <LongList
+      items={shown}
+      question={choice}
+      renderItem={(winery) => <WineryRow winery={winery} from={origin} at={chosenInstant(winery, choice)} />}
+      header={
         <Muted style={styles.count}>
           {counting
             ? `${open.length} of ${total} open ${tense}${complete ? '' : ', of those loaded so far'}`

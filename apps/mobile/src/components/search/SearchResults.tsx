@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { SUGGESTED_TAGS, type WinerySummary } from '@winery-guide/schemas';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Blank, Waiting } from '@/components/ui/Blank';
 import { layout } from '@/components/ui/Layout';
+import { LongList } from '@/components/ui/LongList';
 import { Fact, Heading, Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
 import { isSearch, type SearchFilters, type SearchOutcome } from '@/hooks/search';
@@ -15,16 +15,14 @@ import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';
 import { matchedWine } from './matches';
 
-const DRAWN_BEYOND_SCREEN = 100;
-
-function Result({ winery, text }: { winery: WinerySummary; text: string }): ReactElement {
+const Result = memo(function Result({ winery, text }: { winery: WinerySummary; text: string }): ReactElement {
   const wine = useMemo(() => matchedWine(winery, text), [winery, text]);
   return (
     <WineryRow winery={winery} from={useOrigin()}>
       {wine && <Fact icon="bottle-wine-outline">{`Pours ${wine}`}</Fact>}
     </WineryRow>
   );
-}
+});
 
 /** What keeps the results from being all that the guide has. */
 function shortfall({ cutShort, error }: SearchOutcome, online: boolean): string | undefined {
@@ -69,37 +67,29 @@ function NoRows({ outcome, onSearch }: Props): ReactElement {
   );
 }
 
-/** New rows are most of a keystroke's cost, so the list keeps its rows to reuse and draws few off screen. */
 export function SearchResults(props: Props): ReactElement {
   const { outcome, text, filters } = props;
   const { wineries, waiting } = outcome;
   const note = shortfall(outcome, useOnline());
   const count = dotted(counted(wineries.length, 'winery', 'wineries'), waiting && 'looking farther…');
   const searching = isSearch(text, filters);
-  const list = useRef<FlashListRef<WinerySummary>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
   return (
-    <FlashList
-      ref={list}
-      data={wineries}
-      drawDistance={DRAWN_BEYOND_SCREEN}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <Result winery={item} text={text} />}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={searching ? <NoRows {...props} /> : null}
-      ListHeaderComponent={
+    <LongList
+      items={wineries}
+      question={JSON.stringify([text, filters])}
+      renderItem={(winery) => <Result winery={winery} text={text} />}
+      header={
         !searching ? (
           <Suggestions {...props} />
         ) : wineries.length > 0 ? (
           <Muted role="status" style={styles.note}>
             {count}
           </Muted>
-        ) : null
+        ) : (
+          <NoRows {...props} />
+        )
       }
-      ListFooterComponent={
-        searching && wineries.length > 0 && note ? <Muted style={styles.note}>{note}</Muted> : null
-      }
+      footer={searching && wineries.length > 0 && note ? <Muted style={styles.note}>{note}</Muted> : null}
     />
   );
 }
