@@ -47,6 +47,7 @@ export {
   cents,
   pointSchema,
   loadedVersion,
+  retryKey,
   errorSchema,
   faultsByField,
 } from './primitives';
@@ -59,6 +60,7 @@ export {
   SECTIONS,
   sectionLimit,
   versionSchema,
+  retrySchema,
   recordStampSchema,
   recordSchema,
 } from './sections';

@@ -50,6 +50,9 @@ export type Point = z.infer<typeof pointSchema>;
 /** The `updatedAt` an editor loaded. A write that carries an older one than is stored gets 409. */
 export const loadedVersion = { updatedAt: instant.nullish() };
 
+/** A create that repeats an earlier one's `clientId` saves over that record, and makes no second. */
+export const retryKey = { clientId: identifier.nullish() };
+
 export const errorSchema = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),

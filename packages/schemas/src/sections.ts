@@ -7,6 +7,7 @@ import {
   instant,
   listOf,
   loadedVersion,
+  retryKey,
   requiredText,
   text,
   timeZoneName,
@@ -97,6 +98,7 @@ export function sectionLimit(section: Section): number {
 }
 
 export const versionSchema = z.object(loadedVersion);
+export const retrySchema = z.object(retryKey);
 
 export const recordStampSchema = z.object({
   id: z.string(),
@@ -107,7 +109,8 @@ export const recordStampSchema = z.object({
 });
 
 export type SectionInput<S extends Section = Section> = z.input<(typeof sectionSchemas)[S]> &
-  z.input<typeof versionSchema>;
+  z.input<typeof versionSchema> &
+  z.input<typeof retrySchema>;
 export type SectionRecord<S extends Section = Section> = z.output<(typeof sectionSchemas)[S]> &
   z.infer<typeof recordStampSchema>;
 export type SectionLists = { [S in Section]: SectionRecord<S>[] };

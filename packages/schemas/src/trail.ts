@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
-import { identifier, listOf, loadedVersion, requiredText, text } from './primitives';
+import { identifier, listOf, loadedVersion, requiredText, retryKey, text } from './primitives';
 import { wineryDetailSchema, winerySummarySchema } from './winery';
 
 const offeringNote = text(500).default('');
@@ -13,6 +13,7 @@ const trailFields = {
 export const trailInputSchema = z.object({
   ...trailFields,
   ...loadedVersion,
+  ...retryKey,
   stops: listOf(z.object({ wineryId: identifier, offeringNote }), LIMITS.stopsPerTrail, 'stops')
     .refine(
       (stops) => new Set(stops.map((stop) => stop.wineryId)).size === stops.length,

@@ -1,7 +1,16 @@
 import * as z from 'zod';
 import { openingSchema, scheduleSchema } from './hours';
 import { LIMITS } from './limits';
-import { identifier, latitude, listOf, loadedVersion, longitude, requiredText, text } from './primitives';
+import {
+  identifier,
+  latitude,
+  listOf,
+  loadedVersion,
+  longitude,
+  requiredText,
+  retryKey,
+  text,
+} from './primitives';
 import { recordSchema } from './sections';
 
 export const SUGGESTED_TAGS = ['hidden gem', 'local favourite'] as const;
@@ -26,6 +35,7 @@ export const wineryInputSchema = z
   .object({
     ...profile,
     ...loadedVersion,
+    ...retryKey,
     /** Without coordinates a placed pin stays where it is; otherwise the address is geocoded. */
     lat: latitude.nullish(),
     lng: longitude.nullish(),

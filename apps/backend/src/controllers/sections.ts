@@ -1,8 +1,9 @@
-import { sectionLimit, type Section, type SectionRecord } from '@winery-guide/schemas';
+import { sectionLimit, type Section, type SectionRecord, type UserProfile } from '@winery-guide/schemas';
 import { nextVersion, write, type Writing } from '../database/write';
 import { found, Refusal } from '../refusal';
 import { flag, type RecordRow } from '../schema/tables';
 import type { Services } from '../services';
+import { exists, idToCreate } from './retries';
 import { recordOf, wineryRow } from './winery-content';
 import { newRecordRow, type SectionFields } from './winery-rows';
 
@@ -12,14 +13,17 @@ export interface RecordAddress {
   id: string;
 }
 
-export function createRecord(
+export async function createRecord(
   services: Services,
+  caller: UserProfile,
   wineryId: string,
   section: Section,
-  fields: SectionFields,
+  { clientId, ...fields }: SectionFields & { clientId?: string | null },
 ): Promise<SectionRecord> {
-  return write(services, async ({ db, touch }) => {
+  const id = idToCreate(clientId, caller.id, wineryId, section);
+  const created = await write(services, async ({ db, touch }) => {
     await wineryRow(db, wineryId);
+    if (await exists(db, 'records', id)) return undefined;
     const { count, last } = await db
       .selectFrom('records')
       .select(({ fn }) => [fn.countAll().as('count'), fn.max<number | null>('position').as('last')])
@@ -32,11 +36,12 @@ export function createRecord(
         message: `A winery can list at most ${limit} under ${section}. Delete one first.`,
       });
     }
-    const row = newRecordRow(wineryId, section, fields, (last ?? -1) + 1);
+    const row = { ...newRecordRow(wineryId, section, fields, (last ?? -1) + 1), id };
     await db.insertInto('records').values(row).execute();
     touch(wineryId);
     return recordOf(row);
   });
+  return created ?? updateRecord(services, { wineryId, section, id }, fields);
 }
 
 /** A record is found only under its own winery and section. */

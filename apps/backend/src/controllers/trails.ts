@@ -1,11 +1,11 @@
 import { keepUnseenStops } from '@winery-guide/rules';
 import { LIMITS, type Trail, type trailInputSchema, type UserProfile } from '@winery-guide/schemas';
-import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import { nextVersion, stamp, write } from '../database/write';
 import { found, invalid, notFound } from '../refusal';
 import type { Database } from '../schema/tables';
 import type { Services } from '../services';
+import { exists, idToCreate } from './retries';
 import { getTrail, storedTrails, type StoredStop } from './trail-views';
 
 type TrailFields = z.output<typeof trailInputSchema>;
@@ -51,14 +51,20 @@ async function saveStops(
   if (rows.length > 0) await db.insertInto('stops').values(rows).execute();
 }
 
-export function createTrail(services: Services, admin: UserProfile, fields: TrailFields): Promise<Trail> {
+export async function createTrail(
+  services: Services,
+  admin: UserProfile,
+  fields: TrailFields,
+): Promise<Trail> {
   const { name, description, status } = fields;
-  const id = randomUUID();
-  return write(services, async ({ db }) => {
+  const id = idToCreate(fields.clientId, admin.id, 'trails');
+  const created = await write(services, async ({ db }) => {
+    if (await exists(db, 'trails', id)) return undefined;
     await db.insertInto('trails').values({ id, name, description, status, updatedAt: stamp() }).execute();
     await saveStops(db, id, [], fields);
     return getTrail(db, admin, id);
   });
+  return created ?? updateTrail(services, admin, id, fields);
 }
 
 export function updateTrail(

@@ -5,6 +5,7 @@ import type { WineryRow } from '../schema/tables';
 import type { Services } from '../services';
 import { setWineryPhotos } from './photos';
 import { withPin, type WineryFields } from './pin-placement';
+import { exists, idToCreate } from './retries';
 import { isAdmin } from './roles';
 import { loadProfile, wineryRow } from './winery-content';
 import { insertWineries, profileColumns } from './winery-rows';
@@ -23,13 +24,24 @@ export async function createWinery(
   fields: WineryFields,
 ): Promise<Winery> {
   const profile = await withPin(services, fields);
-  return write(services, async (writing) => {
+  const id = idToCreate(fields.clientId, caller.id, 'wineries');
+  const created = await write(services, async (writing) => {
     const { db } = writing;
-    const [id] = (await insertWineries(writing, [{ ...profile, status: 'draft' }])) as [string];
+    if (await exists(db, 'wineries', id)) return undefined;
+    await insertWineries(writing, [{ ...profile, id, status: 'draft' }]);
     if (!isAdmin(caller)) await db.insertInto('staff').values({ userId: caller.id, wineryId: id }).execute();
     if (fields.photoIds) await setWineryPhotos(db, caller, id, fields.photoIds);
     return loadProfile(db, id);
   });
+  if (created) return created;
+
+  // Whoever made it may have been taken off its staff since.
+  const post = services.db
+    .selectFrom('staff')
+    .select('userId')
+    .where((row) => row.and({ userId: caller.id, wineryId: id }));
+  if (!isAdmin(caller) && !(await post.executeTakeFirst())) throw notAllowed();
+  return updateWinery(services, caller, id, fields);
 }
 
 export async function updateWinery(

@@ -13,6 +13,7 @@ export type PlacedProfile = Omit<Winery, 'id' | 'photoIds' | 'hiddenPhotoIds' | 
 
 /** A winery that has passed its schemas and has a pin, with any of its sections. */
 export type NewWinery = PlacedProfile & { [S in Section]?: SectionFields<S>[] } & {
+  id?: string;
   status: WineryRow['status'];
   importKey?: string | null;
 };
@@ -65,7 +66,7 @@ export async function insertWineries(
   for (const batch of inBatches(wineries)) {
     const records: RecordRow[] = [];
     const rows = batch.map((winery): WineryRow => {
-      const id = randomUUID();
+      const { id = randomUUID() } = winery;
       ids.push(id);
       touch(id);
       for (const section of SECTIONS) {

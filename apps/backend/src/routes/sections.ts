@@ -1,4 +1,4 @@
-import { recordSchema, SECTIONS, sectionSchemas, versionSchema } from '@winery-guide/schemas';
+import { recordSchema, retrySchema, SECTIONS, sectionSchemas, versionSchema } from '@winery-guide/schemas';
 import type * as z from 'zod';
 import {
   createRecord,
@@ -13,10 +13,8 @@ import { HIDING, type Routes } from './route';
 export const sectionRoutes: Routes = (route, services) => {
   for (const section of SECTIONS) {
     const list = `/wineries/{wineryId}/${section}` as const;
-    const fields = sectionSchemas[section];
-    const edit = (fields as z.ZodObject).safeExtend(
-      versionSchema.shape,
-    ) as unknown as z.ZodType<SectionFields>;
+    const fieldsWith = ({ shape }: z.ZodObject): z.ZodType<SectionFields> =>
+      (sectionSchemas[section] as z.ZodObject).safeExtend(shape) as unknown as z.ZodType<SectionFields>;
     const returns = recordSchema(section);
     const addressOf = ({ wineryId, recordId }: Record<'wineryId' | 'recordId', string>): RecordAddress => ({
       wineryId,
@@ -26,13 +24,19 @@ export const sectionRoutes: Routes = (route, services) => {
 
     route(
       `POST ${list}`,
-      { summary: `Add to ${section}`, access: 'wineryStaff', body: fields, returns, creates: true },
-      ({ params, body }) => createRecord(services, params.wineryId, section, body),
+      {
+        summary: `Add to ${section}`,
+        access: 'wineryStaff',
+        body: fieldsWith(retrySchema),
+        returns,
+        creates: true,
+      },
+      ({ caller, params, body }) => createRecord(services, caller, params.wineryId, section, body),
     );
 
     route(
       `PUT ${list}/{recordId}`,
-      { summary: `Edit in ${section}`, access: 'wineryStaff', body: edit, returns },
+      { summary: `Edit in ${section}`, access: 'wineryStaff', body: fieldsWith(versionSchema), returns },
       ({ params, body }) => updateRecord(services, addressOf(params), body),
     );
 

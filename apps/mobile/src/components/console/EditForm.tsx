@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { RecordForm, type RecordFormProps } from '@/components/form/RecordForm';
 import { goBack } from '@/components/ui/Screen';
@@ -13,7 +14,8 @@ interface Props<Value> extends Pick<
 > {
   record: Versioned;
   loadLatest(): Promise<Versioned>;
-  save(value: Value & Versioned): Promise<unknown>;
+  /** `clientId` keeps a create that is tried again from making two. */
+  save(value: Value & Versioned & { clientId: string }): Promise<unknown>;
 }
 
 /** A form whose save names the version that it was opened with, so that two editors lose nothing unseen. */
@@ -24,8 +26,9 @@ export function EditForm<Value extends object>({
   ...form
 }: Props<Value>): ReactElement {
   const [opened, setOpened] = useState(record);
+  const [clientId] = useState(randomUUID);
   const saveOver = ({ updatedAt }: Versioned, value: Value): Promise<unknown> =>
-    written(save({ ...value, updatedAt }));
+    written(save({ ...value, updatedAt, clientId }));
   return (
     <RecordForm
       {...form}

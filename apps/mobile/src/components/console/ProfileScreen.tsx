@@ -1,6 +1,7 @@
 import { wineryInputSchema } from '@winery-guide/schemas';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Screen } from '@/components/ui/Screen';
 import { createWinery, written } from '@/hooks/console';
@@ -10,13 +11,14 @@ import { EditForm } from './EditForm';
 import { WineryFrame } from './WineryFrame';
 
 export function NewWineryScreen(): ReactElement {
+  const [clientId] = useState(randomUUID);
   return (
     <Screen title="New winery">
       <RecordForm
         fields={profileFields}
         schema={wineryInputSchema}
         submitLabel="Save as draft"
-        save={(input) => written(createWinery(input))}
+        save={(input) => written(createWinery({ ...input, clientId }))}
         onSaved={({ id }) => router.replace(`/manage/${id}`)}
       />
     </Screen>

@@ -6,11 +6,12 @@ import { testWithCast, type OpenGuide } from './harness';
 import { messages } from './messages';
 import { people } from './people';
 import { photos } from './photos';
+import { retries } from './retries';
 import { sections } from './sections';
 import { trails } from './trails';
 import { wineries } from './wineries';
 
-const PARTS = { accounts, people, finding, wineries, sections, photos, trails, favorites, messages };
+const PARTS = { accounts, people, finding, wineries, sections, photos, trails, retries, favorites, messages };
 
 /** What the app relies on. It runs against both the stand-in and the server, so that they cannot drift apart. */
 export function describeContract(openGuide: OpenGuide): void {
