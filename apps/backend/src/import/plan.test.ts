@@ -52,6 +52,17 @@ describe('pins', () => {
     expect(helped.wineries.map(({ lng }) => Math.round(lng))).toEqual([-77, -77]);
     expect(causes(await planOf('name,town\nA,Hector'))).toEqual([expect.stringContaining('add the state')]);
   });
+
+  it('doubts a bare town far from all the other wineries, unless the whole list is scattered', async () => {
+    const local = [...'ABCDE'].map((name) => `${name},Penn Yan,`).join('\n');
+    const doubted = await planOf(`name,town,country\n${local}\nF,Tanunda,`);
+    expect(doubted.wineries).toHaveLength(5);
+    expect(causes(doubted)).toEqual([
+      expect.stringMatching(/^7 skipped: .*"Tanunda".*AU.*add the state or country/),
+    ]);
+    expect((await planOf(`name,town,country\n${local}\nF,Tanunda,Australia`)).wineries).toHaveLength(6);
+    expect((await planOf('name,town\nA,Penn Yan\nB,Tanunda\nC,Stellenbosch')).wineries).toHaveLength(3);
+  });
 });
 
 it('skips rows by line and cause', async () => {

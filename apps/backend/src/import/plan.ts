@@ -1,8 +1,5 @@
-import { distanceKm } from '@winery-guide/rules';
-import type { Point, Winery } from '@winery-guide/schemas';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-import { timezoneAt, type NearestWineryKm } from '../geocoding';
+import type { Winery } from '@winery-guide/schemas';
+import { timezoneAt } from '../geocoding';
 import { importKeyOf, WineryRegister, type Identity } from './identity';
 import { namesOnePlace, pinFromAddress, pinFromCoordinates, typedPlaceOf, type Atlas, type Pin } from './pin';
 import { nameOf, profileOf, type Profile } from './profile';
@@ -10,6 +7,7 @@ import type { Progress } from './progress';
 import { quoted } from './quoted';
 import { roomsOf, type Room } from './room';
 import type { Cells, Row } from './sheet';
+import { nearestKmAmong, straysAmong } from './strays';
 
 export interface PlannedWinery extends Profile, Pick<Winery, 'lat' | 'lng' | 'approximate' | 'timezone'> {
   importKey: string;
@@ -42,16 +40,6 @@ interface Accepted extends NamedRow {
 const IN_THE_GUIDE = 'in the guide';
 // What a repeated row may add to the first. Its place would not fit the first one's pin.
 const FILLABLE: (keyof Cells)[] = ['phone', 'website', 'tags', 'description', 'fee', 'hours'];
-
-function nearestKmAmong(points: Point[]): NearestWineryKm {
-  const index = new KDBush(points.length);
-  for (const { lat, lng } of points) index.add(lng, lat);
-  index.finish();
-  return (point) => {
-    const nearest = points[around(index, point.lng, point.lat, 1)[0] ?? -1];
-    return nearest ? distanceKm(nearest, point) : Infinity;
-  };
-}
 
 function plannedWineryOf(
   { name, cells, pin, identity, fault }: Accepted,
@@ -136,8 +124,15 @@ export async function planImport(
   await lookUp(sure);
   await lookUp(unsure);
 
-  const wineries = accepted.map((entry, index) => {
-    progress('Checking', index + 1, accepted.length);
+  const strays = straysAmong(accepted, known);
+  for (const { line, pin } of strays) {
+    const cause = `the only ${quoted(pin.town)} found is in ${pin.country}, far from every other winery`;
+    remarks.push({ line, kind: 'skipped', cause: `${cause}; add the state or country` });
+  }
+
+  const kept = accepted.filter((entry) => !strays.has(entry));
+  const wineries = kept.map((entry, index) => {
+    progress('Checking', index + 1, kept.length);
     return plannedWineryOf(entry, (cause) => remarks.push({ line: entry.line, kind: 'warning', cause }));
   });
   return { wineries, remarks: remarks.sort((a, b) => a.line - b.line) };
