@@ -1,4 +1,10 @@
-import { draftWinery, everyDay, inviteStaff, publishWinery } from '@winery-guide/client/testing';
+import {
+  draftWinery,
+  everyDay,
+  inviteStaff,
+  publishWinery,
+  TEST_PASSWORD,
+} from '@winery-guide/client/testing';
 import { chip, fill, saveForm } from './testing/console';
 import { box, button, expect, inspect, link, test, text, visit } from './testing/fixtures';
 import type { Guide } from './testing/server';
@@ -181,4 +187,44 @@ test('the browser’s Back asks before dropping typing', async ({ page, guide })
   await page.goBack();
   await expect(page).toHaveURL(`/manage/${winery.id}`);
   await expect(link(page, /^Profile and pin/)).toBeVisible();
+});
+
+test('a save whose answer was lost makes one record when it is tried again', async ({ page, guide }) => {
+  const winery = await draftWinery(guide.admin.api);
+  await visit(page, `/manage/${winery.id}/activities/new`, { as: await staffOf(guide, winery) });
+  await page.context().route(
+    '**/api/wineries/*/activities',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await fill(page, { Name: 'Cellar tour' });
+  await button(page, 'Save').click();
+  const stored = async () => (await guide.admin.api.wineries.get(winery.id)).activities;
+  await expect.poll(stored).toHaveLength(1);
+  await fill(page, { Name: 'Cellar tour at noon' });
+  await saveForm(page);
+  expect(await stored()).toMatchObject([{ name: 'Cellar tour at noon' }]);
+});
+
+test('typing is back after signing in again, when a session ended under its form', async ({
+  page,
+  guide,
+}) => {
+  const winery = await draftWinery(guide.admin.api, { wines: [RIESLING] });
+  const staff = await staffOf(guide, winery);
+  await visit(page, `/manage/${winery.id}/wines`, { as: staff });
+  await link(page, /^Dry Riesling/).click();
+  await fill(page, { Name: 'Late Riesling' });
+  await staff.api.auth.logout();
+  await button(page, 'Save').click();
+  await button(page, 'Sign in').click();
+  await fill(page, { 'E-mail': staff.user.email, Password: TEST_PASSWORD });
+  await button(page, 'Sign in').click();
+  await expect(box(page, 'Name')).toHaveValue('Late Riesling');
+  await inspect(page, 'form-rescued');
+  await saveForm(page);
+  expect((await guide.admin.api.wineries.get(winery.id)).wines).toMatchObject([{ name: 'Late Riesling' }]);
 });

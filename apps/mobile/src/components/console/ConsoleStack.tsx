@@ -5,6 +5,7 @@ import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { Blank } from '@/components/ui/Blank';
 import { Screen } from '@/components/ui/Screen';
 import { useFreshUser } from '@/hooks/account';
+import { useReturnToRescuedForm } from '@/hooks/rescued-typing';
 
 interface Props {
   title: string;
@@ -16,6 +17,7 @@ interface Props {
 /** A console's screens, for those whose role opens it. The server checks each call again. */
 export function ConsoleStack({ title, roles, refusal }: Props): ReactElement {
   const user = useFreshUser();
+  useReturnToRescuedForm();
   if (user && roles.includes(user.role)) return <Stack screenOptions={{ headerShown: false }} />;
   return (
     <Screen title={title}>

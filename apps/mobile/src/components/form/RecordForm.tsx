@@ -7,6 +7,7 @@ import { Action } from '@/components/ui/Action';
 import { Body } from '@/components/ui/Layout';
 import { Muted, Problem } from '@/components/ui/Words';
 import { useLeaveGuard } from '@/hooks/leave-guard';
+import { useKeptThroughSignOut, useRescue } from '@/hooks/rescued-typing';
 import { hapticTick } from '@/lib/device/haptics';
 import {
   draftsOf,
@@ -53,6 +54,7 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
   const body = props.scrollRef ?? ownBody;
   const [opened] = useState(props.record ?? {});
   const [savedDrafts, setSavedDrafts] = useState(() => draftsOf(fields, opened));
+  const rescue = useRescue(opened);
   const [faults, setFaults] = useState<Faults>({});
   const [failure, setFailure] = useState<unknown>();
   const [fieldToReveal, setFieldToReveal] = useState<string>();
@@ -64,7 +66,7 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
 
   const overwrite = hasStatus(failure, 409) ? conflict?.overwrite : undefined;
   const form = useForm({
-    defaultValues: savedDrafts,
+    defaultValues: rescue.drafts ?? savedDrafts,
     onSubmitMeta: { write: save },
     async onSubmit({ value: drafts, meta: { write } }) {
       const read = readDrafts(fields, drafts, schema, opened);
@@ -85,7 +87,9 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
   });
   const drafts = useStore(form.store, (state) => state.values);
   const saving = useStore(form.store, (state) => state.isSubmitting);
-  const guard = useLeaveGuard(guarded && JSON.stringify(drafts) !== JSON.stringify(savedDrafts));
+  const unsaved = guarded && JSON.stringify(drafts) !== JSON.stringify(savedDrafts);
+  const guard = useLeaveGuard(unsaved);
+  useKeptThroughSignOut(rescue, unsaved ? drafts : undefined);
   const submit = (write = save): void => {
     if (online && !saving) void form.handleSubmit({ write });
   };
@@ -125,6 +129,9 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
       <View style={[styles.submit, { borderColor: colors.outlineVariant }]}>
         {props.preview?.(drafts)}
         <Problem>{overwrite ? CONFLICT : failure ? failureText(failure) : summaryOf(fields, faults)}</Problem>
+        {rescue.drafts && unsaved && (
+          <Muted>Your typing from before you were signed out is not saved yet.</Muted>
+        )}
         {!online && <Muted>You are offline. What you typed stays here until you are back online.</Muted>}
         {overwrite && (
           <Action
