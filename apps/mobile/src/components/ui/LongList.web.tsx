@@ -1,9 +1,39 @@
-import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  measureElement,
+  observeElementOffset,
+  observeElementRect,
+  useVirtualizer,
+  type VirtualizerOptions,
+} from '@tanstack/react-virtual';
 import { useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import type { LongListProps } from './long-list';
 
 const USUAL_ROW_HEIGHT = 115;
 const ROWS_BEYOND_SCREEN = 2;
+
+// A screen behind another has no size and no offset, and must come back as it was left.
+const KEPT_WHILE_HIDDEN: Pick<
+  VirtualizerOptions<HTMLDivElement, Element>,
+  'observeElementRect' | 'observeElementOffset' | 'measureElement'
+> = {
+  observeElementRect: (list, report) =>
+    observeElementRect(list, (rect) => {
+      if (rect.height === 0) return;
+      report(rect);
+      // Its last move may have come too late to be seen.
+      if (list.scrollElement?.scrollTop !== (list.scrollOffset ?? 0))
+        list.scrollElement?.dispatchEvent(new Event('scroll'));
+    }),
+  observeElementOffset: (list, report) =>
+    observeElementOffset(list, (offset, scrolling) => {
+      const hidden = list.scrollElement?.clientHeight === 0;
+      report(hidden ? (list.scrollOffset ?? 0) : offset, scrolling);
+    }),
+  measureElement: (row, entry, list) =>
+    (entry?.contentRect.width ?? row.clientWidth) === 0
+      ? (list.measurementsCache[list.indexFromElement(row)]?.size ?? 0)
+      : measureElement(row, entry, list),
+};
 
 /** In a browser FlashList renders three times and forces two layouts for each step of a scroll. */
 export function LongList<Item extends { id: string }>({
@@ -14,6 +44,7 @@ export function LongList<Item extends { id: string }>({
   question,
 }: LongListProps<Item>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- its functions stay in this component
   const list = useVirtualizer({
     // The header is row 0.
     count: items.length + 1,
@@ -23,12 +54,7 @@ export function LongList<Item extends { id: string }>({
     // New rows are then rendered in one task and laid out in the next.
     useFlushSync: false,
     initialRect: { width: window.innerWidth, height: window.innerHeight / 2 },
-    // A screen behind another has no size, and must come back as it was left.
-    observeElementRect: (own, report) => observeElementRect(own, (rect) => rect.height > 0 && report(rect)),
-    measureElement: (row, entry, own) =>
-      entry?.contentRect.width === 0
-        ? (own.measurementsCache[own.indexFromElement(row)]?.size ?? 0)
-        : measureElement(row, entry, own),
+    ...KEPT_WHILE_HIDDEN,
   });
   useLayoutEffect(() => {
     if (list.scrollOffset) list.scrollToOffset(0);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { keyProps } from '@/lib/device/keys';
 import { TARGET } from '@/lib/theme';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'role'> {
@@ -11,6 +12,7 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'role'> {
 export function Tap({ style, ...props }: TapProps): ReactElement {
   return (
     <Pressable
+      {...keyProps(props.role)}
       {...props}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
