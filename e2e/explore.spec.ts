@@ -8,12 +8,13 @@ import {
   link,
   passAgeGate,
   readyForOffline,
+  SATURDAY,
   test,
   text,
   visit,
 } from './testing/fixtures';
+import type { Guide } from './testing/server';
 
-const SATURDAY = (time: string) => new Date(`2027-06-05T${time}:00-04:00`);
 const room = (open: string, close: string) => ({
   name: 'Tasting room',
   hours: everyDay(open, close),
@@ -84,10 +85,8 @@ test('with location denied it asks for a place, and remembers it', async ({ page
   await inspect(page, 'change-place');
 });
 
-test('the filters cover wineries beyond the first page, and only a rounded position is sent', async ({
-  page,
-  guide,
-}) => {
+/** Winery 0 to Winery 699, from south to north. All keep daytime hours but Winery 650. */
+async function importLongList(guide: Guide) {
   const rows = Array.from({ length: 700 }, (_, index) => {
     const { lat, lng } = north(index / 10);
     return `Winery ${index},${lat},${lng},${index === 650 ? 'Mo-Su 18:00-23:00' : 'Mo-Su 10:00-17:00'}`;
@@ -95,7 +94,59 @@ test('the filters cover wineries beyond the first page, and only a rounded posit
   await writeFile(`${guide.folder}/list.csv`, ['name,lat,lng,hours', ...rows].join('\n'));
   await guide.run(['import', `${guide.folder}/list.csv`, '--publish']);
   await expect.poll(async () => (await guide.admin.api.wineries.list()).items.length).toBe(50);
+}
 
+test('a long list follows the keyboard, keeps its place behind other screens, and has an end', async ({
+  page,
+  guide,
+}) => {
+  await importLongList(guide);
+  await page.clock.setFixedTime(SATURDAY('14:00'));
+  await visit(page, '/', { at: north(-1) });
+  await expect(text(page, '699 of 700 wineries open now')).toBeVisible();
+  const row = (number: number) => link(page, new RegExp(`^Winery ${number} `));
+  await row(0).focus();
+  for (let number = 1; number <= 30; number++) {
+    await expect(row(number)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row(number)).toBeFocused();
+  }
+
+  const left = await row(30).boundingBox();
+  await page.keyboard.press('Enter');
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Trails' }).click();
+  await page.getByRole('tab', { name: 'Explore' }).click();
+  await expect.poll(() => row(30).boundingBox()).toEqual(left);
+
+  await row(30).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(row(699)).toBeInViewport({ ratio: 0.9, timeout: 500 });
+  }).toPass();
+  await page.getByRole('checkbox', { name: 'Open now' }).press('Space');
+  await expect(row(0)).toBeInViewport();
+});
+
+test('a long list that loads behind a shared link draws only its first rows', async ({ page, guide }) => {
+  await importLongList(guide);
+  const { id } = (await guide.admin.api.wineries.list()).items[0];
+  await visit(page, `/wineries/${id}`, { at: north(-1) });
+  await button(page, 'Back').click();
+  await expect(text(page, /of 700 wineries/)).toBeVisible();
+  // Now that the place is known, the list loads at once.
+  await page.goto(`/wineries/${id}`);
+  await expect(page.getByText(/of 700 wineries/)).toBeAttached();
+  expect(await page.locator('[role=link]').count()).toBeLessThan(20);
+  await button(page, 'Back').click();
+  await expect(link(page, /^Winery 4 /)).toBeInViewport();
+});
+
+test('the filters cover wineries beyond the first page, and only a rounded position is sent', async ({
+  page,
+  guide,
+}) => {
+  await importLongList(guide);
   const sent: string[] = [];
   page.on(
     'request',

@@ -8,6 +8,7 @@ import {
   link,
   passAgeGate,
   readyForOffline,
+  SATURDAY,
   test,
   text,
   visit,
@@ -15,7 +16,6 @@ import {
 import type { Guide } from './testing/server';
 
 const FRIDAY_NIGHT = new Date('2027-06-04T21:00:00-04:00');
-const SATURDAY = (time: string) => new Date(`2027-06-05T${time}:00-04:00`);
 
 /** Fictional wineries up the west shore of Keuka Lake. */
 async function publishWineries({ admin }: Guide, opens = ['10:00', '10:00', '12:30']) {

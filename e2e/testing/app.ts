@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { WATKINS_GLEN, type Person } from '@winery-guide/client/testing';
 
+/** A time of day, HH:mm, on a summer Saturday in the Finger Lakes. */
+export const SATURDAY = (time: string) => new Date(`2027-06-05T${time}:00-04:00`);
+
 interface Visit {
   /** Signed in as this person. */
   as?: Person;

@@ -3,21 +3,13 @@ import { TEST_PASSWORD, signIn } from '@winery-guide/client/testing';
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { freePort } from '../../apps/backend/scripts/free-port.js';
 
 export const COMMAND = join(import.meta.dirname, '../../bin/winery-guide');
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  probe.close();
-  return port;
-}
 
 /** The built server on a new guide with one administrator, empty unless `fill` puts a database in its folder. */
 export async function startGuide(command = COMMAND, fill?: (folder: string) => Promise<void>) {

@@ -1,6 +1,7 @@
+import { isLoopback } from '@winery-guide/rules';
 import { createTransport } from 'nodemailer';
 import type { Log } from './log';
-import { isLoopback, type Settings } from './settings';
+import type { Settings } from './settings';
 
 const TIMEOUT_MS = 10_000;
 

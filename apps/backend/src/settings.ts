@@ -1,14 +1,10 @@
+import { isLoopback } from '@winery-guide/rules';
 import { faultsByField } from '@winery-guide/schemas';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { BUILT_WEB_DIR } from './paths';
 
-const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/i;
 const PORT_RANGE = 'must be a number from 0 to 65535';
-
-export function isLoopback(host: string): boolean {
-  return LOOPBACK.test(host);
-}
 
 const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional();

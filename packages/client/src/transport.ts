@@ -1,3 +1,4 @@
+import { bareServerUrl, isLoopback } from '@winery-guide/rules';
 import { errorSchema } from '@winery-guide/schemas';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './api-error';
@@ -5,7 +6,6 @@ import { ApiError } from './api-error';
 const READ_TIMEOUT_MS = 10_000;
 // Long enough for a photo on one bar of signal.
 const WRITE_TIMEOUT_MS = 45_000;
-const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 /** Escaping leaves an id of "", "." or ".." as it is, and the path would then name another resource. */
 const COLLAPSING_SEGMENT = /\/\.{0,2}(\/|$)/;
 
@@ -26,10 +26,10 @@ export type Send = <T>(
 
 export function apiRoot(serverUrl: string): string {
   const { protocol, hostname } = new URL(serverUrl);
-  if (protocol !== 'https:' && !(protocol === 'http:' && LOOPBACK.test(hostname))) {
+  if (protocol !== 'https:' && !(protocol === 'http:' && isLoopback(hostname))) {
     throw new Error(`The API address must use https, but it is ${serverUrl}`);
   }
-  return `${serverUrl.replace(/(\/api)?\/*$/, '')}/api`;
+  return `${bareServerUrl(serverUrl)}/api`;
 }
 
 export function bearerHeaders(token: string | null): Record<string, string> | undefined {

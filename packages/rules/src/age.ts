@@ -1,4 +1,5 @@
 import { LIMITS, calendarDate } from '@winery-guide/schemas';
+import { monthNumberOf } from './time/months';
 
 /** Both dates are YYYY-MM-DD. Someone born on 29 February comes of age on 1 March. */
 export function isOfAge(birthDate: string, today: string): boolean {
@@ -12,7 +13,6 @@ export interface DateParts {
   day: string;
 }
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const EARLIEST_BIRTH = '1900-01-01';
 
 /** A date of birth as YYYY-MM-DD, or what is wrong with it. */
@@ -20,7 +20,7 @@ export function readBirthDate(parts: DateParts, today: string): { date?: string;
   const [year = '', month = '', day = ''] = [parts.year, parts.month, parts.day].map((part) => part.trim());
   if (!year || !month || !day) return { problem: 'Enter the month, the day and the year' };
   if (!/^\d{4}$/.test(year)) return { problem: 'Enter the year with four digits' };
-  const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
+  const monthNumber = monthNumberOf(month.slice(0, 3)) ?? month;
   const date = `${year}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
   if (!calendarDate.safeParse(date).success || date < EARLIEST_BIRTH) return { problem: 'Enter a real date' };
   return date > today ? { problem: 'That date is in the future' } : { date };

@@ -1,12 +1,10 @@
 import { calendarDate } from '@winery-guide/schemas';
 import { addDays } from './time/calendar';
+import { monthNumberOf } from './time/months';
 
 /** A date, or what is wrong with the text. */
 export type DateReading = { date: string; problem?: undefined } | { date?: undefined; problem: string };
 
-const MONTHS = 'january february march april may june july august september october november december'.split(
-  ' ',
-);
 const WEEKDAY = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*/;
 const LEAP_YEAR = '2000';
 const YEARS_BETWEEN_LEAP_DAYS = 8;
@@ -26,7 +24,7 @@ function readParts(typed: string): { monthDay: string; year?: string } | { probl
   if (rest.length === 3 && !year && /^\d\d$/.test(rest[2] ?? '')) {
     return { problem: 'Enter the year with four digits' };
   }
-  const named = rest.map((word) => word.length >= 3 && MONTHS.findIndex((name) => name.startsWith(word)) + 1);
+  const named = rest.map(monthNumberOf);
   const [first, second] = rest.map((word, index) => named[index] || Number(word));
   if (rest.length !== 2 || !first || !second || (named[0] && named[1])) return { problem: UNREAD };
 

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { draftOf } from '@/stores/drafts';
 import { launch, setNetwork } from '@/testing/app';
+import { device } from '@/testing/device';
 
 // What release 0.1.0 leaves on a device. Later releases must open it, so add to this and never edit it.
 const WINERY = {
@@ -60,12 +62,30 @@ const RELEASE_0_1_0 = {
   'cache:v1/trail/t1/#0': { savedAt: SAVED_AT, data: TRAIL },
 };
 
-test('the place, list, trail, plan and ticks that 0.1.0 stored open with no network', async () => {
-  await AsyncStorage.multiSet(
-    Object.entries(RELEASE_0_1_0).map(([key, value]) => [key, JSON.stringify(value)]),
-  );
+const USER = { id: 'u1', email: 'kept@example.com', displayName: null, role: 'visitor', wineryIds: [] };
+const DRAFT = { clientId: 'c1', body: 'Are dogs welcome?' };
+const SIGNED_IN_0_1_0 = {
+  session: { version: 1, state: { user: USER } },
+  favourites: { version: 1, state: { wineries: [WINERY], loadedAt: SAVED_AT } },
+  drafts: { version: 1, state: { byThread: { m1: DRAFT } } },
+};
+
+async function openOffline(stored, path) {
+  await AsyncStorage.multiSet(Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]));
   await setNetwork(false);
-  await launch('/', { fresh: true });
+  await launch(path, { fresh: true });
+}
+
+test('the session, favourites and draft that 0.1.0 stored open with no network', async () => {
+  device.keychain.set('session-token', 'kept');
+  await openOffline({ ...RELEASE_0_1_0, ...SIGNED_IN_0_1_0 }, '/account');
+  expect(screen.getByText(USER.email)).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'Stored Cellars' })).toBeOnTheScreen();
+  expect(draftOf('m1')).toEqual(DRAFT);
+});
+
+test('the place, list, trail, plan and ticks that 0.1.0 stored open with no network', async () => {
+  await openOffline(RELEASE_0_1_0, '/');
   expect(screen.getByText('Near Watkins Glen, NY')).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: 'Stored Cellars' })).toHaveTextContent(/Open now/);
 

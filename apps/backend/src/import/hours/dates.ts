@@ -1,21 +1,21 @@
-import { addDays, covers, dayOfDate, type DateRange } from '@winery-guide/rules';
+import { MONTH_NAMES, monthNumberOf, addDays, covers, dayOfDate, type DateRange } from '@winery-guide/rules';
 import { calendarDate } from '@winery-guide/schemas';
 import { quoted } from '../quoted';
 import { UnreadableHours } from './unreadable';
 
 // Ranges here come round every year, and run from MM-DD to MM-DD.
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const SHORT_MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const LAST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const LEAP_YEAR = 2000;
 
-const MONTH = String.raw`(january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)(?![a-z])\.?`;
+const MONTH = String.raw`(${MONTH_NAMES.join('|')}|${SHORT_MONTHS.join('|')}|sept)(?![a-z])\.?`;
 // Not the hour of "Oct 10:00" or "Oct 10am".
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th)?(?!\d|[:.h]\d| ?[ap](?:\.? ?m)?\b)`;
 export const DATES_PATTERN = `${MONTH} ?${DAY}(?:-(?:${MONTH} ?)?${DAY})?|${MONTH}(?:-${MONTH})?`;
 
 function monthOf(name: string): number {
-  return MONTHS.findIndex((month) => name.startsWith(month.toLowerCase()));
+  return monthNumberOf(name)! - 1;
 }
 
 function monthDay(month: number, day: number | string | undefined): string {
@@ -36,7 +36,8 @@ export function readDates(match: RegExpExecArray): DateRange {
 }
 
 export function writeDates({ from, to }: DateRange): string {
-  const write = (date: string): string => `${MONTHS[Number(date.slice(0, 2)) - 1]} ${date.slice(3)}`;
+  const write = (date: string): string =>
+    `${SHORT_MONTHS[Number(date.slice(0, 2)) - 1]!.replace(/^./, (first) => first.toUpperCase())} ${date.slice(3)}`;
   return from === to ? write(from) : `${write(from)}-${write(to)}`;
 }
 

@@ -3,9 +3,7 @@ import { LIMITS, type Winery } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PrivatePhoto } from '@/components/messages/PrivatePhoto';
-import { Action } from '@/components/ui/Action';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
-import { Blank } from '@/components/ui/Blank';
 import { Body, layout } from '@/components/ui/Layout';
 import { changePhotos, written } from '@/hooks/console';
 import { api } from '@/lib/api';
@@ -13,6 +11,7 @@ import { hapticTick } from '@/lib/device/haptics';
 import { pickPhoto } from '@/lib/device/photo';
 import { notify } from '@/lib/notices';
 import { useOnline } from '@/stores/connectivity';
+import { AddFirst } from './AddFirst';
 import { HiddenNote, HideAction } from './Hiding';
 import { WineryFrame } from './WineryFrame';
 import { WriteAction, deletion } from './WriteAction';
@@ -70,13 +69,12 @@ function Photos({ winery }: { winery: Winery }): ReactElement {
 
   if (winery.photoIds.length === 0) {
     return (
-      <Blank
+      <AddFirst
+        noun="photo"
         icon="image-multiple-outline"
-        title="Add your first photo"
         message="It heads your winery’s page."
-      >
-        <Action {...adding} icon="plus" emphasis="filled" />
-      </Blank>
+        adding={adding}
+      />
     );
   }
   return (

@@ -4,14 +4,13 @@ import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Action } from '@/components/ui/Action';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
-import { Blank } from '@/components/ui/Blank';
 import { Row } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
 import { nameOf, sectionGuides, type SectionGuide } from '@/lib/fields/sections';
 import { notify } from '@/lib/notices';
 import { useOnline } from '@/stores/connectivity';
+import { AddFirst } from './AddFirst';
 import { HiddenNote } from './Hiding';
 import { NEW_RECORD, useRouteSection, useSectionContext } from './section-route';
 import { WineryFrame } from './WineryFrame';
@@ -31,11 +30,7 @@ function Records({ winery, section }: { winery: WineryDetail; section: Section }
   };
 
   if (records.length === 0) {
-    return (
-      <Blank icon={icon} title={`Add your first ${noun}`} message={invitation}>
-        <Action {...adding} icon="plus" emphasis="filled" />
-      </Blank>
-    );
+    return <AddFirst noun={noun} icon={icon} message={invitation} adding={adding} />;
   }
   return (
     <>

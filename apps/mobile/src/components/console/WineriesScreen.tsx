@@ -3,7 +3,6 @@ import type { ManagedQuery, ManagedWinery } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Action } from '@/components/ui/Action';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
 import { Blank } from '@/components/ui/Blank';
 import { Row } from '@/components/ui/Layout';
@@ -13,6 +12,7 @@ import { Muted, Name } from '@/components/ui/Words';
 import { useManagedWineries } from '@/hooks/console';
 import { dotted } from '@/lib/wording';
 import { useOnline } from '@/stores/connectivity';
+import { AddFirst } from './AddFirst';
 import { HiddenNote, useIsAdmin } from './Hiding';
 import { STATUS_NAMES, WineryFinder } from './WineryFinder';
 
@@ -49,13 +49,12 @@ export function WineriesScreen(): ReactElement {
     filter.q || filter.status ? (
       <Blank icon="magnify" title="No winery matches" message="Try other words, or another status." />
     ) : (
-      <Blank
+      <AddFirst
+        noun="winery"
         icon="store-outline"
-        title="Add your first winery"
         message="It stays a draft until you publish it."
-      >
-        <Action {...adding} icon="plus" emphasis="filled" />
-      </Blank>
+        adding={adding}
+      />
     );
   return (
     <Screen title={admin ? 'Wineries' : 'Your wineries'}>

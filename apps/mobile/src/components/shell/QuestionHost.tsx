@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Body, layout } from '@/components/ui/Layout';
+import { Overlay } from '@/components/ui/Overlay';
 import { Heading, Muted } from '@/components/ui/Words';
 import { space, useColors } from '@/lib/theme';
 import { useQuestion } from '@/stores/question';
@@ -12,14 +13,7 @@ export function QuestionHost(): ReactElement | null {
   if (!question) return null;
   const { title, message, action, dismissal = 'Cancel', destructive, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay title={title} onClose={() => answer(false)}>
       <View style={[styles.scrim, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
           <Body tabIndex={undefined}>
@@ -36,7 +30,7 @@ export function QuestionHost(): ReactElement | null {
           </Body>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

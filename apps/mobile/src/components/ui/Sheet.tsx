@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_WIDTH, space, useColors } from '@/lib/theme';
 import { IconAction } from './Action';
 import { Body, layout } from './Layout';
+import { Overlay } from './Overlay';
 import { Heading } from './Words';
 
 interface Props {
@@ -20,14 +21,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > READABLE_WIDTH;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -58,7 +52,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           {footer && <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
