@@ -6,6 +6,7 @@ export type Searchable = Pick<WinerySummary, 'id' | 'name' | 'town' | 'tags' | '
 
 /** A lower cost is a better match: by where the word stands, then by how exactly it was typed. */
 const FIELD_COST = { name: 0, town: 1, tag: 1, wine: 2 };
+const FIELD_COSTS = Math.max(...Object.values(FIELD_COST)) + 1;
 const PREFIX_COST = 0.5;
 const TYPO_COST = 4;
 const SHORTEST_TYPO = 4;
@@ -38,7 +39,10 @@ function costsOf({ name, town, tags, wineNames }: Searchable): Map<string, numbe
  * word with the distinct words, shelved by first letter, which are far fewer than the wines.
  */
 export class WinerySearch {
-  private readonly wineriesByWord = new Map<string, Map<string, number>>();
+  private readonly ids: string[] = [];
+  private readonly numbers = new Map<string, number>();
+  /** A winery's number and the cost of its field, packed into one: a map for each word takes several times the room. */
+  private readonly mentionsByWord = new Map<string, number[]>();
   private readonly shelves = new Map<string, Shelf>();
 
   constructor(wineries: Iterable<Searchable> = []) {
@@ -46,12 +50,18 @@ export class WinerySearch {
   }
 
   add(winery: Searchable): void {
-    for (const [word, cost] of costsOf(winery)) this.wineriesWith(word).set(winery.id, cost);
+    const number = this.numberOf(winery.id);
+    for (const [word, cost] of costsOf(winery)) this.mentionsOf(word).push(number * FIELD_COSTS + cost);
   }
 
   /** Takes the winery as it was added. */
   remove(winery: Searchable): void {
-    for (const word of costsOf(winery).keys()) this.wineriesByWord.get(word)?.delete(winery.id);
+    const number = this.numberOf(winery.id);
+    for (const [word, cost] of costsOf(winery)) {
+      const mentions = this.mentionsOf(word);
+      const index = mentions.indexOf(number * FIELD_COSTS + cost);
+      if (index >= 0) mentions.splice(index, 1);
+    }
   }
 
   /** The cost of each winery, by id, that matches every word of the query. */
@@ -72,8 +82,9 @@ export class WinerySearch {
   private findWord(typed: string): Map<string, number> {
     const matches = new Map<string, number>();
     const collect = (word: string, wordCost: number): void => {
-      for (const [id, fieldCost] of this.wineriesByWord.get(word) ?? []) {
-        matches.set(id, Math.min(matches.get(id) ?? Infinity, wordCost + fieldCost));
+      for (const mention of this.mentionsOf(word)) {
+        const id = this.ids[Math.floor(mention / FIELD_COSTS)]!;
+        matches.set(id, Math.min(matches.get(id) ?? Infinity, wordCost + (mention % FIELD_COSTS)));
       }
     };
     const collectTypos = ({ fuse }: Shelf): void => {
@@ -92,14 +103,19 @@ export class WinerySearch {
     return matches;
   }
 
-  private wineriesWith(word: string): Map<string, number> {
-    let wineries = this.wineriesByWord.get(word);
-    if (wineries) return wineries;
-    this.wineriesByWord.set(word, (wineries = new Map()));
+  private numberOf(id: string): number {
+    if (!this.numbers.has(id)) this.numbers.set(id, this.ids.push(id) - 1);
+    return this.numbers.get(id)!;
+  }
+
+  private mentionsOf(word: string): number[] {
+    let mentions = this.mentionsByWord.get(word);
+    if (mentions) return mentions;
+    this.mentionsByWord.set(word, (mentions = []));
     const shelf = this.shelves.get(word.charAt(0)) ?? { words: [], fuse: new Fuse<string>([], FUZZY) };
     this.shelves.set(word.charAt(0), shelf);
     shelf.words.push(word);
     shelf.fuse.add(word);
-    return wineries;
+    return mentions;
   }
 }

@@ -2,6 +2,7 @@ import { everyDay } from '@winery-guide/client/testing';
 import { distanceKm, openingAt, openingJson, passesFilters, summarize } from '@winery-guide/rules';
 import { SECTIONS, wineryQuerySchema } from '@winery-guide/schemas';
 import fc from 'fast-check';
+import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 import { RECORDS, sampleWinery } from '../testing/samples';
 import { listWineries } from './listing';
@@ -137,6 +138,22 @@ it('drops an event from a listing as it ends', () => {
   expect(list(wineries, {}, NOW + 1).items[0].eventTimes).toHaveLength(1);
   expect(list(wineries, { eventsThisMonth: true }, NOW + 1).items).toEqual([]);
 });
+
+it.each([0, 1200])(
+  'writes %i pins as they were when asked for, whatever is edited meanwhile',
+  async (count) => {
+    const roomsOf = (n) => [{ ...RECORDS.rooms, closedDates: [`${2030 + (n % 700)}-01-01`] }];
+    const all = Array.from({ length: count }, (_, n) => summary({ id: `w${n}`, rooms: roomsOf(n) }));
+    const wineries = holding(...all);
+    const asked = readyPins(wineries);
+    for (const { id } of all) wineries.delete(id);
+    const { items, schedules } = JSON.parse(gunzipSync((await asked).gzipped).toString());
+    expect(new Map(items.map(({ id, schedule }) => [id, schedules[schedule][0].closedDates]))).toEqual(
+      new Map(all.map(({ id, rooms }) => [id, rooms[0].closedDates])),
+    );
+    expect(schedules).toHaveLength(Math.min(count, 700));
+  },
+);
 
 it('writes the pins afresh only for a change that the map shows', async () => {
   const wineries = holding(summary({ rooms: [RECORDS.rooms] }));

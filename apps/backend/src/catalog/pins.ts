@@ -1,27 +1,43 @@
 import type { PinSet } from '@winery-guide/schemas';
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import { inBatches } from '../database/batches';
+import type { Entry } from './entry';
 import type { PublishedWineries } from './published';
-import type { SharedHours } from './shared-hours';
 
 export interface ReadyPins {
-  json: Buffer;
   gzipped: Buffer;
   /** Made from the content, so that two servers agree on it. */
   etag: string;
 }
 
-async function render(wineries: PublishedWineries): Promise<ReadyPins> {
-  const numbers = new Map<SharedHours, number>();
-  const items = wineries.inNameOrder().map(({ id, name, town, lat, lng, timezone, hours }) => {
+function* listed<T>(items: readonly T[], toJson: (item: T) => unknown): Generator<string> {
+  let separator = '';
+  for (const batch of inBatches(items)) {
+    yield separator + JSON.stringify(batch.map(toJson)).slice(1, -1);
+    separator = ',';
+  }
+}
+
+/** A `PinSet` as JSON, a piece at a time, so that other readers are answered in between. */
+function* pinSetJson(entries: readonly Entry[]): Generator<string> {
+  const numbers = new Map<Entry['hours'], number>();
+  yield '{"items":[';
+  yield* listed(entries, ({ id, name, town, lat, lng, timezone, hours }): PinSet['items'][number] => {
     if (!numbers.has(hours)) numbers.set(hours, numbers.size);
     return { id, name, town, lat, lng, timezone, schedule: numbers.get(hours)! };
   });
-  const pins: PinSet = { items, schedules: Array.from(numbers.keys(), ({ rooms }) => [...rooms]) };
-  const json = Buffer.from(JSON.stringify(pins));
-  const gzipped = await promisify(gzip)(json);
-  return { json, gzipped, etag: `W/"${createHash('sha256').update(gzipped).digest('base64url')}"` };
+  yield '],"schedules":[';
+  yield* listed([...numbers.keys()], ({ rooms }) => rooms);
+  yield ']}';
+}
+
+async function render(wineries: PublishedWineries): Promise<ReadyPins> {
+  // A copy, since edits go on meanwhile.
+  const gzipped = await pipeline(pinSetJson([...wineries.inNameOrder()]), createGzip(), buffer);
+  return { gzipped, etag: `W/"${createHash('sha256').update(gzipped).digest('base64url')}"` };
 }
 
 const rendered = new WeakMap<PublishedWineries, { version: number; pins: Promise<ReadyPins> }>();
