@@ -21,7 +21,7 @@ export function recordOf({ id, wineryId, fields, hidden, updatedAt }: RecordRow)
   return { id, wineryId, ...JSON.parse(fields), updatedAt, ...(hidden ? { hidden: true } : {}) };
 }
 
-// Named one by one: spreading a row takes ten times as long, which a large guide's start would feel.
+// Named one by one: spreading a row takes several times as long, which a large guide's start would feel.
 function withoutContent(row: WineryRow): WineryContent {
   const { id, name, description, address, town, postalCode, phone, website, lat, lng, timezone } = row;
   const winery: Winery & Partial<SectionLists> = {

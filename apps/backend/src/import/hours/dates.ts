@@ -6,6 +6,7 @@ import { UnreadableHours } from './unreadable';
 // Ranges here come round every year, and run from MM-DD to MM-DD.
 
 const SHORT_MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
+const OSM_MONTHS = SHORT_MONTHS.map((name) => name.charAt(0).toUpperCase() + name.slice(1));
 const LAST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const LEAP_YEAR = 2000;
 
@@ -36,8 +37,7 @@ export function readDates(match: RegExpExecArray): DateRange {
 }
 
 export function writeDates({ from, to }: DateRange): string {
-  const write = (date: string): string =>
-    `${SHORT_MONTHS[Number(date.slice(0, 2)) - 1]!.replace(/^./, (first) => first.toUpperCase())} ${date.slice(3)}`;
+  const write = (date: string): string => `${OSM_MONTHS[Number(date.slice(0, 2)) - 1]} ${date.slice(3)}`;
   return from === to ? write(from) : `${write(from)}-${write(to)}`;
 }
 
