@@ -197,6 +197,39 @@ test('acceptance 10, offline list: reopened with no network it shows the list, w
   await expect(text(page, /^Offline/)).toHaveCount(0);
 });
 
+test('a return visit draws its rows ahead of the router, labelled for now and where they then stay', async ({
+  page,
+  guide,
+}) => {
+  await publishWinery(guide.admin.api, { name: 'Glen Cellars', rooms: [room('10:00', '17:00')] });
+  await page.clock.setFixedTime(SATURDAY('14:00'));
+  await visit(page);
+  await expect(link(page, 'Glen Cellars')).toContainText('Open now');
+  await readyForOffline(page);
+
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      const row = document.querySelector('[inert] [role=link]');
+      if (row)
+        Object.assign(window, { early: { words: row.textContent, top: row.getBoundingClientRect().y } });
+    }).observe(document, { childList: true, subtree: true }),
+  );
+  const drawnAhead = () => page.evaluate(() => window['early']);
+  await page.clock.setFixedTime(SATURDAY('18:00'));
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
+  expect(await drawnAhead()).toEqual({
+    words: expect.stringContaining('Opens at 10 AM tomorrow'),
+    top: (await link(page, 'Glen Cellars').boundingBox()).y,
+  });
+  await expect(page.locator('[inert]')).toHaveCount(0);
+
+  await page.evaluate(() => localStorage.removeItem('settings'));
+  await page.reload();
+  await expect(text(page, 'Your date of birth')).toBeVisible();
+  expect(await drawnAhead()).toBeUndefined();
+});
+
 test('on a network that hangs, the list shows at once and the banner follows', async ({ page, guide }) => {
   await publishWinery(guide.admin.api, { name: 'Glen Cellars' });
   await visit(page);

@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
 
-/** False until the component has been seen, for work that its first frame should not wait for. */
+let everPainted = false;
+
+/** False until the app's first frame with this in it, for work which that frame should not wait for. */
 export function useAfterFirstPaint(): boolean {
-  const [painted, setPainted] = useState(false);
+  const [painted, setPainted] = useState(everPainted);
   useEffect(() => {
     // A frame's callbacks run before it is painted, so this waits for the next.
-    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setPainted(true))));
+    let frame = requestAnimationFrame(
+      () => (frame = requestAnimationFrame(() => setPainted((everPainted = true)))),
+    );
     return () => cancelAnimationFrame(frame);
   }, []);
   return painted;

@@ -42,8 +42,13 @@ async function loadNearby(signal: AbortSignal): Promise<NearbyList> {
 const nearbyQuery = { ...storedQuery(NEARBY_KEY, loadNearby), gcTime: Infinity };
 
 /** Starts reading the stored list, so that it is there by the time that Explore is drawn. */
-export function readNearbyAhead(): void {
-  void restore(NEARBY_KEY);
+export function readNearbyAhead(): Promise<void> {
+  return restore(NEARBY_KEY);
+}
+
+export function hasNearbyAround(origin: Point): boolean {
+  const list = queryClient.getQueryData<NearbyList>(NEARBY_KEY);
+  return list !== undefined && list.items.length > 0 && isAround(list, origin);
 }
 
 export interface Nearby {

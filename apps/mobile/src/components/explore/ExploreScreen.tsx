@@ -33,11 +33,16 @@ function NoPlaceYet(): ReactElement {
 }
 
 export function ExploreScreen(): ReactElement {
+  useFollowedDevice();
+  return <ExploreView frame={Screen} />;
+}
+
+/** Needs no router to be drawn, unless its frame does. */
+export function ExploreView({ frame: Frame }: { frame: typeof Screen }): ReactElement {
   const origin = usePlace((place) => place.origin);
   const query = useNearby(origin);
   const [choice, setChoice] = useState<OpenChoice>('any');
   const [changingPlace, setChangingPlace] = useState(false);
-  useFollowedDevice();
 
   const changePlace = (): void => setChangingPlace(true);
   const stopChangingPlace = (): void => setChangingPlace(false);
@@ -48,7 +53,7 @@ export function ExploreScreen(): ReactElement {
 
   return (
     // A browser has no pull to refresh.
-    <Screen
+    <Frame
       tab
       title="Explore"
       actions={
@@ -86,7 +91,7 @@ export function ExploreScreen(): ReactElement {
           <PlaceForm onDone={stopChangingPlace} />
         </Sheet>
       )}
-    </Screen>
+    </Frame>
   );
 }
 

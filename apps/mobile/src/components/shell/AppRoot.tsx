@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AgeGate } from '@/components/age/AgeGate';
 import { layout } from '@/components/ui/Layout';
 import { api } from '@/lib/api';
 import { page } from '@/lib/device/page';
+import { hideSplash } from '@/lib/device/splash';
 import { loadFonts } from '@/lib/fonts';
 import { queryClient } from '@/lib/query-client';
 import { loadDeviceState, watchDevice } from '@/lib/start-up';
@@ -28,8 +29,8 @@ export function AppRoot(): ReactElement | null {
     return watchDevice();
   }, []);
 
-  useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+  useLayoutEffect(() => {
+    if (ready) hideSplash();
   }, [ready]);
 
   if (!ready) return null;

@@ -1,11 +1,12 @@
-import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
+import { hideSplash } from '@/lib/device/splash';
 import { Themed } from './Themed';
 
 export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
-  useEffect(() => void SplashScreen.hideAsync(), []);
+  useEffect(hideSplash, []);
   return (
     <Themed>
       <Blank icon="glass-fragile" title="Something went wrong" message={error.message}>

@@ -25,12 +25,24 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function Screen({ title, tab, bareHeader, wide, actions, children }: Props): ReactElement {
+export function Screen(props: Props): ReactElement {
+  const { title } = props;
+  useFocusEffect(useCallback(() => page.setTitle(title), [title]));
+  return <ScreenFrame {...props} aboveTabBar={useSegments()[0] === '(tabs)'} />;
+}
+
+/** What a Screen draws, which needs no router. */
+export function ScreenFrame({
+  title,
+  tab,
+  bareHeader,
+  wide,
+  actions,
+  aboveTabBar,
+  children,
+}: Props & { aboveTabBar?: boolean }): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = useSegments()[0] === '(tabs)';
-  useFocusEffect(useCallback(() => page.setTitle(title), [title]));
-
   const frame = {
     backgroundColor: colors.background,
     paddingTop: insets.top,

@@ -1,0 +1,5 @@
+import { SplashScreen } from 'expo-router';
+
+export function hideSplash(): void {
+  void SplashScreen.hideAsync();
+}
