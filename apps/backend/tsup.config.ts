@@ -8,7 +8,7 @@ const installed = Object.keys(root.dependencies);
 
 // An installed copy has only the root package's dependencies beside it, so all others are bundled.
 export default defineConfig({
-  entry: ['src/main.ts'],
+  entry: { main: 'src/main.ts', 'sqlite-worker': 'src/database/sqlite-worker.js' },
   outDir,
   format: 'esm',
   target: 'node20',

@@ -7,6 +7,7 @@ import {
   type SqliteDialectConfig,
 } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ThreadConnection } from './sqlite-thread';
 
 const LONGEST_WAIT_MS = 30_000;
 export const RETRY_MS = 5;
@@ -23,58 +24,91 @@ export async function onceUnlocked<T>(run: () => Promise<T>): Promise<T> {
   }
 }
 
+const PRAGMAS = [
+  'journal_mode = wal',
+  'synchronous = full',
+  'foreign_keys = on',
+  'secure_delete = on',
+  'cache_size = -4000',
+];
+
+type Lane = Pick<DatabaseConnection, 'executeQuery'>;
+
+async function configure(lane: Lane): Promise<void> {
+  for (const pragma of PRAGMAS)
+    await onceUnlocked(() => lane.executeQuery(CompiledQuery.raw(`pragma ${pragma}`)));
+}
+
 /**
  * Two connections: transactions queue for one, and all other statements share the other. With Kysely's
  * single connection, a write that waits for an import to finish would hold up every read behind it.
  */
 export class TwoLaneDriver implements Driver {
+  private readonly file: string;
   private readonly statements: SqliteDriver;
-  private readonly transactions: SqliteDriver;
   private shared!: DatabaseConnection;
-  private transaction: { holder: DatabaseConnection; lane: DatabaseConnection } | undefined;
+  /** Opened for the first transaction. */
+  private transactions: ThreadConnection | undefined;
+  private lastInQueue: Promise<void> = Promise.resolve();
+  private turn: { holder: DatabaseConnection; end(): void } | undefined;
 
-  constructor(config: SqliteDialectConfig) {
+  constructor(file: string, config: SqliteDialectConfig) {
+    this.file = file;
     this.statements = new SqliteDriver(config);
-    this.transactions = new SqliteDriver(config);
   }
 
   async init(): Promise<void> {
     await this.statements.init();
-    await this.transactions.init();
     this.shared = await this.statements.acquireConnection();
+    await configure(this.shared);
   }
 
   async acquireConnection(): Promise<DatabaseConnection> {
-    const lane = (): DatabaseConnection =>
-      this.transaction?.holder === holder ? this.transaction.lane : this.shared;
+    const lane = (): Lane => (this.turn?.holder === holder ? this.transactions! : this.shared);
     const holder: DatabaseConnection = {
       executeQuery: (query) => onceUnlocked(() => lane().executeQuery(query)),
-      streamQuery: (query, chunkSize) => lane().streamQuery(query, chunkSize),
+      streamQuery: (query, chunkSize) => this.shared.streamQuery(query, chunkSize),
     };
     return holder;
   }
 
   async beginTransaction(holder: DatabaseConnection): Promise<void> {
-    this.transaction = { holder, lane: await this.transactions.acquireConnection() };
+    const before = this.lastInQueue;
+    let end!: () => void;
+    this.lastInQueue = new Promise((resolve) => (end = resolve));
+    await before;
+    this.turn = { holder, end };
+    this.transactions ??= await this.openThread();
     await holder.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 
-  commitTransaction(holder: DatabaseConnection): Promise<void> {
-    return this.transactions.commitTransaction(holder);
+  async commitTransaction(holder: DatabaseConnection): Promise<void> {
+    await holder.executeQuery(CompiledQuery.raw('commit'));
   }
 
-  rollbackTransaction(holder: DatabaseConnection): Promise<void> {
-    return this.transactions.rollbackTransaction(holder);
+  async rollbackTransaction(holder: DatabaseConnection): Promise<void> {
+    await holder.executeQuery(CompiledQuery.raw('rollback'));
   }
 
   async releaseConnection(holder: DatabaseConnection): Promise<void> {
-    if (this.transaction?.holder !== holder) return;
-    this.transaction = undefined;
-    await this.transactions.releaseConnection();
+    if (this.turn?.holder !== holder) return;
+    this.turn.end();
+    this.turn = undefined;
   }
 
   async destroy(): Promise<void> {
+    await this.transactions?.close();
     await this.statements.destroy();
-    await this.transactions.destroy();
+  }
+
+  private async openThread(): Promise<ThreadConnection> {
+    const thread = new ThreadConnection(this.file);
+    try {
+      await configure(thread);
+      return thread;
+    } catch (error) {
+      await thread.close();
+      throw error;
+    }
   }
 }

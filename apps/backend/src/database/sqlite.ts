@@ -4,7 +4,7 @@ import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../schema/tables';
-import { onceUnlocked, RETRY_MS, TwoLaneDriver } from './sqlite-driver';
+import { RETRY_MS, TwoLaneDriver } from './sqlite-driver';
 
 const CHECKPOINT_TRIES = 200;
 
@@ -33,19 +33,10 @@ export function sqliteDialect(file: string): Dialect {
   const database = async (): Promise<Sqlite.Database> => {
     // SQLite gives its journal files the mode of this one.
     if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
-    const connection = new Sqlite(file, { timeout: 0 });
-    const pragmas = [
-      'journal_mode = wal',
-      'synchronous = full',
-      'foreign_keys = on',
-      'secure_delete = on',
-      'cache_size = -4000',
-    ];
-    await onceUnlocked(async () => pragmas.forEach((pragma) => connection.pragma(pragma)));
-    return connection;
+    return new Sqlite(file, { timeout: 0 });
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new TwoLaneDriver({ database }),
+    createDriver: () => new TwoLaneDriver(file, { database }),
     createAdapter: () => new TransactionalAdapter(),
   });
 }
