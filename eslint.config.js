@@ -5,6 +5,23 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
+/** Each folder may import only from those after it. */
+function layered(root, layers, alsoBarred = {}) {
+  return layers.map((layer, index) => {
+    const upwards = layers.slice(0, index).map((above) => ({
+      regex: `^(@|(\\.\\./)*\\.\\.)/${above}(/|$)`,
+      message: `Imports run one way: ${layers.join(' → ')}.`,
+    }));
+    return {
+      files: [`${root}/${layer}/**`],
+      ignores: TESTS,
+      rules: { 'no-restricted-imports': ['error', { patterns: [...upwards, ...(alsoBarred[layer] ?? [])] }] },
+    };
+  });
+}
+
+const API_CALLS = [{ regex: '/stores/api$', message: 'Screens reach the server through hooks/.' }];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{public,ios,android}/', '**/test-results/']),
   expo,
@@ -41,6 +58,11 @@ export default defineConfig(
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
+  layered('apps/mobile/src', ['app', 'components', 'hooks', 'stores', 'lib'], {
+    app: API_CALLS,
+    components: API_CALLS,
+  }),
+  layered('apps/backend/src', ['routes', 'controllers', 'catalog', 'database']),
   {
     files: ['apps/mobile/src/**/*.tsx'],
     plugins: { 'react-native-a11y': accessibility },

@@ -5,8 +5,14 @@ import { authRoutes } from './routes/auth';
 import { favoriteRoutes } from './routes/favorites';
 import { healthRoutes } from './routes/health';
 import { managedWineryRoutes } from './routes/managed-wineries';
+import { hoursRoutes } from './routes/hours';
+import { memberListRoutes } from './routes/member-lists';
+import { driveRoutes } from './routes/drives';
+import { reportRoutes } from './routes/reports';
+import { guideRoutes } from './routes/guide';
 import { peopleRoutes } from './routes/people';
 import { photoRoutes } from './routes/photos';
+import { pinRoutes } from './routes/pins';
 import { placeRoutes } from './routes/places';
 import { addReference } from './routes/reference';
 import { routesOn, type Routes } from './routes/route';
@@ -21,12 +27,17 @@ const ROUTES_BY_TAG: Record<string, Routes[]> = {
   Wineries: [wineryRoutes, managedWineryRoutes],
   Sections: [sectionRoutes],
   Trails: [trailRoutes],
-  Places: [placeRoutes],
+  Places: [pinRoutes, placeRoutes],
   Accounts: [authRoutes],
   Favourites: [favoriteRoutes],
   Messages: [threadRoutes],
   Photos: [photoRoutes],
   People: [peopleRoutes],
+  Hours: [hoursRoutes],
+  'Member lists': [memberListRoutes],
+  Drives: [driveRoutes],
+  Reports: [reportRoutes],
+  Guide: [guideRoutes],
   Server: [healthRoutes],
 };
 

@@ -1,10 +1,10 @@
-import { openAuthentication, type Authentication } from './auth';
+import { openAuthentication, type Authentication } from './auth/authentication';
 import { Catalog } from './catalog/catalog';
 import { engineOf, openDatabase } from './database/open';
 import { openGeocoder, type Geocoder } from './geocoding';
 import { openLog, type Log } from './log';
 import { openMailer, type Mailer } from './mail';
-import type { Database } from './schema/tables';
+import type { Database } from './database/tables';
 import { readSettings, type Settings } from './settings';
 
 export interface Services {

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { calendarDate, emailAddress, identifier, listOf, requiredText, text } from './primitives';
+import { calendarDate, emailAddress, requiredText, text } from './primitives';
 
 const newPassword = z.string('Required').min(8, 'At least 8 characters').max(128, 'At most 128 characters');
-const linkToken = requiredText(200);
+export const linkToken = requiredText(200);
 
 export const registrationSchema = z.object({
   email: emailAddress,
@@ -37,26 +37,6 @@ export type UserProfile = z.infer<typeof profileSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: profileSchema });
 export type Session = z.infer<typeof sessionSchema>;
-
-export const memberSchema = profileSchema.pick({ id: true, email: true, displayName: true });
-export type Member = z.infer<typeof memberSchema>;
-
-export const inviteInputSchema = z.object({
-  email: emailAddress,
-  wineryIds: listOf(identifier, 50, 'wineries').min(1, 'Choose a winery'),
-});
-export type InviteInput = z.input<typeof inviteInputSchema>;
-
-export const inviteAcceptanceSchema = z.object({ token: linkToken });
-
-/** A single-use link. `mailed` is false where the server has no mail, or could not send it. */
-export const issuedLinkSchema = z.object({
-  token: z.string(),
-  link: z.string(),
-  expiresAt: z.string(),
-  mailed: z.boolean(),
-});
-export type IssuedLink = z.infer<typeof issuedLinkSchema>;
 
 /** `mailAvailable` speaks of the server, never of whether the address has an account. */
 export const resetRequestResultSchema = z.object({ mailAvailable: z.boolean() });

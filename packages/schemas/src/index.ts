@@ -6,10 +6,6 @@ export {
   passwordResetSchema,
   profileSchema,
   sessionSchema,
-  memberSchema,
-  inviteInputSchema,
-  inviteAcceptanceSchema,
-  issuedLinkSchema,
   resetRequestResultSchema,
 } from './account';
 export type * from './account';
@@ -18,6 +14,8 @@ export type * from './favorite';
 export { dayHoursSchema, weekSchema, seasonSchema, scheduleSchema, openingSchema } from './hours';
 export type * from './hours';
 export { LIMITS } from './limits';
+export { managedQuerySchema, managedWinerySchema, bulkPublishSchema } from './managed';
+export type * from './managed';
 export {
   DELETED_USER,
   threadInputSchema,
@@ -28,8 +26,12 @@ export {
 } from './messages';
 export type * from './messages';
 export { MINUTES_A_DAY, minutesOf, minutesUntil } from './minutes';
+export { memberSchema, inviteInputSchema, inviteAcceptanceSchema, issuedLinkSchema } from './people';
+export type * from './people';
 export { photoInputSchema, photoSchema } from './photo';
 export type * from './photo';
+export { pinSetSchema } from './pins';
+export type * from './pins';
 export { placeSchema, geocodeResultSchema, nearestTownSchema } from './place';
 export type * from './place';
 export {
@@ -52,7 +54,7 @@ export {
   faultsByField,
 } from './primitives';
 export type * from './primitives';
-export { wineryQuerySchema, managedQuerySchema } from './queries';
+export { wineryQuerySchema } from './queries';
 export type * from './queries';
 export {
   WINE_KINDS,
@@ -75,8 +77,5 @@ export {
   wineryDetailSchema,
   winerySummarySchema,
   wineryListingSchema,
-  pinSetSchema,
-  managedWinerySchema,
-  bulkPublishSchema,
 } from './winery';
 export type * from './winery';

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
 import { instant, latitude, longitude, text } from './primitives';
-import { wineryStatusSchema } from './winery';
 
-const paging = {
+export const paging = {
   limit: z
     .int('Must be a whole number')
     .min(1, 'At least 1')
@@ -23,10 +22,3 @@ export const wineryQuerySchema = z.object({
   ...paging,
 });
 export type WineryQuery = z.infer<typeof wineryQuerySchema>;
-
-export const managedQuerySchema = z.object({
-  q: text(100).optional(),
-  status: wineryStatusSchema.optional(),
-  ...paging,
-});
-export type ManagedQuery = z.infer<typeof managedQuerySchema>;

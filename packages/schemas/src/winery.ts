@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { openingSchema, scheduleSchema } from './hours';
+import { openingSchema } from './hours';
 import { LIMITS } from './limits';
 import {
   identifier,
@@ -11,7 +11,7 @@ import {
   retryKey,
   text,
 } from './primitives';
-import { recordSchema } from './sections';
+import { recordSchema, WINE_KINDS } from './sections';
 
 export const SUGGESTED_TAGS = ['hidden gem', 'local favourite'] as const;
 
@@ -63,6 +63,8 @@ export const winerySchema = z.object({
   /** For staff only: those of `photoIds` that an administrator has hidden. */
   hiddenPhotoIds: z.array(z.string()).optional(),
   status: wineryStatusSchema,
+  /** When its staff last saved its hours, or said that they are still right. */
+  hoursConfirmedAt: z.string().nullish(),
   updatedAt: z.string(),
 });
 export type Winery = z.infer<typeof winerySchema>;
@@ -91,12 +93,16 @@ export const winerySummarySchema = winerySchema
     lng: true,
     approximate: true,
     timezone: true,
+    phone: true,
+    website: true,
     tags: true,
     status: true,
+    hoursConfirmedAt: true,
   })
   .extend({
     rooms: z.array(recordSchema('rooms')),
     wineNames: z.array(z.string()),
+    wineTypes: z.array(z.enum(WINE_KINDS)),
     hasFood: z.boolean(),
     eventTimes: z.array(z.object({ startsAt: z.string(), endsAt: z.string() })),
   });
@@ -107,25 +113,3 @@ export const wineryListingSchema = winerySummarySchema.extend({
   opening: openingSchema,
 });
 export type WineryListing = z.infer<typeof wineryListingSchema>;
-
-/** Every published winery, for the map. Many share their hours, so a pin holds an index into `schedules`. */
-export const pinSetSchema = z.object({
-  items: z.array(
-    winerySchema
-      .pick({ id: true, name: true, town: true, lat: true, lng: true, timezone: true })
-      .extend({ schedule: z.int() }),
-  ),
-  schedules: z.array(z.array(scheduleSchema)),
-});
-export type PinSet = z.infer<typeof pinSetSchema>;
-
-export const managedWinerySchema = winerySchema
-  .pick({ id: true, name: true, town: true, status: true })
-  .extend({ imported: z.boolean() });
-export type ManagedWinery = z.infer<typeof managedWinerySchema>;
-
-export const bulkPublishSchema = z.union([
-  z.object({ ids: listOf(identifier, LIMITS.largestPage, 'wineries') }),
-  z.object({ importedDrafts: z.literal(true) }),
-]);
-export type BulkPublish = z.infer<typeof bulkPublishSchema>;

@@ -1,7 +1,7 @@
 import { publishWinery } from '@winery-guide/client/testing';
 import { LIMITS } from '@winery-guide/schemas';
 import { expect, it, onTestFinished } from 'vitest';
-import { addWineries } from '../controllers/winery-rows';
+import { addWineries } from '../database/winery-rows';
 import { write } from '../database/write';
 import { openServices } from '../services';
 import { databaseForTest } from '../testing/command';

@@ -1,11 +1,11 @@
 import { summarize } from '@winery-guide/rules';
 import { setImmediate as letReadersIn } from 'node:timers/promises';
-import { loadWineries } from '../controllers/winery-content';
+import { loadWineries } from '../database/winery-content';
 import { inBatches } from '../database/batches';
 import { currentRevision } from '../database/outage';
 import type { Log } from '../log';
 import { unavailable } from '../refusal';
-import type { Database } from '../schema/tables';
+import type { Database } from '../database/tables';
 import { neighboursTogether } from './ordering';
 import { PublishedWineries } from './published';
 

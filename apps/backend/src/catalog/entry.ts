@@ -1,6 +1,6 @@
 import { isUpcoming, nextMidnight, openingAt, openingJson } from '@winery-guide/rules';
 import type { Schedule, WinerySummary } from '@winery-guide/schemas';
-import { sortNameOf } from './ordering';
+import { sortNameOf } from '../database/sort-name';
 import type { SharedHours } from './shared-hours';
 
 const openingText = (opening: ReturnType<typeof openingJson>): string =>

@@ -6,7 +6,8 @@ import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 import { RECORDS, sampleWinery } from '../testing/samples';
 import { listWineries } from './listing';
-import { byName, sortNameOf } from './ordering';
+import { byName } from './ordering';
+import { sortNameOf } from '../database/sort-name';
 import { readyPins } from './pins';
 import { PublishedWineries } from './published';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { addWineries } from '../controllers/winery-rows';
+import { addWineries } from '../database/winery-rows';
 import { databaseFile } from '../database/sqlite';
 import { readSettings } from '../settings';
 import { databaseForTest, runCommand } from '../testing/command';

@@ -5,9 +5,9 @@ import { randomUUID } from 'node:crypto';
 import { engineOf } from '../database/open';
 import { emptyJournal } from '../database/sqlite';
 import { stamp, write } from '../database/write';
-import { passwords } from '../passwords';
+import { passwords } from '../auth/passwords';
 import { conflict, found, invalid } from '../refusal';
-import type { Database, UserRow } from '../schema/tables';
+import type { Database, UserRow } from '../database/tables';
 import type { Services } from '../services';
 
 export async function findUser(

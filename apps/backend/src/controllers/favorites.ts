@@ -2,7 +2,7 @@ import { summarize } from '@winery-guide/rules';
 import type { Favorite, Page } from '@winery-guide/schemas';
 import { stamp, write } from '../database/write';
 import type { Services } from '../services';
-import { getWinery } from './winery-content';
+import { getWinery } from './winery-views';
 
 /** Newest first. A favourite whose winery is not published waits, unseen, for it to return. */
 export async function listFavorites({ db, catalog }: Services, userId: string): Promise<Page<Favorite>> {

@@ -4,7 +4,7 @@ import { stamp, write } from '../database/write';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { loadUser } from './accounts';
-import { hashOf, newLink } from './links';
+import { hashOf, newLink } from '../auth/links';
 
 const INVITE_DAYS = 7;
 

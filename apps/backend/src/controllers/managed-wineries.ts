@@ -1,4 +1,4 @@
-import { foldText } from '@winery-guide/rules';
+import { foldText, isAdmin } from '@winery-guide/rules';
 import {
   LIMITS,
   type BulkPublish,
@@ -10,10 +10,9 @@ import {
 import { sql } from 'kysely';
 import { cursorAfter, nameCursor } from '../catalog/ordering';
 import { write } from '../database/write';
-import type { Database } from '../schema/tables';
+import type { Database } from '../database/tables';
 import type { Services } from '../services';
-import { isAdmin } from './roles';
-import { statusOf } from './winery-content';
+import { statusOf } from '../database/winery-content';
 
 export async function listManaged(
   db: Database,

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@winery-guide/rules';
+import { HOUR_MS, isAdmin } from '@winery-guide/rules';
 import {
   DELETED_USER,
   LIMITS,
@@ -12,10 +12,9 @@ import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import { stamp, write } from '../database/write';
 import { found, invalid, tooMany } from '../refusal';
-import { flag, type Database, type MessageRow } from '../schema/tables';
+import { flag, type Database, type MessageRow } from '../database/tables';
 import type { Services } from '../services';
 import { attachUpload } from './photos';
-import { isAdmin } from './roles';
 import { getThread } from './threads';
 
 async function messagesIn(

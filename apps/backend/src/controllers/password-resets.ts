@@ -4,7 +4,7 @@ import { stamp } from '../database/write';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { replacePassword, userWithEmail } from './accounts';
-import { hashOf, newLink } from './links';
+import { hashOf, newLink } from '../auth/links';
 
 const MAILED_LINK_HOURS = 1;
 /** An administrator passes the link on by hand, which takes longer. */

@@ -1,10 +1,10 @@
 import type { Member, Page, UserProfile } from '@winery-guide/schemas';
 import { write } from '../database/write';
 import { found, invalid } from '../refusal';
-import type { Database, UserRow } from '../schema/tables';
+import type { Database, UserRow } from '../database/tables';
 import type { Services } from '../services';
 import { createAccount, loadUser, replacePassword, userWithEmail } from './accounts';
-import { wineryRow } from './winery-content';
+import { wineryRow } from '../database/winery-content';
 
 export const NO_SUCH_ACCOUNT = 'No account has this address';
 

@@ -2,10 +2,10 @@ import type { Photo, UserProfile } from '@winery-guide/schemas';
 import { randomUUID } from 'node:crypto';
 import { stamp, write } from '../database/write';
 import { found, invalid, notFound } from '../refusal';
-import { flag, type Database, type PhotoRow } from '../schema/tables';
+import { flag, type Database, type PhotoRow } from '../database/tables';
 import type { Services } from '../services';
-import { cleanJpeg } from './jpeg';
-import { isAdmin, manages, type Caller } from './roles';
+import { cleanJpeg } from '../jpeg';
+import { isAdmin, manages, type Caller } from '@winery-guide/rules';
 
 export async function uploadPhoto(services: Services, owner: UserProfile, base64: string): Promise<Photo> {
   const { jpeg, width, height } = await cleanJpeg(base64);

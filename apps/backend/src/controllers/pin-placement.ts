@@ -2,9 +2,9 @@ import type { Point, wineryInputSchema } from '@winery-guide/schemas';
 import type * as z from 'zod';
 import { timezoneAt } from '../geocoding';
 import { invalid } from '../refusal';
-import type { WineryRow } from '../schema/tables';
+import type { WineryRow } from '../database/tables';
 import type { Services } from '../services';
-import type { PlacedProfile } from './winery-rows';
+import type { PlacedProfile } from '../database/winery-rows';
 
 export type WineryFields = z.output<typeof wineryInputSchema>;
 type Pin = Point & { approximate: boolean; town?: string };

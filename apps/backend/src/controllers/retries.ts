@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { Database } from '../schema/tables';
+import type { Database } from '../database/tables';
 
 /**
  * The id for a new record. The same `clientId` in the same scope gives the same id, so a create that is

@@ -1,11 +1,11 @@
 import { sectionLimit, type Section, type SectionRecord, type UserProfile } from '@winery-guide/schemas';
 import { nextVersion, write, type Writing } from '../database/write';
 import { found, Refusal } from '../refusal';
-import { flag, type RecordRow } from '../schema/tables';
+import { flag, type RecordRow } from '../database/tables';
 import type { Services } from '../services';
 import { exists, idToCreate } from './retries';
-import { recordOf, wineryRow } from './winery-content';
-import { newRecordRow, type SectionFields } from './winery-rows';
+import { recordOf, wineryRow } from '../database/winery-content';
+import { newRecordRow, type SectionFields } from '../database/winery-rows';
 
 export interface RecordAddress {
   wineryId: string;

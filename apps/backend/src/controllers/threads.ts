@@ -3,10 +3,10 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { stamp, write } from '../database/write';
 import { notAllowed, notFound } from '../refusal';
-import type { Database, Tables } from '../schema/tables';
+import type { Database, Tables } from '../database/tables';
 import type { Services } from '../services';
-import { manages } from './roles';
-import { statusOf, wineryRow } from './winery-content';
+import { manages } from '@winery-guide/rules';
+import { statusOf, wineryRow } from '../database/winery-content';
 
 const PREVIEW_LENGTH = 100;
 

@@ -1,10 +1,11 @@
 import { asVisitorsSeeIt, summarize, visibleTrails } from '@winery-guide/rules';
 import type { Page, Trail, TrailListing, WineryStatus, WinerySummary } from '@winery-guide/schemas';
 import { found } from '../refusal';
-import type { Database, TrailRow } from '../schema/tables';
+import type { Database, TrailRow } from '../database/tables';
 import type { Services } from '../services';
-import { isAdmin, type Caller } from './roles';
-import { loadWineries, withOpening } from './winery-content';
+import { isAdmin, type Caller } from '@winery-guide/rules';
+import { loadWineries } from '../database/winery-content';
+import { withOpening } from './winery-views';
 
 export interface StoredStop {
   wineryId: string;

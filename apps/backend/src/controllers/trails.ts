@@ -3,7 +3,7 @@ import { LIMITS, type Trail, type trailInputSchema, type UserProfile } from '@wi
 import type * as z from 'zod';
 import { nextVersion, stamp, write } from '../database/write';
 import { found, invalid, notFound } from '../refusal';
-import type { Database } from '../schema/tables';
+import type { Database } from '../database/tables';
 import type { Services } from '../services';
 import { exists, idToCreate } from './retries';
 import { getTrail, storedTrails, type StoredStop } from './trail-views';

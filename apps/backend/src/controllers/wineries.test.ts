@@ -3,7 +3,7 @@ import { LIMITS } from '@winery-guide/schemas';
 import { expect, it } from 'vitest';
 import { guideForFile } from '../testing/fixture';
 import { RECORDS, sampleWinery } from '../testing/samples';
-import { addWineries } from './winery-rows';
+import { addWineries } from '../database/winery-rows';
 
 const guide = guideForFile();
 const statuses = async (calls) =>

@@ -1,14 +1,14 @@
 import type { UserProfile, Winery } from '@winery-guide/schemas';
 import { nextVersion, write } from '../database/write';
 import { notAllowed } from '../refusal';
-import type { WineryRow } from '../schema/tables';
+import type { WineryRow } from '../database/tables';
 import type { Services } from '../services';
 import { setWineryPhotos } from './photos';
 import { withPin, type WineryFields } from './pin-placement';
 import { exists, idToCreate } from './retries';
-import { isAdmin } from './roles';
-import { loadProfile, wineryRow } from './winery-content';
-import { insertWineries, profileColumns } from './winery-rows';
+import { isAdmin } from '@winery-guide/rules';
+import { loadProfile, wineryRow } from '../database/winery-content';
+import { insertWineries, profileColumns } from '../database/winery-rows';
 
 const STATUS_CHANGES = {
   publish: { status: 'published', hidden: 0 },

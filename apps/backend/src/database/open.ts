@@ -1,7 +1,7 @@
 import { Kysely } from 'kysely';
 import { migrate } from '../migrations';
 import type { Engine } from '../migrations/columns';
-import type { Database, Tables } from '../schema/tables';
+import type { Database, Tables } from './tables';
 import type { Settings } from '../settings';
 import { postgresDialect } from './postgres';
 import { databaseFile, sqliteDialect } from './sqlite';

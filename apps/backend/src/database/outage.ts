@@ -1,4 +1,4 @@
-import type { Database } from '../schema/tables';
+import type { Database } from './tables';
 
 // Node's network errors; PostgreSQL's classes for connections, resources and shutdown; SQLite's like.
 const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P|SQLITE_(BUSY|FULL|IOERR|CANTOPEN))/;

@@ -3,7 +3,7 @@ import { sql, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Database } from '../schema/tables';
+import type { Database } from './tables';
 import { RETRY_MS, TwoLaneDriver } from './sqlite-driver';
 
 const CHECKPOINT_TRIES = 200;

@@ -1,5 +1,6 @@
+import { isStale, STALE_EDIT, versionAfter } from '@winery-guide/rules';
 import { conflict } from '../refusal';
-import type { Database } from '../schema/tables';
+import type { Database } from './tables';
 import type { Services } from '../services';
 import { inBatches } from './batches';
 
@@ -39,15 +40,12 @@ export async function write<T>(
   return result;
 }
 
-/** The present instant, or just after `previous` if the clock has not passed it. */
 export function stamp(previous?: string): string {
-  return new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+  return versionAfter(previous, Date.now());
 }
 
 /** The `updatedAt` for an edit, which is refused if the editor loaded an older one than is stored. */
 export function nextVersion(stored: { updatedAt: string }, loaded: string | null | undefined): string {
-  if (loaded && Date.parse(loaded) < Date.parse(stored.updatedAt)) {
-    throw conflict('Someone else changed this after you opened it. Reload it to see their changes.');
-  }
+  if (isStale(loaded, stored)) throw conflict(STALE_EDIT);
   return stamp(stored.updatedAt);
 }

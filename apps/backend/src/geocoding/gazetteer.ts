@@ -2,8 +2,8 @@ import { distanceKm, foldText } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import { LRUCache } from 'lru-cache';
 import type { GeoNamesRecord, Locality } from './geonames';
-import { Memo } from './memo';
 import { IntegerList, TextIndex, TextList } from './packed';
 import { timezoneAt } from './timezone';
 
@@ -38,7 +38,10 @@ export class Gazetteer {
   private readonly byName = new TextIndex();
   private readonly byOtherName = new TextIndex();
   private readonly byZip = new TextIndex();
-  private readonly recent = new Memo<Locality[]>(RECENT_NAMES);
+  private readonly recent = new LRUCache<string, Locality[]>({
+    max: RECENT_NAMES,
+    memoMethod: (name) => this.withKey(keyOf(name)),
+  });
   private points: KDBush | undefined;
 
   add(record: GeoNamesRecord): void {
@@ -64,7 +67,7 @@ export class Gazetteer {
 
   /** Every town of a name. A ZIP code stands in for its town only where the town itself is missing. */
   named(name: string): readonly Locality[] {
-    return this.recent.recall(name, () => this.withKey(keyOf(name)));
+    return this.recent.memo(name);
   }
 
   private withKey(key: string): Locality[] {

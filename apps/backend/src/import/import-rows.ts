@@ -1,8 +1,8 @@
-import { insertWineries } from '../controllers/winery-rows';
+import { insertWineries } from '../database/winery-rows';
 import { inBatches } from '../database/batches';
 import { write } from '../database/write';
 import { loadGazetteer } from '../geocoding/load';
-import type { Database } from '../schema/tables';
+import type { Database } from '../database/tables';
 import type { Services } from '../services';
 import { identityInKey, type Identity } from './identity';
 import { planImport, type Plan } from './plan';

@@ -6,7 +6,7 @@ import type { Locality } from '../geocoding/geonames';
 import { SAME_AREA_KM, type Gazetteer } from '../geocoding/gazetteer';
 import { asZip, locateAddress, VILLAGE_POPULATION, type Address } from '../geocoding/locate';
 import { readCoordinates } from './coordinates';
-import { quoted } from './quoted';
+import { quoted } from '../quoted';
 import type { Cells } from './sheet';
 
 export interface Pin extends Pick<Winery, 'lat' | 'lng' | 'approximate' | 'town' | 'postalCode'> {

@@ -4,7 +4,7 @@ import { importKeyOf, WineryRegister, type Identity } from './identity';
 import { namesOnePlace, pinFromAddress, pinFromCoordinates, typedPlaceOf, type Atlas, type Pin } from './pin';
 import { nameOf, profileOf, type Profile } from './profile';
 import type { Progress } from './progress';
-import { quoted } from './quoted';
+import { quoted } from '../quoted';
 import { roomsOf, type Room } from './room';
 import type { Cells, Row } from './sheet';
 import { nearestKmAmong, straysAmong } from './strays';

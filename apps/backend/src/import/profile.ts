@@ -2,7 +2,7 @@ import { wineryInputSchema, type Winery } from '@winery-guide/schemas';
 import type * as z from 'zod';
 import { isScientific } from './numbers';
 import type { Pin } from './pin';
-import { quoted, shortened } from './quoted';
+import { quoted, shortened } from '../quoted';
 import type { Cells } from './sheet';
 
 export type Profile = Pick<

@@ -1,5 +1,5 @@
 import type { Plan, Remark } from './plan';
-import { quoted } from './quoted';
+import { quoted } from '../quoted';
 import { hasHours } from './room';
 
 export interface ImportOptions {

@@ -1,9 +1,9 @@
 import { sectionSchemas, type Schedule } from '@winery-guide/schemas';
 import type * as z from 'zod';
 import { currencyOf, readFee } from './fee';
-import { readHours } from './hours/read-hours';
-import { EVERY_DAY } from './hours/tokens';
-import { quoted, shortened } from './quoted';
+import { readHours } from '../written-hours/read-hours';
+import { EVERY_DAY } from '../written-hours/tokens';
+import { quoted, shortened } from '../quoted';
 import type { Cells } from './sheet';
 
 export type Room = z.output<typeof sectionSchemas.rooms>;

@@ -1,5 +1,5 @@
 import type { Context } from 'hono';
-import { isAdmin, manages, type Caller } from '../controllers/roles';
+import { isAdmin, manages, type Caller } from '@winery-guide/rules';
 import { identify } from '../controllers/sessions';
 import { notAllowed, signInNeeded } from '../refusal';
 import type { Services } from '../services';

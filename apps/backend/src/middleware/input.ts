@@ -24,24 +24,19 @@ export function queryReader<T extends z.ZodObject>(schema: T): (context: Context
   };
 }
 
-function refuseSize(headers?: Record<string, string>): never {
-  throw new Refusal(
-    413,
-    { message: `A request can be at most ${LIMITS.requestBytes / 1024 ** 2} MB.` },
-    headers,
-  );
-}
-
-// A body that was begun and not read to its end leaves the connection unusable.
-const limitStreamed = bodyLimit({
-  maxSize: LIMITS.requestBytes,
-  onError: () => refuseSize({ connection: 'close' }),
-});
-
-export async function readBody<T extends z.ZodType>(context: Context, schema: T): Promise<z.output<T>> {
+export async function readBody<T extends z.ZodType>(
+  context: Context,
+  schema: T,
+  maxSize: number = LIMITS.requestBytes,
+): Promise<z.output<T>> {
+  const refuseSize = (headers?: Record<string, string>): never => {
+    throw new Refusal(413, { message: `A request can be at most ${maxSize / 1024 ** 2} MB.` }, headers);
+  };
   const declaredBytes = context.req.header('content-length');
-  if (declaredBytes === undefined) await limitStreamed(context, async () => {});
-  else if (Number(declaredBytes) > LIMITS.requestBytes) refuseSize();
+  if (declaredBytes === undefined) {
+    // A body that was begun and not read to its end leaves the connection unusable.
+    await bodyLimit({ maxSize, onError: () => refuseSize({ connection: 'close' }) })(context, async () => {});
+  } else if (Number(declaredBytes) > maxSize) refuseSize();
   const json: unknown = await context.req.json().catch(() => {
     throw new Refusal(400, { message: 'The request body must be JSON.' });
   });

@@ -1,5 +1,5 @@
 import { beforeAll, expect, it } from 'vitest';
-import { addWineries } from '../controllers/winery-rows';
+import { addWineries } from '../database/winery-rows';
 import { guideForFile } from '../testing/fixture';
 import { sampleWinery } from '../testing/samples';
 

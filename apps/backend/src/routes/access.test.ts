@@ -1,110 +1,16 @@
-import { TEST_PASSWORD, TINY_JPEG, WATKINS_GLEN } from '@winery-guide/client/testing';
 import { SECTIONS } from '@winery-guide/schemas';
 import { beforeAll, expect, it } from 'vitest';
-import { addWineries } from '../controllers/winery-rows';
+import { addWineries } from '../database/winery-rows';
 import { guideForFile } from '../testing/fixture';
 import { ADMIN } from '../testing/guide';
-import { RECORDS, sampleWinery } from '../testing/samples';
+import { sampleWinery } from '../testing/samples';
 import { setScene } from '../testing/scene';
+import { accessTable } from './testing/access';
+import { EVERYONE } from './testing/access/who';
+import { profile } from './testing/access/wineries';
 
 const guide = guideForFile();
-
-const EVERYONE = ['guest', 'visitor', 'otherStaff', 'ownStaff', 'admin'];
-const SIGNED_IN = EVERYONE.slice(1);
-const ANY_STAFF = EVERYONE.slice(2);
-const KEEPERS = EVERYONE.slice(3);
-const ADMINS = EVERYONE.slice(4);
-const IN_THREAD = { may: ['visitor', 'ownStaff', 'admin'], othersGet: 404 };
-
-const profile = { name: 'Edited', town: 'Watkins Glen', ...WATKINS_GLEN };
-const trail = ({ wineryId }) => ({ name: 'Edited', stops: [{ wineryId }] });
-const someoneNew = async () => ({ email: (await guide.newVisitor()).email });
-const hiding = (path) => ({
-  [`POST ${path}/hide`]: { may: ADMINS },
-  [`POST ${path}/unhide`]: { may: ADMINS },
-});
-
-/** Who may call each route, and a request that succeeds for them. */
-const RULES = {
-  'GET /health': { may: EVERYONE },
-  'POST /auth/register': {
-    may: EVERYONE,
-    body: () => ({
-      email: `${crypto.randomUUID()}@example.org`,
-      password: TEST_PASSWORD,
-      birthDate: '1980-01-01',
-    }),
-  },
-  'POST /auth/login': { may: EVERYONE, body: ADMIN },
-  'POST /auth/logout': { may: SIGNED_IN, changesPeople: true },
-  'POST /auth/forgot': { may: EVERYONE, body: { email: ADMIN.email } },
-  'POST /auth/reset': {
-    may: EVERYONE,
-    body: async () => ({
-      ...(await guide.admin.people.issueReset((await someoneNew()).email)),
-      password: TEST_PASSWORD,
-    }),
-  },
-  'GET /account': { may: SIGNED_IN },
-  'DELETE /account': { may: SIGNED_IN, changesPeople: true },
-
-  'GET /wineries': { may: EVERYONE },
-  'GET /pins': { may: EVERYONE },
-  'GET /nearest-town': { may: EVERYONE, query: '?lat=40&lng=-70' },
-  'POST /geocode': { may: EVERYONE, query: '?q=14891' },
-  'GET /wineries/{wineryId}': { may: EVERYONE },
-  'POST /wineries': { may: ANY_STAFF, body: profile },
-  'PUT /wineries/{wineryId}': { may: KEEPERS, body: profile },
-  'DELETE /wineries/{wineryId}': { may: KEEPERS },
-  'POST /wineries/{wineryId}/publish': { may: KEEPERS },
-  'POST /wineries/{wineryId}/unpublish': { may: KEEPERS },
-  ...hiding('/wineries/{wineryId}'),
-  'GET /managed-wineries': { may: ANY_STAFF },
-  'POST /managed-wineries/publish': { may: ADMINS, body: ({ wineryId }) => ({ ids: [wineryId] }) },
-  ...Object.assign(
-    {},
-    ...SECTIONS.map((section) => ({
-      [`POST /wineries/{wineryId}/${section}`]: { may: KEEPERS, body: RECORDS[section] },
-      [`PUT /wineries/{wineryId}/${section}/{recordId}`]: { may: KEEPERS, body: RECORDS[section] },
-      [`DELETE /wineries/{wineryId}/${section}/{recordId}`]: { may: KEEPERS },
-      ...hiding(`/wineries/{wineryId}/${section}/{recordId}`),
-    })),
-  ),
-
-  'GET /trails': { may: EVERYONE },
-  'GET /trails/{trailId}': { may: EVERYONE },
-  'POST /trails': { may: ADMINS, body: trail },
-  'PUT /trails/{trailId}': { may: ADMINS, body: trail },
-  'DELETE /trails/{trailId}': { may: ADMINS },
-  'PUT /trails/{trailId}/stops/{wineryId}': { may: KEEPERS, body: { offeringNote: 'Edited' } },
-
-  'GET /favorites': { may: SIGNED_IN },
-  'PUT /favorites/{wineryId}': { may: SIGNED_IN },
-  'DELETE /favorites/{wineryId}': { may: SIGNED_IN },
-  'GET /threads': { may: SIGNED_IN },
-  'POST /threads': { may: SIGNED_IN, body: ({ wineryId }) => ({ wineryId }) },
-  'GET /threads/{threadId}/messages': IN_THREAD,
-  'POST /threads/{threadId}/messages': { ...IN_THREAD, body: { body: 'Hello again' } },
-  ...hiding('/threads/{threadId}/messages/{messageId}'),
-  'POST /photos': { may: SIGNED_IN, body: { data: TINY_JPEG } },
-  'GET /photos/{photoId}': { may: EVERYONE },
-  ...hiding('/photos/{photoId}'),
-
-  'POST /invites': {
-    may: ADMINS,
-    body: ({ wineryId }) => ({ email: 'new@example.org', wineryIds: [wineryId] }),
-  },
-  'POST /invites/accept': {
-    may: SIGNED_IN,
-    changesPeople: true,
-    body: ({ wineryId }) => guide.admin.people.invite({ email: 'new@example.org', wineryIds: [wineryId] }),
-  },
-  'GET /wineries/{wineryId}/staff': { may: ADMINS },
-  'DELETE /wineries/{wineryId}/staff/{userId}': { may: ADMINS, changesPeople: true },
-  'GET /admins': { may: ADMINS },
-  'POST /admins': { may: ADMINS, body: someoneNew },
-  'POST /password-resets': { may: ADMINS, body: someoneNew },
-};
+const RULES = accessTable(guide);
 
 async function newCast() {
   const [otherWineryId] = await addWineries(guide.services, [sampleWinery()]);

@@ -18,7 +18,7 @@ export function describeRoute(
 ): RouteConfig {
   const { summary, access, query, body, returns } = spec;
   const params = Array.from(path.matchAll(/{(\w+)}/g), ([, name]) => [name, z.string()]);
-  const content = returns === 'image/jpeg' ? { [returns]: { schema: {} } } : returns && json(returns);
+  const content = typeof returns === 'string' ? { [returns]: { schema: {} } } : returns && json(returns);
   return {
     method: method.toLowerCase() as RouteConfig['method'],
     path: `/api${path}`,

@@ -1,32 +1,9 @@
-import {
-  geocodeResultSchema,
-  nearestTownSchema,
-  pinSetSchema,
-  pointSchema,
-  requiredText,
-} from '@winery-guide/schemas';
+import { geocodeResultSchema, nearestTownSchema, pointSchema, requiredText } from '@winery-guide/schemas';
 import * as z from 'zod';
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
-import { readyPins } from '../catalog/pins';
-import { acceptsGzip, JSON_HEADERS, reply } from '../middleware/reply';
 import { found } from '../refusal';
 import type { Routes } from './route';
 
 export const placeRoutes: Routes = (route, { catalog, geocoder }) => {
-  route(
-    'GET /pins',
-    { summary: 'Every published winery, for the map', access: 'anyone', returns: pinSetSchema },
-    async ({ context }) => {
-      const { gzipped, etag } = await readyPins(catalog.current());
-      const headers = { ...JSON_HEADERS, etag, 'cache-control': 'no-cache' };
-      if (context.req.header('if-none-match')?.includes(etag)) return reply(null, 304, headers);
-      return acceptsGzip(context)
-        ? reply(gzipped, 200, { ...headers, 'content-encoding': 'gzip' })
-        : reply(await promisify(gunzip)(gzipped), 200, headers);
-    },
-  );
-
   route(
     'POST /geocode',
     {

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@winery-guide/rules';
 import type { UserProfile } from '@winery-guide/schemas';
 import type { Context } from 'hono';
 import type * as z from 'zod';
-import type { Caller } from '../controllers/roles';
+import type { Caller } from '@winery-guide/rules';
 import { admit, type Access } from '../middleware/access';
 import { queryReader, readBody, readParams } from '../middleware/input';
 import { clientAddress, RateLimit } from '../middleware/rate-limit';
@@ -22,8 +22,10 @@ export interface RouteSpec<A = Access, Q = z.ZodObject, B = z.ZodType, R = z.Zod
   access: A;
   query?: Q;
   body?: B;
-  /** Left out, the route answers 204. */
-  returns?: R | 'image/jpeg';
+  /** Left out, a body may be `LIMITS.requestBytes`. */
+  mostBodyBytes?: number;
+  /** A schema, or a file's media type. Left out, the route answers 204. */
+  returns?: R | `${string}/${string}`;
   creates?: true;
   /** Holds each client address to `CALLS_A_MINUTE`. */
   limited?: true;
@@ -76,7 +78,7 @@ export function routesOn(app: OpenAPIHono, services: Services, tag: string): Rou
       const params = readParams(context);
       if (spec.guard) await spec.guard({ caller: caller!, params });
       const query = readQuery?.(context);
-      const body = spec.body && (await readBody(context, spec.body));
+      const body = spec.body && (await readBody(context, spec.body, spec.mostBodyBytes));
       const answer = await handle({ caller, params, query, body, context } as Parameters<typeof handle>[0]);
 
       if (method !== 'GET') services.log.info({ route: `${method} ${pattern}`, status });

@@ -7,7 +7,7 @@ import {
   updateRecord,
   type RecordAddress,
 } from '../controllers/sections';
-import type { SectionFields } from '../controllers/winery-rows';
+import type { SectionFields } from '../database/winery-rows';
 import { HIDING, type Routes } from './route';
 
 export const sectionRoutes: Routes = (route, services) => {

@@ -8,7 +8,7 @@ import {
 } from '@winery-guide/schemas';
 import { listWineries } from '../catalog/listing';
 import { changeStatus, createWinery, deleteWinery, updateWinery } from '../controllers/wineries';
-import { getWinery } from '../controllers/winery-content';
+import { getWinery } from '../controllers/winery-views';
 import { borrowBuffer } from '../middleware/reply-buffers';
 import type { Routes } from './route';
 

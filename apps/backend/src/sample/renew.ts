@@ -1,7 +1,7 @@
 import { isUpcoming, localDate, type WineryContent } from '@winery-guide/rules';
 import { sectionSchemas, type Section, type SectionRecord } from '@winery-guide/schemas';
 import { updateRecord } from '../controllers/sections';
-import { loadWineries } from '../controllers/winery-content';
+import { loadWineries } from '../database/winery-content';
 import type { Services } from '../services';
 import { SAMPLE_WINERIES } from './guide';
 import { SAMPLE_ZONE, sampleSections } from './records';

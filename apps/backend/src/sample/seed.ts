@@ -7,7 +7,7 @@ import {
   type UserProfile,
 } from '@winery-guide/schemas';
 import { createTrail } from '../controllers/trails';
-import { addWineries, type NewWinery } from '../controllers/winery-rows';
+import { addWineries, type NewWinery } from '../database/winery-rows';
 import type { Services } from '../services';
 import { SAMPLE_TRAILS, SAMPLE_WINERIES } from './guide';
 import { SAMPLE_ZONE, sampleProfile, sampleSections } from './records';

@@ -1,5 +1,5 @@
 import { everyDay, WATKINS_GLEN } from '@winery-guide/client/testing';
-import type { NewWinery } from '../controllers/winery-rows';
+import type { NewWinery } from '../database/winery-rows';
 
 const timezone = 'America/New_York';
 

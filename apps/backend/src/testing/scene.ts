@@ -1,5 +1,5 @@
 import { publishTrail, TINY_JPEG, type Person } from '@winery-guide/client/testing';
-import { addWineries } from '../controllers/winery-rows';
+import { addWineries } from '../database/winery-rows';
 import type { PeopledGuide } from './fixture';
 import { EVERY_SECTION, sampleWinery } from './samples';
 

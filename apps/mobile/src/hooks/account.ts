@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { Credentials, Registration, UserProfile } from '@winery-guide/schemas';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { notify } from '@/lib/notices';
 import { PERSONAL } from '@/lib/query-client';
 import { beginSession, endSession, useSession, useUser } from '@/stores/session';

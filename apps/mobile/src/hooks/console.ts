@@ -13,7 +13,7 @@ import type {
   WineryDetail,
   WineryInput,
 } from '@winery-guide/schemas';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { PERSONAL, queryClient } from '@/lib/query-client';
 import { useOnline } from '@/stores/connectivity';
 import { useSession } from '@/stores/session';

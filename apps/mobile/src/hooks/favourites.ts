@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { WinerySummary } from '@winery-guide/schemas';
-import type { Loadable } from '@/components/ui/Loaded';
-import { api } from '@/lib/api';
+import type { Loadable } from '@/lib/loadable';
+import { api } from '@/stores/api';
 import { hapticTick } from '@/lib/device/haptics';
 import { PERSONAL, queryClient } from '@/lib/query-client';
 import { markFavourite, useFavouriteStore } from '@/stores/favourites';

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { goBack } from '@/components/ui/Screen';
+import { goBack } from '@/lib/navigation';
 import { page } from '@/lib/device/page';
 import { ask } from '@/stores/question';
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { coarsePoint } from '@winery-guide/rules';
 import type { Point, Trail, TrailListing, WineryListing } from '@winery-guide/schemas';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { CONSOLE } from './console';
 
 /** Every trail for an administrator, or those that stop at one winery. */

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { coarsePoint, distanceKm } from '@winery-guide/rules';
 import { LIMITS, type NearestTown, type Point, type WinerySummary } from '@winery-guide/schemas';
 import { useEffect, useMemo } from 'react';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { queryClient } from '@/lib/query-client';
 import { restore, storedQuery, useStoredCopy } from '@/lib/stored-query';
 import { usePlace, type Origin } from '@/stores/place';

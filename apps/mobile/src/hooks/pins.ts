@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { WineryHours } from '@winery-guide/rules';
 import type { PinSet } from '@winery-guide/schemas';
 import { useMemo } from 'react';
-import type { Loadable } from '@/components/ui/Loaded';
-import { api } from '@/lib/api';
+import type { Loadable } from '@/lib/loadable';
+import { api } from '@/stores/api';
 import { storedQuery } from '@/lib/stored-query';
 import { useStoredNearby } from './nearby';
 

@@ -2,8 +2,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { coarsePoint, passesFilters, type WineryFilters } from '@winery-guide/rules';
 import type { Page, Point, WineryListing, WinerySummary } from '@winery-guide/schemas';
 import { useMemo } from 'react';
-import { candidatesOf, hasWords, matching, sourceOf } from '@/components/search/matches';
-import { api } from '@/lib/api';
+import { candidatesOf, hasWords, matching, sourceOf } from '@/lib/search-matches';
+import { api } from '@/stores/api';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';

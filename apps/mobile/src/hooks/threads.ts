@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@winery-guide/rules';
 import type { Conversation, Message, Thread } from '@winery-guide/schemas';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { hapticTick } from '@/lib/device/haptics';
 import { notify } from '@/lib/notices';
 import { PERSONAL, queryClient } from '@/lib/query-client';

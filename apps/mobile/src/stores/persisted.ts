@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export type PersistedStore<T> = UseBoundStore<StoreApi<T>> & { persist: { rehydrate(): unknown } };
 
-/** A store whose state, or the part that `kept` picks, survives a restart. `startUp` loads it. */
+/** A store whose state, or the part that `kept` picks, survives a restart. `loadDeviceState` loads it. */
 export function persistedStore<T extends object>(
   name: string,
   initial: T,

@@ -1,7 +1,7 @@
 import type { DayHours } from '@winery-guide/schemas';
 import { openGeocoder } from '../../geocoding';
 import { loadGazetteer } from '../../geocoding/load';
-import { WEEKDAYS } from '../hours/tokens';
+import { WEEKDAYS } from '../../written-hours/tokens';
 import type { Identity } from '../identity';
 import { planImport } from '../plan';
 import { readSheet } from '../sheet';

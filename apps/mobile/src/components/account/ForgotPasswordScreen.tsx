@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
-import { Screen, goBack } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/lib/navigation';
 import { Muted } from '@/components/ui/Words';
-import { api } from '@/lib/api';
-import { emailField } from '@/lib/fields/text-fields';
+import { api } from '@/stores/api';
+import { emailField } from '@/components/form/fields/text-fields';
 
 const MAILED = {
   icon: 'email-check-outline',

@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Action } from '@/components/ui/Action';
-import { Screen, goBack } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/lib/navigation';
 import { register } from '@/hooks/account';
-import { registrationFields } from '@/lib/fields/account-fields';
+import { registrationFields } from '@/components/form/fields/account-fields';
 import { useNow, useReader } from '@/stores/clock';
 
 export function RegisterScreen(): ReactElement {

@@ -6,8 +6,8 @@ import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Screen } from '@/components/ui/Screen';
 import { Muted } from '@/components/ui/Words';
-import { api } from '@/lib/api';
-import { newPasswordField } from '@/lib/fields/account-fields';
+import { api } from '@/stores/api';
+import { newPasswordField } from '@/components/form/fields/account-fields';
 import { notify } from '@/lib/notices';
 
 const passwordOnlySchema = passwordResetSchema.omit({ token: true });

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Action } from '@/components/ui/Action';
-import { Screen, goBack } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/lib/navigation';
 import { Muted } from '@/components/ui/Words';
 import { signIn } from '@/hooks/account';
-import { signInFields } from '@/lib/fields/account-fields';
+import { signInFields } from '@/components/form/fields/account-fields';
 
 export function SignInScreen(): ReactElement {
   return (

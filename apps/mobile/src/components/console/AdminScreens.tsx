@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { Fact, Muted } from '@/components/ui/Words';
 import { useAdministrators } from '@/hooks/console';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { EmailForm } from './EmailForm';
 import { LinkCard } from './LinkCard';
 import { Members } from './Members';

@@ -5,7 +5,7 @@ import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { Blank } from '@/components/ui/Blank';
 import { Screen } from '@/components/ui/Screen';
 import { useFreshUser } from '@/hooks/account';
-import { useReturnToRescuedForm } from '@/hooks/rescued-typing';
+import { useReturnToRescuedForm } from '@/components/form/useRescuedTyping';
 
 interface Props {
   title: string;

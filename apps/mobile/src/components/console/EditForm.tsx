@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { RecordForm, type RecordFormProps } from '@/components/form/RecordForm';
-import { goBack } from '@/components/ui/Screen';
+import { goBack } from '@/lib/navigation';
 import { written } from '@/hooks/console';
 
 interface Versioned {

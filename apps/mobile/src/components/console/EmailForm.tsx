@@ -2,7 +2,7 @@ import { emailOnlySchema } from '@winery-guide/schemas';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RecordForm } from '@/components/form/RecordForm';
 import { written } from '@/hooks/console';
-import { emailField } from '@/lib/fields/text-fields';
+import { emailField } from '@/components/form/fields/text-fields';
 import { ask, type Question } from '@/stores/question';
 
 interface Props<Result> {

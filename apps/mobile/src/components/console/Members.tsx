@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Row } from '@/components/ui/Layout';
-import { Loaded, type Loadable } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
+import { type Loadable } from '@/lib/loadable';
 import { Heading, Muted } from '@/components/ui/Words';
 import { space } from '@/lib/theme';
 

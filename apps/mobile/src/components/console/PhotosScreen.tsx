@@ -6,7 +6,7 @@ import { PrivatePhoto } from '@/components/messages/PrivatePhoto';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
 import { Body, layout } from '@/components/ui/Layout';
 import { changePhotos, written } from '@/hooks/console';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { hapticTick } from '@/lib/device/haptics';
 import { pickPhoto } from '@/lib/device/photo';
 import { notify } from '@/lib/notices';

@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Screen } from '@/components/ui/Screen';
 import { createWinery, written } from '@/hooks/console';
-import { api } from '@/lib/api';
-import { profileFields } from '@/lib/fields/profile-fields';
+import { api } from '@/stores/api';
+import { profileFields } from '@/components/form/fields/profile-fields';
 import { EditForm } from './EditForm';
 import { WineryFrame } from './WineryFrame';
 

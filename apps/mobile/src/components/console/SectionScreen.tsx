@@ -7,7 +7,7 @@ import { Text } from 'react-native-paper';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
 import { Row } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
-import { nameOf, sectionGuides, type SectionGuide } from '@/lib/fields/sections';
+import { nameOf, sectionGuides, type SectionGuide } from '@/components/form/fields/sections';
 import { notify } from '@/lib/notices';
 import { useOnline } from '@/stores/connectivity';
 import { AddFirst } from './AddFirst';

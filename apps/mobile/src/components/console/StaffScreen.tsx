@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Blank } from '@/components/ui/Blank';
 import { Muted } from '@/components/ui/Words';
 import { useStaff } from '@/hooks/console';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { EmailForm } from './EmailForm';
 import { useIsAdmin } from './Hiding';
 import { LinkCard } from './LinkCard';

@@ -6,7 +6,7 @@ import { ClosedToday } from '@/components/hours/ClosedToday';
 import { Card } from '@/components/ui/Layout';
 import { Fact } from '@/components/ui/Words';
 import { OpeningLine } from '@/components/winery/OpeningLine';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { space } from '@/lib/theme';
 import { HiddenNote } from './Hiding';
 import { WriteAction } from './WriteAction';

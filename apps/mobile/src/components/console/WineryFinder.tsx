@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextBox } from '@/components/form/TextBox';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { notify } from '@/lib/notices';
 import { space } from '@/lib/theme';
 import { counted } from '@/lib/wording';

@@ -1,7 +1,7 @@
 import { localDate } from '@winery-guide/rules';
 import { SECTIONS, type Section, type WineryDetail } from '@winery-guide/schemas';
 import { useLocalSearchParams } from 'expo-router';
-import type { SectionContext } from '@/lib/fields/sections';
+import type { SectionContext } from '@/components/form/fields/sections';
 import { useNow, useReader } from '@/stores/clock';
 
 /** Stands in a record's address for one that is yet to be made. */

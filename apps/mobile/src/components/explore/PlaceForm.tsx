@@ -5,7 +5,7 @@ import { TextBox } from '@/components/form/TextBox';
 import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Words';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { POSITION_FAULTS } from '@/lib/device/position';
 import { failureText } from '@/lib/notices';
 import { choosePlace, locateDevice, usePlace } from '@/stores/place';

@@ -7,7 +7,7 @@ import { Action } from '@/components/ui/Action';
 import { Body } from '@/components/ui/Layout';
 import { Muted, Problem } from '@/components/ui/Words';
 import { useLeaveGuard } from '@/hooks/leave-guard';
-import { useKeptThroughSignOut, useRescue } from '@/hooks/rescued-typing';
+import { useKeptThroughSignOut, useRescue } from './useRescuedTyping';
 import { hapticTick } from '@/lib/device/haptics';
 import {
   draftsOf,
@@ -17,7 +17,7 @@ import {
   type Drafts,
   type Faults,
   type Field,
-} from '@/lib/fields/field';
+} from './fields/field';
 import { failureText } from '@/lib/notices';
 import { space, useColors } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';

@@ -2,7 +2,7 @@ import { localDate } from '@winery-guide/rules';
 import type { TastingRoom, WineryDetail } from '@winery-guide/schemas';
 import { useState, type ReactElement } from 'react';
 import { WriteAction } from '@/components/console/WriteAction';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { useNow } from '@/stores/clock';
 import { stillInForce } from './closures';
 

@@ -1,7 +1,7 @@
 import { readTime, type Reader } from '@winery-guide/rules';
 import { dayHoursSchema, faultsByField, type DayHours } from '@winery-guide/schemas';
 import { UNREAD_TIME, writeTime } from '@/components/form/TimeBox';
-import type { Faults } from '@/lib/fields/field';
+import type { Faults } from '@/components/form/fields/field';
 
 export const DAY_KINDS = { open: 'Open', closed: 'Closed', allDay: 'All day', appointment: 'By appointment' };
 export type DayKind = keyof typeof DAY_KINDS;

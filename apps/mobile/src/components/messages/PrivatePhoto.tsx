@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Fact } from '@/components/ui/Words';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { RADIUS, space, useColors } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';
 

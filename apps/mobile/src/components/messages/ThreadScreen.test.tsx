@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '@winery-guide/client';
 import { TINY_JPEG, inviteStaff, publishWinery, registerVisitor } from '@winery-guide/client/testing';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { launch, pass, press, setNetwork, type } from '@/testing/app';
 import { connect, guide, signInAdmin } from '@/testing/stand-in';
 

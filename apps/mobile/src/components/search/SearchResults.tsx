@@ -13,7 +13,7 @@ import { space } from '@/lib/theme';
 import { counted, dotted } from '@/lib/wording';
 import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';
-import { matchedWine } from './matches';
+import { matchedWine } from '@/lib/search-matches';
 
 const Result = memo(function Result({ winery, text }: { winery: WinerySummary; text: string }): ReactElement {
   const wine = useMemo(() => matchedWine(winery, text), [winery, text]);

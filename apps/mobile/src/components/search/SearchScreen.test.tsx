@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { everyDay, publishWinery, registerVisitor } from '@winery-guide/client/testing';
 import { WinerySearch } from '@winery-guide/rules';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { launch, pass, press, setNetwork, type } from '@/testing/app';
 import { device } from '@/testing/device';
 import { connect, guide, signInAdmin } from '@/testing/stand-in';

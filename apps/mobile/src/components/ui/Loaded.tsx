@@ -1,15 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { hasStatus, isUnreachable } from '@winery-guide/client';
 import type { ReactElement, ReactNode } from 'react';
+import type { Loadable } from '@/lib/loadable';
 import { failureText } from '@/lib/notices';
 import { useOnline } from '@/stores/connectivity';
 import { Action } from './Action';
 import { Blank, Waiting } from './Blank';
 import { OfflineBanner } from './OfflineBanner';
-
-export type Loadable<T> = Pick<UseQueryResult<T>, 'data' | 'error' | 'dataUpdatedAt' | 'errorUpdatedAt'> & {
-  refetch(): unknown;
-};
 
 interface Props<T> {
   query: Loadable<T>;

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { page } from '@/lib/device/page';
+import { goBack } from '@/lib/navigation';
 import { space, useColors } from '@/lib/theme';
 import { IconAction } from './Action';
 import { layout } from './Layout';
@@ -18,11 +19,6 @@ interface Props {
   wide?: boolean;
   actions?: ReactNode;
   children: ReactNode;
-}
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function Screen(props: Props): ReactElement {

@@ -2,7 +2,7 @@ import type { Winery } from '@winery-guide/schemas';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { api } from '@/lib/api';
+import { api } from '@/stores/api';
 import { READABLE_WIDTH, space } from '@/lib/theme';
 import { VineyardDrawing } from './VineyardDrawing';
 

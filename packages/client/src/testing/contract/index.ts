@@ -4,6 +4,11 @@ import { favorites } from './favorites';
 import { finding } from './finding';
 import { testWithCast, type OpenGuide } from './harness';
 import { messages } from './messages';
+import { hours } from './hours';
+import { memberLists } from './member-lists';
+import { drives } from './drives';
+import { reports } from './reports';
+import { guide } from './guide';
 import { people } from './people';
 import { photos } from './photos';
 import { retries } from './retries';
@@ -11,7 +16,23 @@ import { sections } from './sections';
 import { trails } from './trails';
 import { wineries } from './wineries';
 
-const PARTS = { accounts, people, finding, wineries, sections, photos, trails, retries, favorites, messages };
+const PARTS = {
+  accounts,
+  people,
+  finding,
+  wineries,
+  sections,
+  photos,
+  trails,
+  retries,
+  favorites,
+  hours,
+  memberLists,
+  drives,
+  reports,
+  guide,
+  messages,
+};
 
 /** What the app relies on. It runs against both the stand-in and the server, so that they cannot drift apart. */
 export function describeContract(openGuide: OpenGuide): void {

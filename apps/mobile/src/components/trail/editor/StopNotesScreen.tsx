@@ -5,12 +5,12 @@ import { WineryFrame } from '@/components/console/WineryFrame';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Blank } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
-import { goBack } from '@/components/ui/Screen';
+import { goBack } from '@/lib/navigation';
 import { Muted } from '@/components/ui/Words';
 import { written } from '@/hooks/console';
 import { useManagedTrails } from '@/hooks/managed-trails';
-import { api } from '@/lib/api';
-import { textField } from '@/lib/fields/text-fields';
+import { api } from '@/stores/api';
+import { textField } from '@/components/form/fields/text-fields';
 import { notify } from '@/lib/notices';
 
 const notesSchema = z.record(z.string(), stopNoteSchema.shape.offeringNote);

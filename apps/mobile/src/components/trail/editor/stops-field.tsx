@@ -7,7 +7,7 @@ import Sortable from 'react-native-sortables';
 import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Muted, Problem } from '@/components/ui/Words';
-import type { Field, FieldState } from '@/lib/fields/field';
+import type { Field, FieldState } from '@/components/form/fields/field';
 import { space } from '@/lib/theme';
 import { EditableStop } from './EditableStop';
 import { draftStop, moved, numberOf, type StopDraft } from './stop-drafts';

@@ -1,0 +1,1 @@
+export type RegionTables = Record<never, never>;

@@ -1,0 +1,100 @@
+import type { WineryContent } from '@winery-guide/rules';
+import {
+  SECTIONS,
+  type Section,
+  type SectionLists,
+  type SectionRecord,
+  type Winery,
+  type WineryStatus,
+} from '@winery-guide/schemas';
+import { inBatches } from './batches';
+import { found } from '../refusal';
+import type { Database, RecordRow, WineryRow } from './tables';
+
+export function statusOf({ status, hidden }: Pick<WineryRow, 'status' | 'hidden'>): WineryStatus {
+  return hidden ? 'hidden' : status;
+}
+
+export function recordOf({ id, wineryId, fields, hidden, updatedAt }: RecordRow): SectionRecord {
+  return { id, wineryId, ...JSON.parse(fields), updatedAt, ...(hidden ? { hidden: true } : {}) };
+}
+
+// Named one by one: spreading a row takes several times as long, which a large guide's start would feel.
+function withoutContent(row: WineryRow): WineryContent {
+  const { id, name, description, address, town, postalCode, phone, website, lat, lng, timezone } = row;
+  const winery: Winery & Partial<SectionLists> = {
+    id,
+    name,
+    description,
+    address,
+    town,
+    postalCode,
+    phone,
+    website,
+    lat,
+    lng,
+    timezone,
+    tags: JSON.parse(row.tags) as string[],
+    approximate: row.approximate === 1,
+    status: statusOf(row),
+    updatedAt: row.updatedAt,
+    hoursConfirmedAt: row.hoursConfirmedAt,
+    photoIds: [],
+    hiddenPhotoIds: [],
+  };
+  for (const section of SECTIONS) winery[section] = [];
+  return winery as WineryContent;
+}
+
+/** Wineries as their staff see them, by id. Sections that are not asked for are left empty. */
+export async function loadWineries(
+  db: Database,
+  ids: readonly string[],
+  sections: Section[] = SECTIONS,
+): Promise<Map<string, WineryContent>> {
+  const wineries = new Map<string, WineryContent>();
+  for (const batch of inBatches(ids)) {
+    const [rows, photos, records] = await Promise.all([
+      db.selectFrom('wineries').selectAll().where('id', 'in', batch).execute(),
+      db
+        .selectFrom('photos')
+        .select(['id', 'wineryId', 'hidden'])
+        .where('wineryId', 'in', batch)
+        .orderBy('position')
+        .execute(),
+      sections.length === 0
+        ? []
+        : db
+            .selectFrom('records')
+            .selectAll()
+            .where('wineryId', 'in', batch)
+            .where('section', 'in', sections)
+            .orderBy('wineryId')
+            .orderBy('position')
+            .execute(),
+    ]);
+    for (const row of rows) wineries.set(row.id, withoutContent(row));
+    for (const { id, wineryId, hidden } of photos) {
+      const winery = wineries.get(wineryId!);
+      winery?.photoIds.push(id);
+      if (hidden) winery?.hiddenPhotoIds?.push(id);
+    }
+    for (const row of records) {
+      const list: SectionRecord[] | undefined = wineries.get(row.wineryId)?.[row.section];
+      list?.push(recordOf(row));
+    }
+  }
+  return wineries;
+}
+
+export async function wineryRow(db: Database, id: string): Promise<WineryRow> {
+  return found(await db.selectFrom('wineries').selectAll().where('id', '=', id).executeTakeFirst(), 'Winery');
+}
+
+/** A winery without its sections, as a write returns it. */
+export async function loadProfile(db: Database, id: string): Promise<Winery> {
+  const content = found((await loadWineries(db, [id], [])).get(id), 'Winery');
+  const profile: Winery & Partial<SectionLists> = content;
+  for (const section of SECTIONS) delete profile[section];
+  return profile;
+}

@@ -1,0 +1,31 @@
+import { LIMITS } from '@winery-guide/schemas';
+import { invalid } from './refusal';
+import type { PhotoRow } from './database/tables';
+
+/** A small file can declare a huge picture. No phone's camera gives more than this in 700 KB. */
+const MOST_PIXELS = 25_000_000;
+const QUALITIES = [80, 60, 40, 20];
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+/** Draws an upload afresh: upright, within the size limits, and without EXIF or any other metadata. */
+export async function cleanJpeg(base64: string): Promise<Pick<PhotoRow, 'jpeg' | 'width' | 'height'>> {
+  const upload = Buffer.from(base64, 'base64');
+  if (!upload.subarray(0, 3).equals(JPEG_SIGNATURE))
+    throw invalid('data', 'A photo must be a JPEG, in base64');
+
+  // Loaded at the first upload, since most servers go days without one.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  const edge = LIMITS.photoEdgePixels;
+  for (const quality of QUALITIES) {
+    const { data, info } = await sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true })
+      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality })
+      .toBuffer({ resolveWithObject: true })
+      .catch(() => {
+        throw invalid('data', `This photo is damaged, or has more than ${MOST_PIXELS / 1e6} megapixels`);
+      });
+    if (data.length <= LIMITS.photoBytes) return { jpeg: data, width: info.width, height: info.height };
+  }
+  throw invalid('data', `A photo can be at most ${LIMITS.photoBytes / 1024} KB`);
+}

@@ -1,0 +1,3 @@
+import type { MigrationStep } from './columns';
+
+export const regions: MigrationStep = async () => {};

@@ -1,0 +1,26 @@
+import { TEST_PASSWORD } from '@winery-guide/client/testing';
+import { ADMIN } from '../../../testing/guide';
+import { EVERYONE, SIGNED_IN, someoneNew } from './who';
+
+export const accounts = (guide) => ({
+  'POST /auth/register': {
+    may: EVERYONE,
+    body: () => ({
+      email: `${crypto.randomUUID()}@example.org`,
+      password: TEST_PASSWORD,
+      birthDate: '1980-01-01',
+    }),
+  },
+  'POST /auth/login': { may: EVERYONE, body: ADMIN },
+  'POST /auth/logout': { may: SIGNED_IN, changesPeople: true },
+  'POST /auth/forgot': { may: EVERYONE, body: { email: ADMIN.email } },
+  'POST /auth/reset': {
+    may: EVERYONE,
+    body: async () => ({
+      ...(await guide.admin.people.issueReset((await someoneNew(guide)).email)),
+      password: TEST_PASSWORD,
+    }),
+  },
+  'GET /account': { may: SIGNED_IN },
+  'DELETE /account': { may: SIGNED_IN, changesPeople: true },
+});

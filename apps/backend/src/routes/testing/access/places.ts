@@ -1,0 +1,6 @@
+import { EVERYONE } from './who';
+
+export const places = () => ({
+  'GET /nearest-town': { may: EVERYONE, query: '?lat=40&lng=-70' },
+  'POST /geocode': { may: EVERYONE, query: '?q=14891' },
+});

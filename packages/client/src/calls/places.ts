@@ -1,0 +1,14 @@
+import { coarsePoint } from '@winery-guide/rules';
+import type { GeocodeResult, NearestTown, Point } from '@winery-guide/schemas';
+import type { Send } from '../transport';
+
+export interface PlaceCalls {
+  geocode(query: string): Promise<GeocodeResult>;
+  /** 404 when the guide has no published winery. */
+  nearestTown(from: Point): Promise<NearestTown>;
+}
+
+export const placeCalls = (send: Send): PlaceCalls => ({
+  geocode: (q) => send('POST', '/geocode', { params: { q } }),
+  nearestTown: (from) => send('GET', '/nearest-town', { params: coarsePoint(from) }),
+});

@@ -1,0 +1,4 @@
+export * from './label';
+export * from './opening';
+export * from './seasons';
+export * from './slips';

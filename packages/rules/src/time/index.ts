@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './format';
+export * from './months';
+export * from './zone-clock';
