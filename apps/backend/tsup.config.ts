@@ -1,4 +1,4 @@
-import { copyFile } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import { defineConfig } from 'tsup';
 import root from '../../package.json';
 import backend from './package.json';
@@ -8,7 +8,7 @@ const installed = Object.keys(root.dependencies);
 
 // An installed copy has only the root package's dependencies beside it, so all others are bundled.
 export default defineConfig({
-  entry: { main: 'src/main.ts', 'sqlite-worker': 'src/database/sqlite-worker.js' },
+  entry: { main: 'src/main.ts' },
   outDir,
   format: 'esm',
   target: 'node20',
@@ -21,6 +21,8 @@ export default defineConfig({
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },
-  onSuccess: () =>
-    copyFile('node_modules/@scalar/api-reference/dist/browser/standalone.js', `${outDir}/api-reference.js`),
+  async onSuccess() {
+    await cp('data', `${outDir}/data`, { recursive: true });
+    await cp('node_modules/@scalar/api-reference/dist/browser/standalone.js', `${outDir}/api-reference.js`);
+  },
 });

@@ -8,3 +8,5 @@ export const BUILT_WEB_DIR = beside(fromSource ? '../../../dist/web' : '../web')
 export const API_REFERENCE_SCRIPT = beside(
   fromSource ? '../node_modules/@scalar/api-reference/dist/browser/standalone.js' : './api-reference.js',
 );
+/** Map data that ships with the server. */
+export const BUNDLED_DATA_DIR = beside(fromSource ? '../data' : './data');

@@ -1,4 +1,13 @@
-import type { Offer, SectionLists, Winery, WinerySummary } from '@winery-guide/schemas';
+import {
+  bySection,
+  fieldsIn,
+  winerySummarySchema,
+  type Offer,
+  type SectionLists,
+  type SectionRecord,
+  type Winery,
+  type WinerySummary,
+} from '@winery-guide/schemas';
 import { localDate } from './time/zone-clock';
 
 export type WineryContent = Winery & SectionLists;
@@ -19,39 +28,22 @@ export function unhidden<T extends { hidden?: boolean }>(records: T[]): T[] {
 /** A winery without its hidden records and photos, past events and offers out of date. */
 export function asVisitorsSeeIt<T extends WineryContent>(winery: T, now: number): T {
   const { hiddenPhotoIds = [], ...shown } = winery;
+  const records = bySection((section) => unhidden<SectionRecord>(winery[section]));
   return {
     ...(shown as T),
+    ...records,
     photoIds: winery.photoIds.filter((id) => !hiddenPhotoIds.includes(id)),
-    rooms: unhidden(winery.rooms),
-    wines: unhidden(winery.wines),
-    clubs: unhidden(winery.clubs),
-    food: unhidden(winery.food),
-    activities: unhidden(winery.activities),
-    events: unhidden(winery.events)
+    events: records.events
       .filter((event) => isUpcoming(event, now))
       .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt)),
-    offers: unhidden(winery.offers).filter((offer) => isCurrentOffer(offer, winery.timezone, now)),
+    offers: records.offers.filter((offer) => isCurrentOffer(offer, winery.timezone, now)),
   };
 }
 
 export function summarize(winery: WineryContent, now: number): WinerySummary {
-  const { id, name, address, town, postalCode, lat, lng, approximate, timezone, tags, status } = winery;
   const { rooms, wines, food, events } = asVisitorsSeeIt(winery, now);
   return {
-    id,
-    name,
-    address,
-    town,
-    postalCode,
-    lat,
-    lng,
-    approximate,
-    timezone,
-    phone: winery.phone,
-    website: winery.website,
-    tags,
-    status,
-    hoursConfirmedAt: winery.hoursConfirmedAt,
+    ...fieldsIn(winerySummarySchema, winery),
     rooms,
     wineNames: [...new Set(wines.map((wine) => wine.name))],
     wineTypes: [...new Set(wines.map((wine) => wine.type))],

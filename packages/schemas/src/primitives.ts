@@ -65,3 +65,12 @@ export function faultsByField(error: z.ZodError): Record<string, string> {
   for (const issue of error.issues) fields[issue.path.join('.')] ??= issue.message;
   return fields;
 }
+
+/** The fields of a value that a schema names, unchecked. */
+export function fieldsIn<Shape extends z.ZodRawShape, T extends object>(
+  { shape }: { shape: Shape },
+  value: T,
+): Pick<T, keyof Shape & keyof T> {
+  const kept = Object.entries(value).filter(([name]) => name in shape);
+  return Object.fromEntries(kept) as Pick<T, keyof Shape & keyof T>;
+}

@@ -127,3 +127,16 @@ export function recordSchema<S extends Section>(section: S): z.ZodType<SectionRe
   const fields = { ...sectionSchemas[section].shape, ...recordStampSchema.shape };
   return z.object(fields) as unknown as z.ZodType<SectionRecord<S>>;
 }
+
+export function bySection(recordsOf: (section: Section) => SectionRecord[]): SectionLists {
+  return Object.fromEntries(SECTIONS.map((section) => [section, recordsOf(section)])) as SectionLists;
+}
+
+/** What a section's schema gives the fields that a record leaves out. */
+export function defaultsOf(section: Section): Record<string, unknown> {
+  const defaults: Record<string, unknown> = {};
+  for (const [name, field] of Object.entries<z.ZodType>(sectionSchemas[section].shape)) {
+    if (field.type === 'default') defaults[name] = (field as z.ZodDefault).def.defaultValue;
+  }
+  return defaults;
+}

@@ -11,7 +11,7 @@ import {
   retryKey,
   text,
 } from './primitives';
-import { recordSchema, WINE_KINDS } from './sections';
+import { recordSchema, SECTIONS, WINE_KINDS, type Section, type SectionRecord } from './sections';
 
 export const SUGGESTED_TAGS = ['hidden gem', 'local favourite'] as const;
 
@@ -69,15 +69,13 @@ export const winerySchema = z.object({
 });
 export type Winery = z.infer<typeof winerySchema>;
 
+const sectionLists = Object.fromEntries(
+  SECTIONS.map((section) => [section, z.array(recordSchema(section))]),
+) as { [S in Section]: z.ZodArray<z.ZodType<SectionRecord<S>>> };
+
 export const wineryDetailSchema = winerySchema.extend({
   opening: openingSchema,
-  rooms: z.array(recordSchema('rooms')),
-  wines: z.array(recordSchema('wines')),
-  clubs: z.array(recordSchema('clubs')),
-  events: z.array(recordSchema('events')),
-  food: z.array(recordSchema('food')),
-  activities: z.array(recordSchema('activities')),
-  offers: z.array(recordSchema('offers')),
+  ...sectionLists,
 });
 export type WineryDetail = z.infer<typeof wineryDetailSchema>;
 
@@ -100,7 +98,7 @@ export const winerySummarySchema = winerySchema
     hoursConfirmedAt: true,
   })
   .extend({
-    rooms: z.array(recordSchema('rooms')),
+    rooms: sectionLists.rooms,
     wineNames: z.array(z.string()),
     wineTypes: z.array(z.enum(WINE_KINDS)),
     hasFood: z.boolean(),

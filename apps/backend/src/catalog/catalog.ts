@@ -6,7 +6,6 @@ import { currentRevision } from '../database/outage';
 import type { Log } from '../log';
 import { unavailable } from '../refusal';
 import type { Database } from '../database/tables';
-import { neighboursTogether } from './ordering';
 import { PublishedWineries } from './published';
 
 const POLL_MS = 200;
@@ -78,14 +77,10 @@ export class Catalog {
     const restoredFromBackup = revision < this.revision;
     const changes = await this.db
       .selectFrom('wineryChanges')
-      .leftJoin('wineries', 'wineries.id', 'wineryId')
-      .select(['wineryId', 'lat', 'lng'])
+      .select('wineryId as id')
       .where('revision', '>', restoredFromBackup ? 0 : this.revision)
       .execute();
-    // Neighbours that are loaded together lie together in memory, where a nearby search reads them faster.
-    const ids = neighboursTogether(changes)
-      .map(({ wineryId }) => wineryId)
-      .concat(restoredFromBackup ? this.published.ids() : []);
+    const ids = changes.concat(restoredFromBackup ? this.published.all() : []).map(({ id }) => id);
     for (const batch of inBatches(ids, WINERIES_AT_A_TIME)) {
       await this.reload(batch);
       this.silentPolls = 0;

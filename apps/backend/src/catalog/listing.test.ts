@@ -156,11 +156,11 @@ it.each([0, 1200])(
   },
 );
 
-it('writes the pins afresh only for a change that the map shows', async () => {
+it('gives the pins a new tag only for a change that the map shows', async () => {
   const wineries = holding(summary({ rooms: [RECORDS.rooms] }));
   const first = await readyPins(wineries);
   wineries.set(summary({ rooms: [RECORDS.rooms], wines: [RECORDS.wines] }));
-  expect(await readyPins(wineries)).toBe(first);
+  expect((await readyPins(wineries)).etag).toBe(first.etag);
   wineries.set(summary({ rooms: [{ ...RECORDS.rooms, closedDates: ['2027-06-06'] }] }));
   expect((await readyPins(wineries)).etag).not.toBe(first.etag);
 });

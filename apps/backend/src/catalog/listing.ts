@@ -5,10 +5,7 @@ import type { Entry } from './entry';
 import { byDistance, cursorAfter, distanceCursor, indexAfter, nameCursor } from './ordering';
 import { measure, type Hit } from './point-index';
 import type { PublishedWineries } from './published';
-import { MOST_KM_BYTES, writeKm } from './write-km';
 
-const OPENING_BRACKET = '{"items":[';
-const END_BYTES = MOST_KM_BYTES + '},'.length;
 /** Up to this many search matches, sorting them beats walking outwards until a page is full. */
 const FEW_MATCHES = 500;
 
@@ -16,7 +13,6 @@ interface Narrowing {
   matches?: ReadonlyMap<string, unknown>;
   filter?: (entry: Entry) => boolean;
 }
-type Allocate = (leastBytes: number) => Buffer;
 type Row = Entry | Hit<Entry>;
 
 function nearby(
@@ -37,7 +33,7 @@ function nearby(
     from,
     count,
     matches ? Infinity : LIMITS.nearbyKm,
-    after || filter ? accepts : undefined,
+    after || filter ? (entry) => accepts(measure(from, entry)) : undefined,
   );
 }
 
@@ -67,42 +63,22 @@ function narrowingOf(
   const matches = query.q ? wineries.matching(query.q) : undefined;
   return {
     matches,
-    filter: (entry) => (!matches || matches.has(entry.id)) && passesFilters(entry, query, now, openAt),
+    filter: (entry) => (!matches || matches.has(entry.id)) && passesFilters(entry.winery, query, now, openAt),
   };
 }
 
-/** Copies each winery's ready bytes into one buffer; building this JSON afresh would be most of the cost. */
-function pageJson(
-  rows: Row[],
-  nextCursor: string | undefined,
-  now: number,
-  openAt: number,
-  allocate: Allocate,
-): Buffer {
-  const listings = rows.map((row) => ('km' in row ? row.place : row).listing(now, openAt));
+/** Joins each winery's ready JSON; building it afresh would be most of a search's cost. */
+function pageJson(rows: Row[], nextCursor: string | undefined, now: number, openAt: number): Buffer {
+  const items = rows.flatMap((row, index) => {
+    const [entry, km] = 'km' in row ? [row.place, Math.round(row.km * 1e6) / 1e6] : [row, null];
+    return [entry.listing(now, openAt), Buffer.from(`,"distanceKm":${km}}${rows[index + 1] ? ',' : ''}`)];
+  });
   const closing = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
-  const room = listings.reduce((sum, { length }) => sum + length + END_BYTES, 0);
-  const page = allocate(OPENING_BRACKET.length + room + closing.length);
-
-  let size = page.write(OPENING_BRACKET, 'latin1');
-  for (let index = 0; index < rows.length; index++) {
-    const [row, listing] = [rows[index]!, listings[index]!];
-    if (index > 0) page[size++] = ','.charCodeAt(0);
-    page.set(listing, size);
-    size += listing.length;
-    size = 'km' in row ? writeKm(page, size, row.km) : size + page.write('null', size, 'latin1');
-    page[size++] = '}'.charCodeAt(0);
-  }
-  return page.subarray(0, size + page.write(closing, size, 'latin1'));
+  return Buffer.concat([Buffer.from('{"items":['), ...items, Buffer.from(closing)]);
 }
 
 /** The answer to `GET /wineries`, as JSON. */
-export function listWineries(
-  wineries: PublishedWineries,
-  query: WineryQuery,
-  now: number,
-  allocate: Allocate = Buffer.allocUnsafe,
-): Buffer {
+export function listWineries(wineries: PublishedWineries, query: WineryQuery, now: number): Buffer {
   const { lat, lng, at, limit = LIMITS.pageSize } = query;
   if ((lat === undefined) !== (lng === undefined)) {
     throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither');
@@ -116,5 +92,5 @@ export function listWineries(
       ? alphabetical(wineries, query, limit + 1, narrowing)
       : nearby(wineries, { lat, lng }, query, limit + 1, narrowing);
   const nextCursor = rows.length > limit ? cursorAfter(rows[limit - 1]!) : undefined;
-  return pageJson(rows.slice(0, limit), nextCursor, now, openAt, allocate);
+  return pageJson(rows.slice(0, limit), nextCursor, now, openAt);
 }

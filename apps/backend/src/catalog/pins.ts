@@ -1,4 +1,4 @@
-import type { PinSet } from '@winery-guide/schemas';
+import { pinSetSchema } from '@winery-guide/schemas';
 import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -13,24 +13,26 @@ export interface ReadyPins {
   etag: string;
 }
 
-function* listed<T>(items: readonly T[], toJson: (item: T) => unknown): Generator<string> {
+function* listed<T>(items: readonly T[], toJson: (item: T) => string): Generator<string> {
   let separator = '';
   for (const batch of inBatches(items)) {
-    yield separator + JSON.stringify(batch.map(toJson)).slice(1, -1);
+    yield separator + batch.map(toJson).join();
     separator = ',';
   }
 }
 
 /** A `PinSet` as JSON, a piece at a time, so that other readers are answered in between. */
 function* pinSetJson(entries: readonly Entry[]): Generator<string> {
-  const numbers = new Map<Entry['hours'], number>();
+  const { items, schedules } = pinSetSchema.shape;
+  const numbers = new Map<string, number>();
   yield '{"items":[';
-  yield* listed(entries, ({ id, name, town, lat, lng, timezone, hours }): PinSet['items'][number] => {
+  yield* listed(entries, ({ winery }) => {
+    const hours = JSON.stringify(schedules.element.parse(winery.rooms));
     if (!numbers.has(hours)) numbers.set(hours, numbers.size);
-    return { id, name, town, lat, lng, timezone, schedule: numbers.get(hours)! };
+    return JSON.stringify(items.element.parse({ ...winery, schedule: numbers.get(hours) }));
   });
   yield '],"schedules":[';
-  yield* listed([...numbers.keys()], ({ rooms }) => rooms);
+  yield* listed([...numbers.keys()], String);
   yield ']}';
 }
 
@@ -42,11 +44,11 @@ async function render(wineries: PublishedWineries): Promise<ReadyPins> {
 
 const rendered = new WeakMap<PublishedWineries, { version: number; pins: Promise<ReadyPins> }>();
 
-/** Every pin, written and compressed once for each change that the map would show. */
+/** Every pin, written and compressed once for each change. */
 export function readyPins(wineries: PublishedWineries): Promise<ReadyPins> {
   let last = rendered.get(wineries);
-  if (last?.version !== wineries.pinsVersion) {
-    rendered.set(wineries, (last = { version: wineries.pinsVersion, pins: render(wineries) }));
+  if (last?.version !== wineries.version) {
+    rendered.set(wineries, (last = { version: wineries.version, pins: render(wineries) }));
   }
   return last.pins;
 }

@@ -13,9 +13,8 @@ const point = fc.record({ lat: degrees(90), lng: degrees(180) });
 
 it('finds what measuring every place finds, at the poles, the equator and the far side of the earth', () => {
   const agrees = (points, from, count, withinKm) => {
-    const index = new PointIndex();
     const places = points.map((at, number) => ({ id: `p${number}`, ...at }));
-    for (const place of places) index.set(place);
+    const index = new PointIndex(places);
     const inRange = places.map((place) => measure(from, place)).filter(({ km }) => km <= withinKm);
     expect(index.nearest(from, count, withinKm)).toEqual(inRange.sort(byDistance).slice(0, count));
   };

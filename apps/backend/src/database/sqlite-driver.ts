@@ -7,13 +7,12 @@ import {
   type SqliteDialectConfig,
 } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ThreadConnection } from './sqlite-thread';
 
 const LONGEST_WAIT_MS = 30_000;
 export const RETRY_MS = 5;
 
 /** SQLite's own wait for a lock would block the event loop, and with it every reader. */
-export async function onceUnlocked<T>(run: () => Promise<T>): Promise<T> {
+async function onceUnlocked<T>(run: () => Promise<T>): Promise<T> {
   for (const giveUpAt = performance.now() + LONGEST_WAIT_MS; ; await sleep(RETRY_MS)) {
     try {
       return await run();
@@ -32,11 +31,12 @@ const PRAGMAS = [
   'cache_size = -4000',
 ];
 
-type Lane = Pick<DatabaseConnection, 'executeQuery'>;
-
-async function configure(lane: Lane): Promise<void> {
+async function connect(driver: SqliteDriver): Promise<DatabaseConnection> {
+  await driver.init();
+  const connection = await driver.acquireConnection();
   for (const pragma of PRAGMAS)
-    await onceUnlocked(() => lane.executeQuery(CompiledQuery.raw(`pragma ${pragma}`)));
+    await onceUnlocked(() => connection.executeQuery(CompiledQuery.raw(`pragma ${pragma}`)));
+  return connection;
 }
 
 /**
@@ -44,27 +44,23 @@ async function configure(lane: Lane): Promise<void> {
  * single connection, a write that waits for an import to finish would hold up every read behind it.
  */
 export class TwoLaneDriver implements Driver {
-  private readonly file: string;
-  private readonly statements: SqliteDriver;
+  private readonly drivers: [SqliteDriver, SqliteDriver];
   private shared!: DatabaseConnection;
-  /** Opened for the first transaction. */
-  private transactions: ThreadConnection | undefined;
+  private transactions!: DatabaseConnection;
   private lastInQueue: Promise<void> = Promise.resolve();
   private turn: { holder: DatabaseConnection; end(): void } | undefined;
 
-  constructor(file: string, config: SqliteDialectConfig) {
-    this.file = file;
-    this.statements = new SqliteDriver(config);
+  constructor(config: SqliteDialectConfig) {
+    this.drivers = [new SqliteDriver(config), new SqliteDriver(config)];
   }
 
   async init(): Promise<void> {
-    await this.statements.init();
-    this.shared = await this.statements.acquireConnection();
-    await configure(this.shared);
+    this.shared = await connect(this.drivers[0]);
+    this.transactions = await connect(this.drivers[1]);
   }
 
   async acquireConnection(): Promise<DatabaseConnection> {
-    const lane = (): Lane => (this.turn?.holder === holder ? this.transactions! : this.shared);
+    const lane = (): DatabaseConnection => (this.turn?.holder === holder ? this.transactions : this.shared);
     const holder: DatabaseConnection = {
       executeQuery: (query) => onceUnlocked(() => lane().executeQuery(query)),
       streamQuery: (query, chunkSize) => this.shared.streamQuery(query, chunkSize),
@@ -78,7 +74,6 @@ export class TwoLaneDriver implements Driver {
     this.lastInQueue = new Promise((resolve) => (end = resolve));
     await before;
     this.turn = { holder, end };
-    this.transactions ??= await this.openThread();
     await holder.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 
@@ -97,18 +92,6 @@ export class TwoLaneDriver implements Driver {
   }
 
   async destroy(): Promise<void> {
-    await this.transactions?.close();
-    await this.statements.destroy();
-  }
-
-  private async openThread(): Promise<ThreadConnection> {
-    const thread = new ThreadConnection(this.file);
-    try {
-      await configure(thread);
-      return thread;
-    } catch (error) {
-      await thread.close();
-      throw error;
-    }
+    for (const driver of this.drivers) await driver.destroy();
   }
 }

@@ -1,6 +1,10 @@
 import type { WineryContent } from '@winery-guide/rules';
 import {
+  bySection,
+  defaultsOf,
+  fieldsIn,
   SECTIONS,
+  winerySchema,
   type Section,
   type SectionLists,
   type SectionRecord,
@@ -15,35 +19,22 @@ export function statusOf({ status, hidden }: Pick<WineryRow, 'status' | 'hidden'
   return hidden ? 'hidden' : status;
 }
 
-export function recordOf({ id, wineryId, fields, hidden, updatedAt }: RecordRow): SectionRecord {
-  return { id, wineryId, ...JSON.parse(fields), updatedAt, ...(hidden ? { hidden: true } : {}) };
+/** A row stored before a field was added gets the schema's default. It is not checked again: rules tighten. */
+export function recordOf({ id, wineryId, section, fields, hidden, updatedAt }: RecordRow): SectionRecord {
+  const record = { id, wineryId, ...defaultsOf(section), ...JSON.parse(fields), updatedAt };
+  return hidden ? { ...record, hidden: true } : record;
 }
 
-// Named one by one: spreading a row takes several times as long, which a large guide's start would feel.
 function withoutContent(row: WineryRow): WineryContent {
-  const { id, name, description, address, town, postalCode, phone, website, lat, lng, timezone } = row;
-  const winery: Winery & Partial<SectionLists> = {
-    id,
-    name,
-    description,
-    address,
-    town,
-    postalCode,
-    phone,
-    website,
-    lat,
-    lng,
-    timezone,
+  return {
+    ...fieldsIn(winerySchema, row),
     tags: JSON.parse(row.tags) as string[],
     approximate: row.approximate === 1,
     status: statusOf(row),
-    updatedAt: row.updatedAt,
-    hoursConfirmedAt: row.hoursConfirmedAt,
     photoIds: [],
     hiddenPhotoIds: [],
+    ...bySection(() => []),
   };
-  for (const section of SECTIONS) winery[section] = [];
-  return winery as WineryContent;
 }
 
 /** Wineries as their staff see them, by id. Sections that are not asked for are left empty. */

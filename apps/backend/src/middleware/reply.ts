@@ -25,8 +25,7 @@ export function acceptsGzip(context: Context): boolean {
 export function reply(body: Buffer | null, status: number, headers?: HeaderMap): Response {
   return new Response(body as Uint8Array<ArrayBuffer> | null, {
     status,
-    // A second spread would take several times as long.
-    headers: Object.assign({}, API_HEADERS, headers),
+    headers: { ...API_HEADERS, ...headers },
   });
 }
 

@@ -26,7 +26,7 @@ export const placeRoutes: Routes = (route, { catalog, geocoder }) => {
     },
     ({ query }) => {
       const { place, km } = found(catalog.current().closestTo(query), 'Winery');
-      return { town: place.town, lat: place.lat, lng: place.lng, distanceKm: km };
+      return { town: place.winery.town, lat: place.lat, lng: place.lng, distanceKm: km };
     },
   );
 };

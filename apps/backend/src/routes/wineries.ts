@@ -9,7 +9,6 @@ import {
 import { listWineries } from '../catalog/listing';
 import { changeStatus, createWinery, deleteWinery, updateWinery } from '../controllers/wineries';
 import { getWinery } from '../controllers/winery-views';
-import { borrowBuffer } from '../middleware/reply-buffers';
 import type { Routes } from './route';
 
 const STATUS_ROUTES = [
@@ -28,8 +27,7 @@ export const wineryRoutes: Routes = (route, services) => {
       query: wineryQuerySchema,
       returns: pageOf(wineryListingSchema),
     },
-    ({ query, context }) =>
-      listWineries(services.catalog.current(), query, Date.now(), (size) => borrowBuffer(context, size)),
+    ({ query }) => listWineries(services.catalog.current(), query, Date.now()),
   );
 
   route(
