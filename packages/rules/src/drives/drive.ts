@@ -1,0 +1,20 @@
+import type { Drives } from '@winery-guide/schemas';
+
+export interface KnownDrive {
+  kind: 'road' | 'estimate';
+  /** Parking is left out. */
+  minutes: number;
+  km: number;
+}
+export type Drive = KnownDrive | { kind: 'noDrive' | 'shoreInDoubt'; minutes: null; km: null };
+
+export const NO_DRIVE: Drive = { kind: 'noDrive', minutes: null, km: null };
+export const SHORE_IN_DOUBT: Drive = { kind: 'shoreInDoubt', minutes: null, km: null };
+
+/** Undefined if the table lacks either winery. */
+export function driveBetween(drives: Drives, fromId: string, toId: string): Drive | undefined {
+  const from = drives.wineryIds.indexOf(fromId);
+  const to = drives.wineryIds.indexOf(toId);
+  const kind = drives.kinds[from]?.[to];
+  return kind && ({ kind, minutes: drives.minutes[from]![to], km: drives.km[from]![to] } as Drive);
+}

@@ -1,0 +1,3 @@
+export * from './drive';
+export * from './line';
+export * from './table';
