@@ -1,5 +1,6 @@
 export * from './age';
 export * from './distance';
+export * from './drives';
 export * from './filters';
 export * from './fold';
 export * from './money';

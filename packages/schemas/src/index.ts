@@ -1,4 +1,5 @@
 export * from './account';
+export * from './drives';
 export * from './favorite';
 export * from './hours';
 export * from './limits';
