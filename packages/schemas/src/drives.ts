@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
-import { identifier, latitude, listOf, longitude } from './primitives';
+import { identifier, latitude, listOf, longitude, pointSchema } from './primitives';
 
 /** Stands in `wineryIds` for the place from which the visitor sets out. */
 export const START_ID = 'start';
@@ -21,10 +21,8 @@ export type DrivesQuery = z.output<typeof drivesQuerySchema>;
 const driveKindSchema = z.enum(['road', 'estimate', 'noDrive', 'shoreInDoubt']);
 export type DriveKind = z.infer<typeof driveKindSchema>;
 
-/** The line of every drive in a table, with each stretch of road written once. */
+/** The line of every drive in a table, with each stretch written once. One that is in no tree is straight. */
 const driveLinesSchema = z.object({
-  /** An encoded polyline of the stops. A drive that is in no tree runs straight from one to the other. */
-  stops: z.string(),
   /**
    * Two junctions, and the encoded polyline from the first to the second. Of n stops, the one at index i
    * is left from junction i and reached at junction n + i.
@@ -40,6 +38,8 @@ const figures = z.array(z.array(z.number().nullable()));
 /** Square tables, from row to column, in the order of `wineryIds`. Parking is left out. */
 export const drivesSchema = z.object({
   wineryIds: z.array(z.string()),
+  /** The pins that the drives were found for. A winery that the caller may not see has none. */
+  points: z.array(pointSchema.nullable()),
   minutes: figures,
   km: figures,
   kinds: z.array(z.array(driveKindSchema)),

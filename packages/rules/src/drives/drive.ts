@@ -1,4 +1,4 @@
-import type { Drives } from '@winery-guide/schemas';
+import type { Drives, Point } from '@winery-guide/schemas';
 
 export interface KnownDrive {
   kind: 'road' | 'estimate';
@@ -17,4 +17,10 @@ export function driveBetween(drives: Drives, fromId: string, toId: string): Driv
   const to = drives.wineryIds.indexOf(toId);
   const kind = drives.kinds[from]?.[to];
   return kind && ({ kind, minutes: drives.minutes[from]![to], km: drives.km[from]![to] } as Drive);
+}
+
+/** Whether the table has this winery, and its pin has not moved since. */
+export function hasDrivesFor(drives: Drives, { id, lat, lng }: Point & { id: string }): boolean {
+  const point = drives.points[drives.wineryIds.indexOf(id)];
+  return point?.lat === lat && point.lng === lng;
 }

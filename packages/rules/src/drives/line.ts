@@ -10,7 +10,7 @@ export function decodeLine(line: string): Point[] {
   return polyline.decode(line).map(([lat, lng]) => ({ lat, lng }));
 }
 
-function lineAt({ stops, stretches, trees }: DriveLines, from: number, to: number): Point[] {
+function lineAt({ stretches, trees }: DriveLines, from: number, to: number): Point[] {
   const arrivals = new Map<number, { start: number; line: string; backwards: boolean }>();
   for (const index of trees[from]!) {
     const backwards = index < 0;
@@ -21,14 +21,14 @@ function lineAt({ stops, stretches, trees }: DriveLines, from: number, to: numbe
   const pieces: Point[][] = [];
   for (let step = arrivals.get(trees.length + to); step; step = arrivals.get(step.start))
     pieces.unshift(step.backwards ? decodeLine(step.line).reverse() : decodeLine(step.line));
-  if (pieces.length > 0) return pieces.flatMap((piece, index) => piece.slice(index > 0 ? 1 : 0));
-  const points = decodeLine(stops);
-  return [points[from]!, points[to]!];
+  return pieces.flatMap((piece, index) => piece.slice(index > 0 ? 1 : 0));
 }
 
 /** The way from one pin to the other, if the table has lines and knows the drive. */
 export function driveLine(drives: Drives, fromId: string, toId: string): Point[] | undefined {
-  const { lines, wineryIds } = drives;
+  const { lines, points, wineryIds } = drives;
   if (!lines || driveBetween(drives, fromId, toId)?.minutes == null) return undefined;
-  return lineAt(lines, wineryIds.indexOf(fromId), wineryIds.indexOf(toId));
+  const [from, to] = [wineryIds.indexOf(fromId), wineryIds.indexOf(toId)];
+  const line = lineAt(lines, from, to);
+  return line.length > 0 ? line : [points[from]!, points[to]!];
 }

@@ -3,6 +3,8 @@ import { coarsePoint } from '../distance';
 import type { Drive } from './drive';
 import { encodeLine } from './line';
 
+export type Pinned = Point & { id: string };
+
 /** A row of a table. A winery that the caller may not see has no point, and so no drives. */
 export interface DriveStop {
   id: string;
@@ -12,17 +14,26 @@ export interface DriveStop {
 const toTenths = (figure: number): number => Math.round(figure * 10) / 10;
 const toHundredths = (figure: number): number => Math.round(figure * 100) / 100;
 
+export function stopAt({ id, lat, lng }: Pinned): DriveStop {
+  return { id, point: { lat, lng } };
+}
+
 export function stopsAskedFor(
   { wineryIds, lat, lng }: DrivesQuery,
-  pointOf: (wineryId: string) => Point | undefined,
+  wineryOf: (id: string) => Pinned | undefined,
 ): DriveStop[] {
-  const stops = wineryIds.map((id) => ({ id, point: pointOf(id) }));
+  const stops = wineryIds.map((id) => {
+    const winery = wineryOf(id);
+    return winery ? stopAt(winery) : { id, point: undefined };
+  });
   if (lat === undefined || lng === undefined) return stops;
   return [...stops, { id: START_ID, point: coarsePoint({ lat, lng }) }];
 }
 
-export function driveTables(rows: readonly Drive[][]): Pick<Drives, 'minutes' | 'km' | 'kinds'> {
+export function driveTables(stops: readonly DriveStop[], rows: readonly Drive[][]): Drives {
   return {
+    wineryIds: stops.map(({ id }) => id),
+    points: stops.map(({ point }) => point ?? null),
     minutes: rows.map((row) => row.map(({ minutes }) => minutes && toTenths(minutes))),
     km: rows.map((row) => row.map(({ km }) => km && toHundredths(km))),
     kinds: rows.map((row) => row.map(({ kind }) => kind)),
