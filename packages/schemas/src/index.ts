@@ -15,3 +15,4 @@ export * from './queries';
 export * from './sections';
 export * from './trail';
 export * from './winery';
+export * from './yearly-day';
