@@ -17,7 +17,7 @@ export async function invite(services: Services, { email, wineryIds }: InviteInp
       .where('id', 'in', wineryIds)
       .execute();
     if (wineries.length < new Set(wineryIds).size) throw invalid('wineryIds', 'Winery not found');
-    const shared = { tokenHash: hashOf(issued.token), email, expiresAt: issued.expiresAt };
+    const shared = { tokenHash: hashOf(issued.token), email, expiresAt: issued.expiresAt, mailed: 0 as const };
     await db
       .insertInto('invites')
       .values(wineries.map(({ id }) => ({ ...shared, wineryId: id })))
