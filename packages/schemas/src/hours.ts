@@ -2,25 +2,28 @@ import * as z from 'zod';
 import { LIMITS } from './limits';
 import { minutesUntil } from './minutes';
 import { calendarDate, listOf } from './primitives';
+import { LAST, monthAndDay, monthNumber, weekdayNumber, yearlyDaySchema } from './yearly-day';
 
 const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
-const clockTime = z.string().regex(CLOCK_TIME, 'Enter a time as HH:mm');
-// Checked in a leap year, so that a season may name 29 February.
-const monthAndDay = z
-  .string()
-  .refine((value) => calendarDate.safeParse(`2000-${value}`).success, 'Enter a day as MM-DD');
+export const clockTime = z.string().regex(CLOCK_TIME, 'Enter a time as HH:mm');
 
-const dayFields = z.object({
-  day: z.int().min(0).max(6),
+export const HOURS_LIMITS = { dateHours: 400, holidays: 40, monthlyDays: 20 } as const;
+
+const hoursFields = z.object({
   open: clockTime.nullish(),
   close: clockTime.nullish(),
   breakStart: clockTime.nullish(),
   breakEnd: clockTime.nullish(),
   byAppointment: z.boolean().nullish(),
+  /** The room may or may not open, and visitors are told to call ahead. */
+  inDoubt: z.boolean().nullish(),
 });
-export type DayHours = z.infer<typeof dayFields>;
+/** One day's hours. With nothing set, the day is closed. */
+export type Hours = z.infer<typeof hoursFields>;
 
-function dayFault({ open, close, breakStart, breakEnd }: DayHours): [keyof DayHours, string] | undefined {
+function dayFault(hours: Hours): [keyof Hours, string] | undefined {
+  const { open, close, breakStart, breakEnd, byAppointment, inDoubt } = hours;
+  if (inDoubt && (open || byAppointment)) return ['inDoubt', 'A day in doubt has no hours or appointments'];
   if (open && !close) return ['close', 'Enter a closing time'];
   if (close && !open) return ['open', 'Enter an opening time'];
   if (open && open === close && open !== '00:00') {
@@ -37,10 +40,15 @@ function dayFault({ open, close, breakStart, breakEnd }: DayHours): [keyof DayHo
   return undefined;
 }
 
-export const dayHoursSchema = dayFields.superRefine((day, context) => {
-  const fault = dayFault(day);
+function checkDay(hours: Hours, context: z.RefinementCtx): void {
+  const fault = dayFault(hours);
   if (fault) context.addIssue({ code: 'custom', path: [fault[0]], message: fault[1] });
-});
+}
+
+export const hoursSchema = hoursFields.superRefine(checkDay);
+
+export const dayHoursSchema = z.object({ day: weekdayNumber, ...hoursFields.shape }).superRefine(checkDay);
+export type DayHours = z.infer<typeof dayHoursSchema>;
 
 export const weekSchema = z
   .array(dayHoursSchema)
@@ -52,11 +60,43 @@ export const weekSchema = z
 export const seasonSchema = z.object({ from: monthAndDay, to: monthAndDay, hours: weekSchema });
 export type Season = z.infer<typeof seasonSchema>;
 
+const seasonEnd = yearlyDaySchema.refine(
+  ({ kind }) => kind !== 'listed',
+  'A season cannot start or end on this holiday',
+);
+export const movingSeasonSchema = z.object({ from: seasonEnd, to: seasonEnd, hours: weekSchema });
+export type MovingSeason = z.infer<typeof movingSeasonSchema>;
+
+export const dateHoursSchema = z.object({ date: calendarDate, ...hoursFields.shape }).superRefine(checkDay);
+export type DateHours = z.infer<typeof dateHoursSchema>;
+
+export const holidayHoursSchema = z
+  .object({ on: yearlyDaySchema, ...hoursFields.shape })
+  .superRefine(checkDay);
+export type HolidayHours = z.infer<typeof holidayHoursSchema>;
+
+/** Such as the second Saturday, of every month or only of those in `months`. */
+export const monthlyDaySchema = z
+  .object({
+    nth: z.literal([1, 2, 3, 4, 5, LAST], 'From 1 to 5, or -1 for the last'),
+    weekday: weekdayNumber,
+    months: listOf(monthNumber, 12, 'months').min(1, 'Choose a month').nullish(),
+    ...hoursFields.shape,
+  })
+  .superRefine(checkDay);
+export type MonthlyDay = z.infer<typeof monthlyDaySchema>;
+
 /** The part of a tasting room that decides when it is open. */
 export const scheduleSchema = z.object({
   hours: weekSchema,
   closedDates: listOf(calendarDate, LIMITS.closedDatesPerRoom, 'closed dates').default([]),
   seasons: listOf(seasonSchema, LIMITS.seasonsPerRoom, 'seasons').nullish(),
+  movingSeasons: listOf(movingSeasonSchema, LIMITS.seasonsPerRoom, 'seasons').nullish(),
+  monthlyDays: listOf(monthlyDaySchema, HOURS_LIMITS.monthlyDays, 'monthly days').nullish(),
+  holidays: listOf(holidayHoursSchema, HOURS_LIMITS.holidays, 'holidays').nullish(),
+  dateHours: listOf(dateHoursSchema, HOURS_LIMITS.dateHours, 'dates with their own hours')
+    .refine((days) => new Set(days.map(({ date }) => date)).size === days.length, 'Give each date once')
+    .nullish(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 

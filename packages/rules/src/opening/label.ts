@@ -1,9 +1,9 @@
-import type { DayHours } from '@winery-guide/schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS, dateOfDay } from '../time/calendar';
-import { formatDate, formatTime, formatZonedTime, withZoneName, type Reader } from '../time/format';
-import { localDate, localDay, localTime } from '../time/zone-clock';
-import { openingAt, type WineryHours } from './opening';
-import { hoursOn } from './seasons';
+import { formatDate, formatZonedTime, withZoneName, type Reader } from '../time/format';
+import { localDay, localTime } from '../time/zone-clock';
+import { LOOKAHEAD_DAYS, hoursListed, openingAt, type Opening, type WineryHours } from './opening';
+import { holidayCaveat } from './public-holidays';
+import { firstDayInDoubt, hoursOn } from './timetable';
 
 export type OpeningTone = 'open' | 'closing' | 'appointment' | 'closed' | 'unknown';
 
@@ -11,6 +11,8 @@ export interface OpeningLabel {
   tone: OpeningTone;
   headline: string;
   detail?: string;
+  /** "Thanksgiving: hours may differ", or the room's own note on a day in doubt. */
+  note?: string;
 }
 
 /** A label about a chosen time must never say "now", "in 25 min" or "tomorrow". */
@@ -32,54 +34,83 @@ function closingDetail(timezone: string, closesAt: number, at: number, reader: R
   return `Closes at ${time}${daySuffix(localDay(timezone, closesAt - 1), localDay(timezone, at), reader, tense)}`;
 }
 
+function openLabel(
+  timezone: string,
+  closesAt: number | null,
+  at: number,
+  reader: Reader,
+  tense: Tense,
+): OpeningLabel {
+  const headline = `Open ${tense}`;
+  if (closesAt === null) return { tone: 'open', headline, detail: 'Open 24 hours' };
+  const lastHour = closesAt - at <= HOUR_MS;
+  const detail =
+    lastHour && tense === 'now'
+      ? `Closes in ${Math.ceil((closesAt - at) / MINUTE_MS)} min`
+      : closingDetail(timezone, closesAt, at, reader, tense);
+  return { tone: lastHour ? 'closing' : 'open', headline, detail };
+}
+
+function closedLabel(
+  { timezone, rooms }: WineryHours,
+  opensAt: number | null,
+  at: number,
+  reader: Reader,
+  tense: Tense,
+): OpeningLabel {
+  const today = localDay(timezone, at);
+  const openingDay = opensAt === null ? Infinity : localDay(timezone, opensAt);
+  const headline =
+    opensAt === null
+      ? 'Closed'
+      : `Opens at ${formatZonedTime(timezone, opensAt, reader)}${daySuffix(openingDay, today, reader, tense)}`;
+  // Days in doubt before the next sure opening must not be worded as closed.
+  const doubt = firstDayInDoubt(rooms, today + 1, Math.min(openingDay, today + LOOKAHEAD_DAYS));
+  if (doubt === undefined) return { tone: 'closed', headline };
+  return {
+    tone: 'closed',
+    headline: openingDay - doubt < 7 ? headline : 'Closed',
+    detail: `Call ahead${daySuffix(doubt, today, reader, tense)}`,
+  };
+}
+
+function unknownLabel(winery: WineryHours, at: number): OpeningLabel {
+  if (!hoursListed(winery)) return { tone: 'unknown', headline: 'Hours not listed' };
+  const date = dateOfDay(localDay(winery.timezone, at));
+  const note = winery.rooms.find((room) => room.hoursNote && hoursOn(room, date).inDoubt)?.hoursNote;
+  return { tone: 'unknown', headline: 'Call ahead', ...(note && { note }) };
+}
+
+/** About today, or else about the day within a week on which the label says that the winery opens. */
+function caveatOf(
+  winery: WineryHours,
+  { state, changesAt }: Opening,
+  at: number,
+  reader: Reader,
+): string | undefined {
+  const on = (instant: number): string | undefined =>
+    holidayCaveat(winery, localDay(winery.timezone, instant), reader);
+  const opensSoon = state === 'closed' && changesAt !== null && changesAt - at < 7 * DAY_MS;
+  return on(at) ?? (opensSoon ? on(changesAt) : undefined);
+}
+
 export function openingLabel(
   winery: WineryHours,
   at: number,
   reader: Reader,
   tense: Tense = 'now',
 ): OpeningLabel {
-  const { timezone } = winery;
-  const { state, changesAt } = openingAt(winery, at);
-  if (state === 'unknown') return { tone: state, headline: 'Hours not listed' };
-  if (state === 'appointment') return { tone: state, headline: 'By appointment' };
-  if (state === 'closed') {
-    if (changesAt === null) return { tone: state, headline: 'Closed' };
-    const suffix = daySuffix(localDay(timezone, changesAt), localDay(timezone, at), reader, tense);
-    return { tone: state, headline: `Opens at ${formatZonedTime(timezone, changesAt, reader)}${suffix}` };
-  }
+  const opening = openingAt(winery, at);
+  const { state, changesAt } = opening;
+  if (state === 'unknown') return unknownLabel(winery, at);
 
-  const headline = `Open ${tense}`;
-  if (changesAt === null) return { tone: state, headline, detail: 'Open 24 hours' };
-  const lastHour = changesAt - at <= HOUR_MS;
-  const detail =
-    lastHour && tense === 'now'
-      ? `Closes in ${Math.ceil((changesAt - at) / MINUTE_MS)} min`
-      : closingDetail(timezone, changesAt, at, reader, tense);
-  return { tone: lastHour ? 'closing' : state, headline, detail };
+  let label: OpeningLabel = { tone: 'appointment', headline: 'By appointment' };
+  if (state === 'open') label = openLabel(winery.timezone, changesAt, at, reader, tense);
+  if (state === 'closed') label = closedLabel(winery, changesAt, at, reader, tense);
+  const note = caveatOf(winery, opening, at, reader);
+  return note ? { ...label, note } : label;
 }
 
-export function labelText({ headline, detail }: OpeningLabel): string {
-  return detail ? `${headline} · ${detail}` : headline;
-}
-
-/** One day's hours: "10 AM – 5 PM", "Closed", "By appointment". */
-export function describeHours(hours: DayHours, reader: Reader): string {
-  const { open, close, breakStart, breakEnd, byAppointment } = hours;
-  if (!open || !close) return byAppointment ? 'By appointment' : 'Closed';
-  const span = (from: string, to: string): string =>
-    from === to
-      ? 'Open 24 hours'
-      : `${formatTime(from, reader)} – ${to === '00:00' ? 'midnight' : formatTime(to, reader)}`;
-  const times =
-    breakStart && breakEnd ? `${span(open, breakStart)}, ${span(breakEnd, close)}` : span(open, close);
-  return byAppointment ? `By appointment, ${times}` : times;
-}
-
-/** The hours of all rooms on the winery's day that holds an instant. */
-export function describeDay(winery: WineryHours, at: number, reader: Reader): string {
-  if (openingAt(winery, at).state === 'unknown') return 'Hours not listed';
-  const date = localDate(winery.timezone, at);
-  const days = winery.rooms.map((room) => hoursOn(room, date)).filter((day) => day.open ?? day.byAppointment);
-  const described = [...new Set(days.map((day) => describeHours(day, reader)))].join('; ') || 'Closed';
-  return days.some((day) => day.open) ? withZoneName(described, winery.timezone, at, reader) : described;
+export function labelText({ headline, detail, note }: OpeningLabel): string {
+  return [headline, detail, note].filter(Boolean).join(' · ');
 }

@@ -5,11 +5,11 @@ import { planOn, timetableOf, type Timetable } from './timetable';
 
 // A "minute" below is a minute of the winery's wall clock, counted from 1970.
 
-const LOOKAHEAD_DAYS = 366;
+export const LOOKAHEAD_DAYS = 366;
 
 export interface WineryHours {
   timezone: string;
-  rooms: readonly Schedule[];
+  rooms: readonly (Schedule & { hoursNote?: string | null })[];
 }
 
 export interface Opening {
@@ -99,8 +99,18 @@ export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening
 
   if (open) return { state: 'open', changesAt };
   const opensToday = changesAt !== null && changesAt + offset < (today + 1) * DAY_MS;
-  const byAppointment = !opensToday && timetable.rooms.some((room) => planOn(room, today).byAppointment);
-  return { state: byAppointment ? 'appointment' : 'closed', changesAt };
+  let state: OpeningState = 'closed';
+  for (const room of timetable.rooms) {
+    const { byAppointment, inDoubt } = planOn(room, today).hours;
+    if (byAppointment && !opensToday) return { state: 'appointment', changesAt };
+    if (inDoubt) state = 'unknown';
+  }
+  return { state, changesAt };
+}
+
+/** Tells the two kinds of `unknown` apart: "Call ahead" has hours, and "Hours not listed" has none. */
+export function hoursListed({ rooms }: Pick<WineryHours, 'rooms'>): boolean {
+  return timetableOf(rooms).hasHours;
 }
 
 /** Spares a filter the search for the next change. */

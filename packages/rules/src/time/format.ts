@@ -1,4 +1,4 @@
-import { minutesOf } from '@winery-guide/schemas';
+import { minutesOf, type Holiday } from '@winery-guide/schemas';
 import { DAY_MS, MINUTE_MS, dayOfDate } from './calendar';
 import { localTime, zoneClock } from './zone-clock';
 
@@ -8,6 +8,8 @@ export interface Reader {
   timezone: string;
   /** The device's own setting, which overrides the locale's habit. */
   uses24HourClock?: boolean;
+  /** The public holidays that the device has been told of, by a winery's zone. */
+  publicHolidays?: Readonly<Record<string, readonly Holiday[]>>;
 }
 
 const formats = new Map<string, Intl.DateTimeFormat>();

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { AMERICAN, NEW_YORK, roomOpen } from '../testing/content';
-import { describeDay, describeHours } from './label';
+import { describeDay, describeHours } from './describe';
 
 it.each([
   [{}, 'Closed'],

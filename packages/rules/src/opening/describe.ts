@@ -1,0 +1,38 @@
+import type { Hours } from '@winery-guide/schemas';
+import { addDays } from '../time/calendar';
+import { formatTime, withZoneName, type Reader } from '../time/format';
+import { localDate, localTime } from '../time/zone-clock';
+import { hoursListed, isOpenAt, type WineryHours } from './opening';
+import { hoursOn } from './timetable';
+
+/** One day's hours: "10 AM – 5 PM", "Closed", "By appointment", "Call ahead". */
+export function describeHours(hours: Hours, reader: Reader): string {
+  const { open, close, breakStart, breakEnd, byAppointment, inDoubt } = hours;
+  if (inDoubt) return 'Call ahead';
+  if (!open || !close) return byAppointment ? 'By appointment' : 'Closed';
+  const span = (from: string, to: string): string =>
+    from === to
+      ? 'Open 24 hours'
+      : `${formatTime(from, reader)} – ${to === '00:00' ? 'midnight' : formatTime(to, reader)}`;
+  const times =
+    breakStart && breakEnd ? `${span(open, breakStart)}, ${span(breakEnd, close)}` : span(open, close);
+  return byAppointment ? `By appointment, ${times}` : times;
+}
+
+/** The hours of all rooms on the winery's day that holds an instant, after last night's if they still run. */
+export function describeDay(winery: WineryHours, at: number, reader: Reader): string {
+  if (!hoursListed(winery)) return 'Hours not listed';
+  const { timezone, rooms } = winery;
+  const [date, time] = [localDate(timezone, at), localTime(timezone, at)];
+  const lastNight = rooms.flatMap((room) => {
+    const { open, close, byAppointment } = hoursOn(room, addDays(date, -1));
+    const running = open && close && close < open && time < close && !byAppointment;
+    return running && isOpenAt({ timezone, rooms: [room] }, at) ? [`Until ${formatTime(close, reader)}`] : [];
+  });
+  const days = rooms
+    .map((room) => hoursOn(room, date))
+    .filter((day) => day.open ?? day.byAppointment ?? day.inDoubt);
+  const described = [...new Set([...lastNight, ...days.map((day) => describeHours(day, reader))])].join('; ');
+  const hasTimes = lastNight.length > 0 || days.some((day) => day.open);
+  return hasTimes ? withZoneName(described, timezone, at, reader) : described || 'Closed';
+}
