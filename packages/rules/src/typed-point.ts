@@ -27,3 +27,8 @@ export function readPoint(typed: string): Point | undefined {
   const pair = typed.replace(WRAPPING, '').replace(/\s+/g, ' ').trim().split(BETWEEN_HALVES, 3);
   return pair.length === 2 ? readLatLng(pair[0], pair[1]) : undefined;
 }
+
+/** Five decimals are about a metre. */
+export function writePoint({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

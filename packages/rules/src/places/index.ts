@@ -1,0 +1,5 @@
+export * from './groups';
+export * from './names';
+export * from './pin-placement';
+export * from './slipped-point';
+export * from './suggestions';
