@@ -7,6 +7,7 @@ export * from './money';
 export * from './open-counts';
 export * from './opening';
 export * from './pins';
+export * from './places';
 export * from './roles';
 export * from './search';
 export * from './server-address';
