@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import { defineConfig } from 'tsup';
 import root from '../../package.json';
@@ -8,7 +9,13 @@ const installed = Object.keys(root.dependencies);
 
 // An installed copy has only the root package's dependencies beside it, so all others are bundled.
 export default defineConfig({
-  entry: { main: 'src/main.ts' },
+  entry: Object.fromEntries(
+    Object.entries({
+      main: 'src/main.ts',
+      'member-list-job': 'src/import/job.ts',
+      'roads-worker': 'src/roads/worker.ts',
+    }).filter(([, file]) => existsSync(file)),
+  ),
   outDir,
   format: 'esm',
   target: 'node20',

@@ -12,12 +12,16 @@ import { freePort } from '../../apps/backend/scripts/free-port.js';
 export const COMMAND = join(import.meta.dirname, '../../bin/winery-guide');
 
 /** The built server on a new guide with one administrator, empty unless `fill` puts a database in its folder. */
-export async function startGuide(command = COMMAND, fill?: (folder: string) => Promise<void>) {
+export async function startGuide(
+  command = COMMAND,
+  fill?: (folder: string) => Promise<void>,
+  settings: Record<string, string> = {},
+) {
   const folder = await mkdtemp(join(tmpdir(), 'winery-guide-'));
   await fill?.(folder);
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const env = { PATH: process.env.PATH, DATA_DIR: folder, PORT: String(port) };
+  const env = { PATH: process.env.PATH, DATA_DIR: folder, PORT: String(port), ...settings };
 
   /** Runs `winery-guide` on this guide, and gives what it printed. */
   async function run(args: string[], input = '') {

@@ -10,3 +10,4 @@ export const API_REFERENCE_SCRIPT = beside(
 );
 /** Map data that ships with the server. */
 export const BUNDLED_DATA_DIR = beside(fromSource ? '../data' : './data');
+export const MEMBER_LIST_JOB = beside(fromSource ? './import/job.ts' : './member-list-job.js');

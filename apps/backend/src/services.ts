@@ -4,6 +4,7 @@ import { engineOf, openDatabase } from './database/open';
 import { openGeocoder, type Geocoder } from './geocoding';
 import { openLog, type Log } from './log';
 import { openMailer, type Mailer } from './mail';
+import { Roads } from './roads/roads';
 import type { Database } from './database/tables';
 import { readSettings, type Settings } from './settings';
 
@@ -13,6 +14,7 @@ export interface Services {
   db: Database;
   auth: Authentication;
   geocoder: Geocoder;
+  roads: Roads;
   mailer: Mailer;
   /** Empty until `catalog.follow()`, which `serve` calls. */
   catalog: Catalog;
@@ -30,12 +32,14 @@ export async function openServices(
 ): Promise<Services> {
   const db = await openDatabase(settings);
   const catalog = new Catalog(db, log);
+  const roads = new Roads(db);
   const running = new Set<Promise<unknown>>();
   return {
     settings,
     log,
     db,
     catalog,
+    roads,
     auth: await openAuthentication(db, engineOf(settings)),
     geocoder: openGeocoder({
       nominatimUrl: settings.GEOCODER_URL,
@@ -51,6 +55,7 @@ export async function openServices(
     },
     async close() {
       await Promise.all([catalog.stop(), ...running]);
+      await roads.close();
       await db.destroy();
     },
   };

@@ -21,7 +21,7 @@ export interface Connection {
 export type Send = <T>(
   method: 'GET' | 'POST' | 'PUT' | 'DELETE',
   path: string,
-  options?: Pick<AxiosRequestConfig, 'data' | 'params'>,
+  options?: Pick<AxiosRequestConfig, 'data' | 'params' | 'timeout'>,
 ) => Promise<T>;
 
 export function apiRoot(serverUrl: string): string {
@@ -61,7 +61,8 @@ export function openTransport(connection: Connection): Send {
   return async (method, url, options) => {
     if (COLLAPSING_SEGMENT.test(url)) throw new ApiError(404, { message: 'Not found' });
     const token = connection.token();
-    const timeout = connection.timeoutMs ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
+    const timeout =
+      connection.timeoutMs ?? options?.timeout ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
     const response = await http
       .request({ ...options, method, url, timeout, headers: bearerHeaders(token) })
       .catch((cause: unknown) => {

@@ -33,3 +33,15 @@ it('moves only the open filter to a chosen time', () => {
   const tonight = withEvent('2027-01-31T21:00', '2027-01-31T23:00');
   expect(passesFilters(tonight, { openNow: true, eventsThisMonth: true }, EVENING, NEXT_NOON)).toBe(true);
 });
+
+it.each([
+  ['0000-01-01T00:00:00Z', true],
+  ['9999-12-31T00:00:00Z', false],
+])('bears a stored event that starts at %s', (startsAt, passes) => {
+  const winery = {
+    timezone: 'America/New_York',
+    rooms: [],
+    eventTimes: [{ startsAt, endsAt: '9999-12-31T23:00:00Z' }],
+  };
+  expect(passesFilters(winery, { eventsThisMonth: true }, Date.parse('2027-06-05'))).toBe(passes);
+});

@@ -1,6 +1,6 @@
 import type { WineryQuery, WinerySummary } from '@winery-guide/schemas';
 import { isOpenAt } from './opening/opening';
-import { localDate } from './time/zone-clock';
+import { DAY_MS, localDate } from './time';
 import { isUpcoming } from './visibility';
 
 export type WineryFilters = Pick<WineryQuery, 'openNow' | 'hasFood' | 'eventsThisMonth'>;
@@ -8,9 +8,11 @@ type Filterable = Pick<WinerySummary, 'timezone' | 'hasFood' | 'eventTimes'> & P
 
 function hasEventThisMonth({ eventTimes, timezone }: Filterable, now: number): boolean {
   const monthOf = (instant: number): string => localDate(timezone, instant).slice(0, 7);
-  return eventTimes.some(
-    (event) => isUpcoming(event, now) && monthOf(Date.parse(event.startsAt)) <= monthOf(now),
-  );
+  const starts = eventTimes
+    .filter((event) => isUpcoming(event, now))
+    .map(({ startsAt }) => Date.parse(startsAt));
+  const first = Math.min(...starts);
+  return first <= now || (first < now + 32 * DAY_MS && monthOf(first) === monthOf(now));
 }
 
 /** `openAt` moves only the open-now filter. */

@@ -12,6 +12,11 @@ export const LIMITS = {
   messagesPerHour: 20,
   pageSize: 50,
   largestPage: 500,
+  /** A page ends early rather than pass this. */
+  pageBytes: 2 * 1024 * 1024,
+  /** Of the records that a trail carries for its stops. */
+  trailRecordBytes: 1024 * 1024,
   nearbyKm: 100,
+  farthestNearbyKm: 110,
   minimumAge: 21,
 } as const;

@@ -17,6 +17,21 @@ export function listOf<T extends z.ZodType>(item: T, most: number, noun: string)
   return z.array(item).max(most, `At most ${most} ${noun}`);
 }
 
+/** The first of each text, whatever its letter case and spacing. */
+export function distinctTexts(texts: string[]): string[] {
+  const keys = texts.map((typed) => typed.toLowerCase().replace(/[\s-]+/g, ' '));
+  return texts.filter((_, index) => keys.indexOf(keys[index]!) === index);
+}
+
+/** Short labels, such as tags. One that is typed twice is kept once. */
+export function labels(longest: number, noun: string): z.ZodDefault<z.ZodArray<z.ZodString>> {
+  return z
+    .array(requiredText(longest))
+    .max(20, { error: `At most 20 ${noun}`, abort: true })
+    .overwrite(distinctTexts)
+    .default([]);
+}
+
 export function pageOf<T extends z.ZodType>(
   item: T,
 ): z.ZodObject<{ items: z.ZodArray<T>; nextCursor: z.ZodOptional<z.ZodString> }> {
@@ -34,7 +49,10 @@ function isTimeZone(timeZone: string): boolean {
 
 export const identifier = requiredText(64);
 export const calendarDate = z.iso.date('Enter a real date');
-export const instant = z.iso.datetime({ offset: true, error: 'Enter a date and time' });
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Enter a date and time' })
+  .max(40, 'At most 40 characters')
+  .refine((value) => value >= '1970' && value < '3000', 'Enter a year from 1970 to 2999');
 export const timeZoneName = requiredText(64).refine(isTimeZone, 'Not a time zone, such as America/New_York');
 export const emailAddress = text(254).toLowerCase().check(z.email('Enter an e-mail address'));
 export const latitude = z.number('Must be a number').min(-90, 'From -90 to 90').max(90, 'From -90 to 90');

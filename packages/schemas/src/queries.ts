@@ -14,6 +14,19 @@ export const paging = {
 export const wineryQuerySchema = z.object({
   lat: latitude.optional(),
   lng: longitude.optional(),
+  /** A caller that rounds its position asks for a little more than it shows. */
+  withinKm: z
+    .number('Must be a number')
+    .min(0, 'At least 0')
+    .max(LIMITS.farthestNearbyKm, `At most ${LIMITS.farthestNearbyKm}`)
+    .optional(),
+  /** Only these wineries, separated by commas. */
+  ids: text(65 * LIMITS.stopsPerTrail)
+    .refine(
+      (ids) => ids.split(',').length <= LIMITS.stopsPerTrail,
+      `At most ${LIMITS.stopsPerTrail} wineries`,
+    )
+    .optional(),
   q: text(100).optional(),
   openNow: z.boolean().optional(),
   hasFood: z.boolean().optional(),

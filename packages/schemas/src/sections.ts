@@ -5,6 +5,7 @@ import {
   calendarDate,
   cents,
   instant,
+  labels,
   listOf,
   loadedVersion,
   retryKey,
@@ -34,7 +35,7 @@ const wine = z.object({
   name,
   vintage: z.int('Enter a year').min(1800, 'Enter a year').max(2200, 'Enter a year').nullish(),
   type: z.enum(WINE_KINDS, `Choose one of: ${WINE_KINDS.join(', ')}`),
-  characteristics: listOf(requiredText(60), 20, 'characteristics').default([]),
+  characteristics: labels(60, 'characteristics'),
   abv: z
     .number('Enter the alcohol content')
     .min(0.5, ABV_RANGE)

@@ -3,6 +3,7 @@ import { openingSchema } from './hours';
 import { LIMITS } from './limits';
 import {
   identifier,
+  labels,
   latitude,
   listOf,
   loadedVersion,
@@ -28,7 +29,7 @@ const profile = {
   postalCode: text(20).default(''),
   phone: text(40).nullish(),
   website: website.nullish(),
-  tags: listOf(requiredText(40), 20, 'tags').default([]),
+  tags: labels(40, 'tags'),
 };
 
 export const wineryInputSchema = z

@@ -10,7 +10,7 @@ import type { PublishedWineries } from './published';
 const FEW_MATCHES = 500;
 
 interface Narrowing {
-  matches?: ReadonlyMap<string, unknown>;
+  matches?: ReadonlySet<string>;
   filter?: (entry: Entry) => boolean;
 }
 type Row = Entry | Hit<Entry>;
@@ -18,7 +18,7 @@ type Row = Entry | Hit<Entry>;
 function nearby(
   wineries: PublishedWineries,
   from: Point,
-  { cursor }: WineryQuery,
+  { cursor, withinKm = LIMITS.nearbyKm }: WineryQuery,
   count: number,
   { matches, filter }: Narrowing,
 ): Row[] {
@@ -26,13 +26,13 @@ function nearby(
   const accepts = (hit: Hit<Entry>): boolean =>
     (!after || byDistance(hit, after) > 0) && (!filter || filter(hit.place));
   if (matches && matches.size <= FEW_MATCHES) {
-    const hits = Array.from(matches.keys(), (id) => measure(from, wineries.get(id)!));
+    const hits = Array.from(matches, (id) => measure(from, wineries.get(id)!));
     return hits.filter(accepts).sort(byDistance).slice(0, count);
   }
   return wineries.points.nearest(
     from,
     count,
-    matches ? Infinity : LIMITS.nearbyKm,
+    matches ? Infinity : withinKm,
     after || filter ? (entry) => accepts(measure(from, entry)) : undefined,
   );
 }
@@ -53,14 +53,27 @@ function alphabetical(
   return rows;
 }
 
+function matchesOf(wineries: PublishedWineries, { q, ids }: WineryQuery): Narrowing['matches'] {
+  const found = q ? new Set(wineries.matching(q).keys()) : undefined;
+  return ids ? new Set(ids.split(',').filter((id) => wineries.get(id) && (found?.has(id) ?? true))) : found;
+}
+
+const isNarrowed = ({ q, ids, openNow, hasFood, eventsThisMonth }: WineryQuery): boolean =>
+  Boolean(q || ids || openNow || hasFood || eventsThisMonth);
+
+/** A first page of the usual size that is made of ready listings alone. */
+export function isPlain(query: WineryQuery): boolean {
+  return !isNarrowed(query) && !query.at && !query.cursor && (query.limit ?? 0) <= LIMITS.pageSize;
+}
+
 function narrowingOf(
   wineries: PublishedWineries,
   query: WineryQuery,
   now: number,
   openAt: number,
 ): Narrowing {
-  if (!query.q && !query.openNow && !query.hasFood && !query.eventsThisMonth) return {};
-  const matches = query.q ? wineries.matching(query.q) : undefined;
+  if (!isNarrowed(query)) return {};
+  const matches = matchesOf(wineries, query);
   return {
     matches,
     filter: (entry) => (!matches || matches.has(entry.id)) && passesFilters(entry.winery, query, now, openAt),
@@ -68,13 +81,19 @@ function narrowingOf(
 }
 
 /** Joins each winery's ready JSON; building it afresh would be most of a search's cost. */
-function pageJson(rows: Row[], nextCursor: string | undefined, now: number, openAt: number): Buffer {
-  const items = rows.flatMap((row, index) => {
+function pageJson(rows: Row[], limit: number, now: number, openAt: number): Buffer {
+  const parts: Buffer[] = [Buffer.from('{"items":[')];
+  let bytes = 0;
+  for (const [index, row] of rows.entries()) {
     const [entry, km] = 'km' in row ? [row.place, Math.round(row.km * 1e6) / 1e6] : [row, null];
-    return [entry.listing(now, openAt), Buffer.from(`,"distanceKm":${km}}${rows[index + 1] ? ',' : ''}`)];
-  });
-  const closing = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
-  return Buffer.concat([Buffer.from('{"items":['), ...items, Buffer.from(closing)]);
+    const listing = entry.listing(now, openAt);
+    bytes += listing.length;
+    const more = index + 1 < rows.length;
+    const full = index + 1 === limit || bytes >= LIMITS.pageBytes;
+    parts.push(listing, Buffer.from(`,"distanceKm":${km}}${more && !full ? ',' : ''}`));
+    if (more && full) return Buffer.concat([...parts, Buffer.from(`],"nextCursor":"${cursorAfter(row)}"}`)]);
+  }
+  return Buffer.concat([...parts, Buffer.from(']}')]);
 }
 
 /** The answer to `GET /wineries`, as JSON. */
@@ -91,6 +110,5 @@ export function listWineries(wineries: PublishedWineries, query: WineryQuery, no
     lat === undefined || lng === undefined
       ? alphabetical(wineries, query, limit + 1, narrowing)
       : nearby(wineries, { lat, lng }, query, limit + 1, narrowing);
-  const nextCursor = rows.length > limit ? cursorAfter(rows[limit - 1]!) : undefined;
-  return pageJson(rows.slice(0, limit), nextCursor, now, openAt);
+  return pageJson(rows, limit, now, openAt);
 }

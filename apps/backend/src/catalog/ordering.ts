@@ -1,4 +1,3 @@
-import KDBush from 'kdbush';
 import { invalid } from '../refusal';
 
 export interface Named {
@@ -48,11 +47,4 @@ export function indexAfter(sorted: readonly Named[], position: Named): number {
     else low = middle + 1;
   }
   return low;
-}
-
-/** Places in an order that keeps most of those near each other together. */
-export function neighboursTogether<T extends { lat: number | null; lng: number | null }>(places: T[]): T[] {
-  const tree = new KDBush(places.length, 8);
-  for (const { lat, lng } of places) tree.add(lng ?? 0, lat ?? 0);
-  return Array.from(tree.finish().ids, (index) => places[index]!);
 }

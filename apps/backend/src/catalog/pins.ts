@@ -1,4 +1,5 @@
-import { pinSetSchema } from '@winery-guide/schemas';
+import { packPins } from '@winery-guide/rules';
+import type { PinSet } from '@winery-guide/schemas';
 import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -13,26 +14,28 @@ export interface ReadyPins {
   etag: string;
 }
 
-function* listed<T>(items: readonly T[], toJson: (item: T) => string): Generator<string> {
+const AT_A_TIME = 200;
+
+function* listed<T>(items: readonly T[], toJson: (batch: T[]) => unknown[]): Generator<string> {
   let separator = '';
-  for (const batch of inBatches(items)) {
-    yield separator + batch.map(toJson).join();
+  for (const batch of inBatches(items, AT_A_TIME)) {
+    yield separator + JSON.stringify(toJson(batch)).slice(1, -1);
     separator = ',';
   }
 }
 
 /** A `PinSet` as JSON, a piece at a time, so that other readers are answered in between. */
 function* pinSetJson(entries: readonly Entry[]): Generator<string> {
-  const { items, schedules } = pinSetSchema.shape;
-  const numbers = new Map<string, number>();
+  const schedules: PinSet['schedules'] = [];
   yield '{"items":[';
-  yield* listed(entries, ({ winery }) => {
-    const hours = JSON.stringify(schedules.element.parse(winery.rooms));
-    if (!numbers.has(hours)) numbers.set(hours, numbers.size);
-    return JSON.stringify(items.element.parse({ ...winery, schedule: numbers.get(hours) }));
+  yield* listed(entries, (batch) => {
+    const packed = packPins(batch.map(({ winery }) => winery));
+    const before = schedules.length;
+    schedules.push(...packed.schedules);
+    return packed.items.map((pin) => ({ ...pin, schedule: before + pin.schedule }));
   });
   yield '],"schedules":[';
-  yield* listed([...numbers.keys()], String);
+  yield* listed(schedules, (batch) => batch);
   yield ']}';
 }
 

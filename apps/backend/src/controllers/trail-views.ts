@@ -1,87 +1,114 @@
-import { asVisitorsSeeIt, summarize, visibleTrails } from '@winery-guide/rules';
-import type { Page, Trail, TrailListing, WineryStatus, WinerySummary } from '@winery-guide/schemas';
+import {
+  asVisitorsSeeIt,
+  manages,
+  summarize,
+  trailsShownTo,
+  withVisibleStops,
+  type Caller,
+} from '@winery-guide/rules';
+import {
+  LIMITS,
+  type Page,
+  type Trail,
+  type TrailListing,
+  type TrailQuery,
+  type WinerySummary,
+} from '@winery-guide/schemas';
+import { byName, cursorAfter, indexAfter, nameCursor, type Named } from '../catalog/ordering';
+import { sortNameOf } from '../database/sort-name';
+import type { TrailRow } from '../database/tables';
+import { storedTrails, type StoredStop, type StoredTrail } from '../database/trail-rows';
+import { loadWineries, wineriesThatFit } from '../database/winery-content';
 import { found } from '../refusal';
-import type { Database, TrailRow } from '../database/tables';
 import type { Services } from '../services';
-import { isAdmin, type Caller } from '@winery-guide/rules';
-import { loadWineries } from '../database/winery-content';
 import { withOpening } from './winery-views';
 
-export interface StoredStop {
-  wineryId: string;
-  offeringNote: string;
-}
-export type StoredTrail = TrailRow & { stops: StoredStop[] };
-type Shown<W> = TrailRow & { stops: (StoredStop & { order: number; winery: W })[] };
+type Joined<W> = TrailRow & { stops: (StoredStop & { order: number; winery: W })[] };
+type Pin = Pick<WinerySummary, 'id' | 'lat' | 'lng' | 'status'>;
 
-/** One query, so that a trail is never read half saved. */
-export async function storedTrails(db: Database, id?: string): Promise<StoredTrail[]> {
-  const rows = await db
-    .selectFrom('trails')
-    .leftJoin('stops', 'stops.trailId', 'trails.id')
-    .selectAll('trails')
-    .select(['wineryId', 'offeringNote'])
-    .$if(id !== undefined, (query) => query.where('id', '=', id!))
-    .orderBy('position')
-    .execute();
-  const trails = new Map<string, StoredTrail>();
-  for (const { wineryId, offeringNote, ...row } of rows) {
-    if (!trails.has(row.id)) trails.set(row.id, { ...row, stops: [] });
-    if (wineryId) trails.get(row.id)!.stops.push({ wineryId, offeringNote: offeringNote ?? '' });
-  }
-  return [...trails.values()].sort((a, b) => a.name.localeCompare(b.name, 'en') || a.id.localeCompare(b.id));
+function joined<W>(trail: StoredTrail, wineryOf: (id: string) => W | undefined): Joined<W> {
+  const stops = trail.stops.flatMap((stop) => {
+    const winery = wineryOf(stop.wineryId);
+    return winery ? [{ ...stop, winery }] : [];
+  });
+  return { ...trail, stops: stops.map((stop, index) => ({ ...stop, order: index + 1 })) };
 }
 
-function shownTo<W extends { status: WineryStatus }>(
+const pinsOf = (trail: Joined<Pin>): Pin[] => withVisibleStops(trail).stops.map(({ winery }) => winery);
+
+/** A trail's stops and hours are worth having without its drives. */
+function ifRoadsAnswer<T>({ log }: Services, asked: Promise<T>): Promise<T | undefined> {
+  return asked.catch((fault: unknown) => void log.warn({ fault }, 'A trail was sent without its drives'));
+}
+
+async function withSummaries(
+  { db, catalog }: Services,
   caller: Caller,
-  trails: StoredTrail[],
-  wineryOf: (id: string) => W | undefined,
-): Shown<W>[] {
-  const filled = trails.map((trail) => ({
-    ...trail,
-    stops: trail.stops
-      .flatMap((stop) => {
-        const winery = wineryOf(stop.wineryId);
-        return winery ? [{ ...stop, winery }] : [];
-      })
-      .map((stop, index) => ({ ...stop, order: index + 1 })),
-  }));
-  return isAdmin(caller) ? filled : visibleTrails(filled);
+  trail: StoredTrail,
+): Promise<Joined<WinerySummary>> {
+  const now = Date.now();
+  const published = catalog.current();
+  const otherIds = trail.stops
+    .map(({ wineryId }) => wineryId)
+    .filter((id) => !published.get(id) && manages(caller, id));
+  const others = await loadWineries(db, otherIds);
+  return joined(trail, (id) =>
+    others.has(id) ? summarize(others.get(id)!, now) : published.get(id)?.summary(now),
+  );
 }
 
 export async function listTrails(
-  { db, catalog }: Services,
+  services: Services,
   caller: Caller,
-  wineryId?: string,
+  { wineryId, cursor, limit = LIMITS.largestPage }: TrailQuery,
 ): Promise<Page<TrailListing>> {
-  const now = Date.now();
-  const published = catalog.current();
   const hasWinery = ({ stops }: StoredTrail): boolean =>
     !wineryId || stops.some((stop) => stop.wineryId === wineryId);
-  const trails = (await storedTrails(db)).filter(hasWinery);
+  const named = ({ id, name }: TrailRow): Named => ({ id, sortName: sortNameOf(name) });
+  const sorted = (await storedTrails(services.db))
+    .filter(hasWinery)
+    .map((trail) => ({ ...named(trail), trail }))
+    .sort(byName);
 
-  const unpublishedIds = trails
-    .flatMap(({ stops }) => stops.map((stop) => stop.wineryId))
-    .filter((id) => !published.get(id));
-  const unpublished = await loadWineries(db, isAdmin(caller) ? [...new Set(unpublishedIds)] : []);
-  const summaryOf = (id: string): WinerySummary | undefined => {
-    const winery = unpublished.get(id);
-    return winery ? summarize(winery, now) : published.get(id)?.summary(now);
-  };
-  // Filtered again, so that a stop which the caller cannot see does not give itself away.
-  return { items: shownTo(caller, trails, summaryOf).filter(hasWinery) };
+  const items: TrailListing[] = [];
+  let bytes = 0;
+  for (const { trail } of sorted.slice(cursor ? indexAfter(sorted, nameCursor(cursor)) : 0)) {
+    const whole = await withSummaries(services, caller, trail);
+    // Filtered again, so that a stop which the caller cannot see does not give itself away.
+    const [shown] = trailsShownTo(caller, [whole], wineryId).filter(hasWinery);
+    if (!shown) continue;
+    if (items.length === limit || bytes >= LIMITS.pageBytes)
+      return { items, nextCursor: cursorAfter(named(items.at(-1)!)) };
+    items.push({ ...shown, course: await ifRoadsAnswer(services, services.roads.along(pinsOf(shown))) });
+    bytes += JSON.stringify(shown).length;
+  }
+  return { items };
 }
 
-export async function getTrail(db: Database, caller: Caller, id: string): Promise<Trail> {
+export async function getTrail(
+  services: Services,
+  caller: Caller,
+  id: string,
+  askedAbout?: string,
+): Promise<Trail> {
+  const { db, roads } = services;
   const now = Date.now();
   const trail = found((await storedTrails(db, id))[0], 'Trail');
-  const wineries = await loadWineries(
+  const ids = trail.stops.map((stop) => stop.wineryId);
+  const whole = await loadWineries(db, await wineriesThatFit(db, ids, LIMITS.trailRecordBytes));
+  const abridged = await loadWineries(
     db,
-    trail.stops.map((stop) => stop.wineryId),
+    ids.filter((wineryId) => !whole.has(wineryId)),
+    ['rooms'],
   );
-  const [shown] = shownTo(caller, [trail], (wineryId) => {
-    const winery = wineries.get(wineryId);
+  const filled = joined(trail, (wineryId) => {
+    const winery = whole.get(wineryId) ?? abridged.get(wineryId);
     return winery && withOpening(asVisitorsSeeIt(winery, now), now);
   });
-  return found(shown, 'Trail');
+  const shown = found(trailsShownTo(caller, [filled], askedAbout)[0], 'Trail');
+  return {
+    ...shown,
+    stops: shown.stops.map((stop) => (abridged.has(stop.wineryId) ? { ...stop, abridged: true } : stop)),
+    drives: await ifRoadsAnswer(services, roads.between(pinsOf(shown))),
+  };
 }

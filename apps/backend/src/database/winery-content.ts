@@ -2,6 +2,7 @@ import type { WineryContent } from '@winery-guide/rules';
 import {
   bySection,
   defaultsOf,
+  distinctTexts,
   fieldsIn,
   SECTIONS,
   winerySchema,
@@ -28,9 +29,11 @@ export function recordOf({ id, wineryId, section, fields, hidden, updatedAt }: R
 function withoutContent(row: WineryRow): WineryContent {
   return {
     ...fieldsIn(winerySchema, row),
-    tags: JSON.parse(row.tags) as string[],
+    tags: distinctTexts(JSON.parse(row.tags) as string[]),
     approximate: row.approximate === 1,
     status: statusOf(row),
+    updatedAt:
+      row.photosUpdatedAt && row.photosUpdatedAt > row.updatedAt ? row.photosUpdatedAt : row.updatedAt,
     photoIds: [],
     hiddenPhotoIds: [],
     ...bySection(() => []),
@@ -76,6 +79,26 @@ export async function loadWineries(
     }
   }
   return wineries;
+}
+
+/** What a record's id, winery and version add to its fields. */
+const STAMP_BYTES = 130;
+
+/** As many of the wineries as have records of at most this size together. */
+export async function wineriesThatFit(db: Database, ids: string[], mostBytes: number): Promise<string[]> {
+  if (ids.length === 0) return ids;
+  const records = await db
+    .selectFrom('records')
+    .select(({ fn }) => ['wineryId', fn<number>('octet_length', ['fields']).as('bytes')])
+    .where('wineryId', 'in', ids)
+    .orderBy('wineryId')
+    .limit(Math.ceil(mostBytes / STAMP_BYTES) + 1)
+    .execute();
+  let spent = 0;
+  const over = records.find(({ bytes }) => (spent += bytes + STAMP_BYTES) > mostBytes);
+  if (!over) return ids;
+  const inTurn = [...new Set(records.map(({ wineryId }) => wineryId))];
+  return inTurn.slice(0, inTurn.indexOf(over.wineryId));
 }
 
 export async function wineryRow(db: Database, id: string): Promise<WineryRow> {

@@ -1,3 +1,4 @@
+import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
@@ -20,6 +21,11 @@ type HeaderMap = Record<string, string>;
 
 export function acceptsGzip(context: Context): boolean {
   return ACCEPTS_GZIP.test(context.req.header('accept-encoding') ?? '');
+}
+
+/** Holds for a refusal too. No preflight is answered, so another site can send no token. */
+export function shareWithOtherSites(context: Context): void {
+  (context.env as HttpBindings | undefined)?.outgoing.setHeader('access-control-allow-origin', '*');
 }
 
 export function reply(body: Buffer | null, status: number, headers?: HeaderMap): Response {

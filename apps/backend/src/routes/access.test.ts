@@ -46,12 +46,15 @@ it('has a rule for every route in the OpenAPI document, and no other', async () 
 });
 
 it.for(Object.keys(RULES))('%s', async (endpoint) => {
-  const { may, body, changesPeople, othersGet = 403 } = RULES[endpoint];
+  const { may, body, params, changesPeople, othersGet = 403 } = RULES[endpoint];
   const cast = changesPeople ? await newCast() : sharedCast;
   let scene = await setScene(guide, cast.ownStaff, cast.visitor);
   const send = (who, content) =>
     guide.call(addressOf(endpoint, scene), { token: cast[who]?.token, body: content });
-  const validBody = async () => (typeof body === 'function' ? body(scene) : body);
+  const validBody = async () => {
+    Object.assign(scene, await params?.(scene));
+    return typeof body === 'function' ? body(scene) : body;
+  };
 
   for (const who of EVERYONE.filter((kind) => !may.includes(kind))) {
     const content = await validBody();

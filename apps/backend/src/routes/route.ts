@@ -7,7 +7,8 @@ import type { Caller } from '@winery-guide/rules';
 import { admit, type Access } from '../middleware/access';
 import { queryReader, readBody, readParams } from '../middleware/input';
 import { clientAddress, RateLimit } from '../middleware/rate-limit';
-import { jsonReply, reply } from '../middleware/reply';
+import { jsonReply, reply, shareWithOtherSites } from '../middleware/reply';
+import { Turns } from '../middleware/turns';
 import type { Services } from '../services';
 import { describeRoute } from './describe';
 
@@ -29,6 +30,8 @@ export interface RouteSpec<A = Access, Q = z.ZodObject, B = z.ZodType, R = z.Zod
   creates?: true;
   /** Holds each client address to `CALLS_A_MINUTE`. */
   limited?: true;
+  /** One address's public calls to a route take turns, but for those that this finds too cheap to matter. */
+  isCheap?(query: z.output<Q>): boolean;
   /** A check of access that depends on the record. Like `access`, it runs before the body is read. */
   guard?: (call: { caller: UserProfile; params: Record<string, string> }) => Promise<unknown>;
 }
@@ -72,18 +75,27 @@ export function routesOn(app: OpenAPIHono, services: Services, tag: string): Rou
     const pattern = `/api${path.replace(/{(\w+)}/g, ':$1')}`;
     app.openAPIRegistry.registerPath(describeRoute(method, path, tag, status, spec));
 
+    const isPublic = spec.access === 'open' || spec.access === 'anyone';
+    const onlyReads = method === 'GET' || (spec.query && !spec.body);
+    const turns = new Turns();
+
     app.on(method, pattern, async (context) => {
+      if (isPublic && onlyReads) shareWithOtherSites(context);
       const caller = await admit(services, context, spec.access);
-      limit?.count(clientAddress(context, services.settings.TRUST_PROXY));
+      const address = clientAddress(context, services.settings.TRUST_PROXY);
+      limit?.count(address);
       const params = readParams(context);
       if (spec.guard) await spec.guard({ caller: caller!, params });
       const query = readQuery?.(context);
       const body = spec.body && (await readBody(context, spec.body, spec.mostBodyBytes));
-      const answer = await handle({ caller, params, query, body, context } as Parameters<typeof handle>[0]);
 
-      if (method !== 'GET') services.log.info({ route: `${method} ${pattern}`, status });
-      if (answer instanceof Response) return answer;
-      return status === 204 ? reply(null, status) : jsonReply(context, answer, status);
+      const respond = async (): Promise<Response> => {
+        const answer = await handle({ caller, params, query, body, context } as Parameters<typeof handle>[0]);
+        if (method !== 'GET') services.log.info({ route: `${method} ${pattern}`, status });
+        if (answer instanceof Response) return answer;
+        return status === 204 ? reply(null, status) : jsonReply(context, answer, status);
+      };
+      return isPublic && !spec.isCheap?.(query!) ? turns.take(address, respond) : respond();
     });
   };
 }

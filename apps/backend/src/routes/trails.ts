@@ -1,12 +1,11 @@
 import {
-  identifier,
   pageOf,
   stopNoteSchema,
   trailInputSchema,
   trailListingSchema,
+  trailQuerySchema,
   trailSchema,
 } from '@winery-guide/schemas';
-import * as z from 'zod';
 import { getTrail, listTrails } from '../controllers/trail-views';
 import { createTrail, deleteTrail, setStopNote, updateTrail } from '../controllers/trails';
 import type { Routes } from './route';
@@ -17,16 +16,20 @@ export const trailRoutes: Routes = (route, services) => {
     {
       summary: 'Trails by name; for an administrator, drafts and unseen stops too',
       access: 'anyone',
-      query: z.object({ wineryId: identifier.optional() }),
+      query: trailQuerySchema,
       returns: pageOf(trailListingSchema),
     },
-    ({ caller, query }) => listTrails(services, caller, query.wineryId),
+    ({ caller, query }) => listTrails(services, caller, query),
   );
 
   route(
     'GET /trails/{trailId}',
-    { summary: "A trail with each stop's whole winery", access: 'anyone', returns: trailSchema },
-    ({ caller, params }) => getTrail(services.db, caller, params.trailId),
+    {
+      summary: "A trail with each stop's whole winery, and the drives between them",
+      access: 'anyone',
+      returns: trailSchema,
+    },
+    ({ caller, params }) => getTrail(services, caller, params.trailId),
   );
 
   route(

@@ -6,7 +6,7 @@ import {
   wineryQuerySchema,
   winerySchema,
 } from '@winery-guide/schemas';
-import { listWineries } from '../catalog/listing';
+import { isPlain, listWineries } from '../catalog/listing';
 import { changeStatus, createWinery, deleteWinery, updateWinery } from '../controllers/wineries';
 import { getWinery } from '../controllers/winery-views';
 import type { Routes } from './route';
@@ -26,6 +26,7 @@ export const wineryRoutes: Routes = (route, services) => {
       access: 'anyone',
       query: wineryQuerySchema,
       returns: pageOf(wineryListingSchema),
+      isCheap: isPlain,
     },
     ({ query }) => listWineries(services.catalog.current(), query, Date.now()),
   );

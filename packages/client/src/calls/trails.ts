@@ -1,10 +1,10 @@
-import type { Page, Trail, TrailInput, TrailListing } from '@winery-guide/schemas';
+import type { Page, Trail, TrailInput, TrailListing, TrailQuery } from '@winery-guide/schemas';
 import type { Send } from '../transport';
 import { path } from './path';
 
 export interface TrailCalls {
   /** An administrator also gets drafts, and stops that visitors cannot see. */
-  list(query?: { wineryId?: string }): Promise<Page<TrailListing>>;
+  list(query?: TrailQuery): Promise<Page<TrailListing>>;
   get(id: string): Promise<Trail>;
   create(input: TrailInput): Promise<Trail>;
   update(id: string, input: TrailInput): Promise<Trail>;

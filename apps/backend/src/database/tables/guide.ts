@@ -23,6 +23,10 @@ export interface WineryRow {
   /** Set by the importer, which knows a row again by it. Edits leave it alone. */
   importKey: string | null;
   hoursConfirmedAt: string | null;
+  /** Photos have a version of their own, so that changing them leaves an open profile form usable. */
+  photosUpdatedAt?: string | null;
+  /** When someone last made it a draft, unless it has been published since. */
+  takenDownAt?: string | null;
   updatedAt: string;
 }
 

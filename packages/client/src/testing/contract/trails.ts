@@ -102,6 +102,52 @@ export function trails(it: It): void {
     await refused(staff.api.trails.remove(trail.id), 403);
   });
 
+  it('names a stop that cannot be added as the editor numbers it', async ({ admin }) => {
+    const { c, trail } = await threeStops(admin);
+    await admin.wineries.changeStatus(c.id, 'hide');
+    const stops = [...trail.stops, { wineryId: (await draftWinery(admin, { name: 'D' })).id }];
+    const { fields } = await refused(admin.trails.update(trail.id, { ...trail, stops }), 422);
+    expect(fields).toEqual({ stops: 'Stop 3, D, is not a published winery' });
+  });
+
+  it('shows the stop of a winery that is a draft to its own staff, who keep its note', async ({
+    guest,
+    admin,
+    staff,
+    home,
+  }) => {
+    const { id } = await publishTrail(admin, [await publishWinery(admin), await admin.wineries.get(home)]);
+    await staff.api.wineries.changeStatus(home, 'unpublish');
+    await staff.api.trails.setStopNote(id, home, 'Back in May');
+    const [own] = (await staff.api.trails.list({ wineryId: home })).items;
+    expect(own?.stops[1]?.offeringNote).toBe('Back in May');
+    expect((await guest.trails.list({ wineryId: home })).items).toEqual([]);
+    expect((await staff.api.trails.get(id)).stops).toHaveLength(1);
+  });
+
+  it('pages trails by name', async ({ guest, admin }) => {
+    const winery = await publishWinery(admin);
+    for (const name of ['West', 'East', 'North']) await publishTrail(admin, [winery], { name });
+    const { items, nextCursor } = await guest.trails.list({ limit: 2 });
+    const rest = await guest.trails.list({ limit: 2, cursor: nextCursor });
+    expect([names(items), names(rest.items), rest.nextCursor]).toEqual([
+      ['East', 'North'],
+      ['West'],
+      undefined,
+    ]);
+  });
+
+  it('carries the drives between the visible stops, renewed when a pin moves', async ({ guest, admin }) => {
+    const { a, b, c, trail } = await threeStops(admin);
+    await admin.wineries.changeStatus(b.id, 'hide');
+    const before = (await admin.trails.get(trail.id)).drives!;
+    expect(before.wineryIds).toEqual([c.id, a.id]);
+    await admin.wineries.update(a.id, { name: 'A', lat: a.lat - 0.1, lng: a.lng });
+    const after = (await guest.trails.get(trail.id)).drives!;
+    expect(after.km[0]![1]).toBeGreaterThan(before.km[0]![1]! + 10);
+    expect((await guest.trails.list()).items[0]?.course?.km).toBeCloseTo(after.km[0]![1]!, 0);
+  });
+
   it('deletes a trail and leaves its wineries', async ({ guest, admin }) => {
     const { trail } = await threeStops(admin);
     await admin.trails.remove(trail.id);
