@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
 import { minutesUntil } from './minutes';
-import { calendarDate, listOf } from './primitives';
+import { calendarDate, listOf, requiredText } from './primitives';
 import { LAST, monthAndDay, monthNumber, weekdayNumber, yearlyDaySchema } from './yearly-day';
 
 const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 export const clockTime = z.string().regex(CLOCK_TIME, 'Enter a time as HH:mm');
 
-export const HOURS_LIMITS = { dateHours: 400, holidays: 40, monthlyDays: 20 } as const;
+export const HOURS_LIMITS = { dateHours: 400, holidays: 40, monthlyDays: 20, writtenLength: 1000 } as const;
 
 const hoursFields = z.object({
   open: clockTime.nullish(),
@@ -86,6 +86,17 @@ export const monthlyDaySchema = z
   .superRefine(checkDay);
 export type MonthlyDay = z.infer<typeof monthlyDaySchema>;
 
+/** What was changed for the whole winery on one date, which the server keeps so that each part can be undone. */
+const dateChangeSchema = z.object({
+  date: calendarDate,
+  closed: z.boolean().optional(),
+  closesAt: clockTime.optional(),
+  hours: hoursSchema.optional(),
+  /** The room's own hours for that date, from before. */
+  replaced: hoursSchema.optional(),
+});
+export type DateChange = z.infer<typeof dateChangeSchema>;
+
 /** The part of a tasting room that decides when it is open. */
 export const scheduleSchema = z.object({
   hours: weekSchema,
@@ -97,6 +108,7 @@ export const scheduleSchema = z.object({
   dateHours: listOf(dateHoursSchema, HOURS_LIMITS.dateHours, 'dates with their own hours')
     .refine((days) => new Set(days.map(({ date }) => date)).size === days.length, 'Give each date once')
     .nullish(),
+  dateChanges: listOf(dateChangeSchema, HOURS_LIMITS.dateHours, 'changed dates').nullish(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
@@ -105,3 +117,9 @@ export const openingSchema = z.object({
   changesAt: z.string().nullable(),
 });
 export type OpeningState = z.infer<typeof openingSchema>['state'];
+
+export const earlyClosingSchema = z.object({ close: clockTime });
+
+export const writtenHoursSchema = z.object({ text: requiredText(HOURS_LIMITS.writtenLength) });
+export const hoursAsReadSchema = scheduleSchema.extend({ hoursNote: z.string().nullish() });
+export type HoursAsRead = z.infer<typeof hoursAsReadSchema>;

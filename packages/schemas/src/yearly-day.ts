@@ -35,4 +35,14 @@ export const yearlyDaySchema = z.discriminatedUnion('kind', [
   z.object({ ...common, kind: z.literal('listed'), dates: listOf(calendarDate, MOST_LISTED_DATES, 'dates') }),
 ]);
 export type YearlyDay = z.infer<typeof yearlyDaySchema>;
-export type Holiday = YearlyDay & { name: string };
+
+export const holidaySchema = yearlyDaySchema.and(z.object({ name: z.string() }));
+export type Holiday = z.infer<typeof holidaySchema>;
+
+/** A country's public holidays, and those of its zones in which the guide has a winery. */
+export const countryHolidaysSchema = z.object({
+  country: z.string(),
+  timezones: z.array(z.string()),
+  holidays: z.array(holidaySchema),
+});
+export type CountryHolidays = z.infer<typeof countryHolidaysSchema>;

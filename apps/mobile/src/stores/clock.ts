@@ -2,6 +2,7 @@ import { MINUTE_MS, distanceUnitOf, type DistanceUnit, type Reader } from '@wine
 import { getCalendars, getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { useHolidays } from './holidays';
 
 export type DeviceReader = Reader & { unit: DistanceUnit };
 
@@ -13,10 +14,12 @@ function readDevice(): DeviceReader {
     unit: distanceUnitOf(locale.regionCode),
     timezone: calendar.timeZone ?? 'UTC',
     uses24HourClock: calendar.uses24hourClock ?? undefined,
+    publicHolidays: useHolidays.getState().byZone,
   };
 }
 
 const useClock = create(() => ({ now: Date.now(), reader: readDevice() }));
+useHolidays.subscribe(() => useClock.setState({ reader: readDevice() }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function stopClock(): void {

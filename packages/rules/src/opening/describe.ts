@@ -1,9 +1,9 @@
 import type { Hours } from '@winery-guide/schemas';
-import { addDays } from '../time/calendar';
 import { formatTime, withZoneName, type Reader } from '../time/format';
-import { localDate, localTime } from '../time/zone-clock';
-import { hoursListed, isOpenAt, type WineryHours } from './opening';
+import { localDate, zoneClock } from '../time/zone-clock';
+import { hoursListed, type WineryHours } from './opening';
 import { hoursOn } from './timetable';
+import { closingsOfLastNight } from './winery-day';
 
 /** One day's hours: "10 AM – 5 PM", "Closed", "By appointment", "Call ahead". */
 export function describeHours(hours: Hours, reader: Reader): string {
@@ -23,12 +23,9 @@ export function describeHours(hours: Hours, reader: Reader): string {
 export function describeDay(winery: WineryHours, at: number, reader: Reader): string {
   if (!hoursListed(winery)) return 'Hours not listed';
   const { timezone, rooms } = winery;
-  const [date, time] = [localDate(timezone, at), localTime(timezone, at)];
-  const lastNight = rooms.flatMap((room) => {
-    const { open, close, byAppointment } = hoursOn(room, addDays(date, -1));
-    const running = open && close && close < open && time < close && !byAppointment;
-    return running && isOpenAt({ timezone, rooms: [room] }, at) ? [`Until ${formatTime(close, reader)}`] : [];
-  });
+  if (!zoneClock(timezone).isKnown) return 'Call ahead';
+  const date = localDate(timezone, at);
+  const lastNight = closingsOfLastNight(winery, at).map((close) => `Until ${formatTime(close, reader)}`);
   const days = rooms
     .map((room) => hoursOn(room, date))
     .filter((day) => day.open ?? day.byAppointment ?? day.inDoubt);

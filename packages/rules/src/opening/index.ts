@@ -1,3 +1,5 @@
+export * from './date-changes';
+export * from './day-names';
 export * from './describe';
 export * from './label';
 export * from './opening';

@@ -72,9 +72,9 @@ function nextFlip(timetable: Timetable, minute: number, open: boolean): number |
 /** Whether a winery is open at an instant, by its own clock, and when that next changes. */
 export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening {
   const timetable = timetableOf(rooms);
-  if (!timetable.hasHours) return { state: 'unknown', changesAt: null };
-
   const clock = zoneClock(timezone);
+  if (!timetable.hasHours || !clock.isKnown) return { state: 'unknown', changesAt: null };
+
   let offset = clock.offsetAt(at);
   let minute = Math.floor((at + offset) / MINUTE_MS);
   const today = Math.floor(minute / MINUTES_A_DAY);
@@ -115,7 +115,8 @@ export function hoursListed({ rooms }: Pick<WineryHours, 'rooms'>): boolean {
 
 /** Spares a filter the search for the next change. */
 export function isOpenAt({ timezone, rooms }: WineryHours, at: number): boolean {
-  return covered(timetableOf(rooms), Math.floor((at + zoneClock(timezone).offsetAt(at)) / MINUTE_MS));
+  const clock = zoneClock(timezone);
+  return clock.isKnown && covered(timetableOf(rooms), Math.floor((at + clock.offsetAt(at)) / MINUTE_MS));
 }
 
 /** An opening as the API writes it. */

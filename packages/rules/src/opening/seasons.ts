@@ -1,13 +1,11 @@
 import type { MovingSeason, Schedule, Season, YearlyDay } from '@winery-guide/schemas';
 import { dayOfDate, partsOfDay } from '../time/calendar';
-import { dayInYear } from '../time/yearly-days';
+import { SAMPLE_YEARS, dayInYear } from '../time/yearly-days';
 
 export type AnySeason = Season | MovingSeason;
 
 const LEAP_YEAR = 2000;
 const LEAP_YEAR_DAYS = 366;
-/** They hold every shape of year, and a very early and a very late Easter. */
-const SAMPLE_YEARS = Array.from({ length: 28 }, (_, index) => LEAP_YEAR + index);
 
 export function isMoving(season: AnySeason): season is MovingSeason {
   return typeof season.from !== 'string';

@@ -1,4 +1,5 @@
 import type { DayHours, Schedule } from '@winery-guide/schemas';
+import { changesStillStanding } from './date-changes';
 
 const KEPT_UNLESS_SENT = ['movingSeasons', 'monthlyDays', 'holidays', 'dateHours'] as const;
 
@@ -21,6 +22,7 @@ export function keepUnsentHours<T extends Schedule>(sent: T, stored: Schedule): 
     ...sent,
     ...Object.fromEntries(unsent.filter((field) => stored[field]).map((field) => [field, stored[field]])),
   };
+  kept.dateChanges = changesStillStanding(kept, stored);
   // A sender that knows any of those kinds knows of days in doubt too.
   if (unsent.length < KEPT_UNLESS_SENT.length) return kept;
   const seasons = sent.seasons?.map((season) => {

@@ -1,9 +1,9 @@
 import { MINUTES_A_DAY } from '@winery-guide/schemas';
-import { DAY_MS, MINUTE_MS, dayOfDate } from '../time/calendar';
-import { zoneClock } from '../time/zone-clock';
+import { DAY_MS, MINUTE_MS, addDays, dayOfDate } from '../time/calendar';
+import { localDate, localTime, zoneClock } from '../time/zone-clock';
 import type { Span } from './day-plan';
-import type { WineryHours } from './opening';
-import { planOn, timetableOf, type RoomTimetable } from './timetable';
+import { isOpenAt, type WineryHours } from './opening';
+import { hoursOn, planOn, timetableOf, type RoomTimetable } from './timetable';
 
 export interface WineryDay {
   /** When any room is open, as instants, in order and apart. The last may end on the next date. */
@@ -38,9 +38,10 @@ function joined(spans: Span[]): Span[] {
 export function wineryDay({ timezone, rooms: schedules }: WineryHours, date: string): WineryDay {
   const { rooms, hasHours } = timetableOf(schedules);
   if (!hasHours) return { spans: [], otherwise: 'unlisted' };
+  const clock = zoneClock(timezone);
+  if (!clock.isKnown) return { spans: [], otherwise: 'inDoubt' };
   const day = dayOfDate(date);
-  const instant = (minute: number): number =>
-    zoneClock(timezone).instantOf(day * DAY_MS + minute * MINUTE_MS);
+  const instant = (minute: number): number => clock.instantOf(day * DAY_MS + minute * MINUTE_MS);
   const spans = joined(rooms.flatMap((room) => roomSpans(room, day))).map(({ start, end }) => ({
     opensAt: instant(start),
     closesAt: instant(end),
@@ -48,4 +49,14 @@ export function wineryDay({ timezone, rooms: schedules }: WineryHours, date: str
   const days = rooms.map((room) => planOn(room, day).hours);
   if (days.some(({ byAppointment }) => byAppointment)) return { spans, otherwise: 'appointment' };
   return { spans, otherwise: days.some(({ inDoubt }) => inDoubt) ? 'inDoubt' : 'closed' };
+}
+
+/** The closing times of the rooms that are still open from the night before. */
+export function closingsOfLastNight({ timezone, rooms }: WineryHours, at: number): string[] {
+  const [yesterday, time] = [addDays(localDate(timezone, at), -1), localTime(timezone, at)];
+  return rooms.flatMap((room) => {
+    const { open, close, byAppointment } = hoursOn(room, yesterday);
+    const running = open && close && close < open && time < close && !byAppointment;
+    return running && isOpenAt({ timezone, rooms: [room] }, at) ? [close] : [];
+  });
 }

@@ -1,5 +1,6 @@
 import { minutesOf, type Holiday } from '@winery-guide/schemas';
-import { DAY_MS, MINUTE_MS, dayOfDate } from './calendar';
+import { LRUCache } from 'lru-cache';
+import { DAY_MS, MINUTE_MS, dayOfDate, timeOfMinutes } from './calendar';
 import { localTime, zoneClock } from './zone-clock';
 
 /** How the person reading wants times written, and where their device's clock is. */
@@ -12,7 +13,7 @@ export interface Reader {
   publicHolidays?: Readonly<Record<string, readonly Holiday[]>>;
 }
 
-const formats = new Map<string, Intl.DateTimeFormat>();
+const formats = new LRUCache<string, Intl.DateTimeFormat>({ max: 100 });
 
 function dateTimeFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
   const key = locale + JSON.stringify(options);
@@ -34,8 +35,8 @@ function writeTime(time: string, { locale, uses24HourClock }: Reader): string {
     .replace(/\s/g, ' ');
 }
 
-// A list shows the same few times in every row, and a day has only so many.
-const writtenTimes = new Map<string, string>();
+// A list shows the same few times in every row.
+const writtenTimes = new LRUCache<string, string>({ max: 500 });
 
 /** An HH:mm time as "5 PM", "1:30 PM" or "17:00". */
 export function formatTime(time: string, reader: Reader): string {
@@ -45,14 +46,22 @@ export function formatTime(time: string, reader: Reader): string {
   return written;
 }
 
-/** The zone's short name, such as "PDT", or nothing when the reader's clock shows the same time. */
+function offsetName(offset: number): string {
+  if (offset === 0) return 'GMT';
+  const time = timeOfMinutes(Math.abs(offset) / MINUTE_MS).replace(/^0|:00$/g, '');
+  return `GMT${offset < 0 ? '-' : '+'}${time}`;
+}
+
+/** The zone's short name, such as "PDT" or "GMT-4", or nothing when the reader's clock shows the same time. */
 export function foreignZoneName(timezone: string, instant: number, reader: Reader): string | undefined {
-  if (zoneClock(timezone).offsetAt(instant) === zoneClock(reader.timezone).offsetAt(instant))
-    return undefined;
-  const parts = dateTimeFormat(reader.locale, { timeZone: timezone, timeZoneName: 'short' }).formatToParts(
+  const [clock, own] = [zoneClock(timezone), zoneClock(reader.timezone)];
+  const offset = clock.offsetAt(instant);
+  if (clock.isKnown && own.isKnown && offset === own.offsetAt(instant)) return undefined;
+  // Not formatToParts: on iOS, Hermes ends a part at any sign, which makes "GMT" of "GMT-4".
+  const written = dateTimeFormat(reader.locale, { timeZone: clock.timezone, timeZoneName: 'short' }).format(
     instant,
   );
-  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timezone;
+  return /\b(?!GMT|UTC)[A-Z]{3,5}\b/.exec(written)?.[0] ?? offsetName(offset);
 }
 
 export function withZoneName(time: string, timezone: string, instant: number, reader: Reader): string {
@@ -68,6 +77,7 @@ export function formatZonedTime(timezone: string, instant: number, reader: Reade
 const DATE_STYLES = {
   weekday: { weekday: 'short' },
   longWeekday: { weekday: 'long' },
+  month: { month: 'short' },
   monthDay: { month: 'short', day: 'numeric' },
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
   full: { year: 'numeric', month: 'long', day: 'numeric' },

@@ -80,3 +80,12 @@ export function nextDateOf(rule: YearlyDay, from: string): string | undefined {
   }
   return undefined;
 }
+
+/** They hold every shape of year, and a very early and a very late Easter. The first is a leap year. */
+export const SAMPLE_YEARS = Array.from({ length: 28 }, (_, index) => 2000 + index);
+
+/** Whether two rules give the same days, as "the last Monday of May" and "the Monday from 25 May" do. */
+export function sameYearlyDay(a: YearlyDay, b: YearlyDay): boolean {
+  if (a.kind === 'listed' || b.kind === 'listed') return a.kind === b.kind && a.name === b.name;
+  return SAMPLE_YEARS.every((year) => dayInYear(a, year) === dayInYear(b, year));
+}

@@ -1,10 +1,12 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { minutesOf } from '@winery-guide/schemas';
+import { LRUCache } from 'lru-cache';
 import { DAY_MS, MINUTE_MS, dateOfDay, dayOfDate } from './calendar';
+import { zoneOnDevice } from './zone-names';
 
 /** No zone changes its clocks twice in this long, so a block holds at most one change. */
 const BLOCK_MS = 7 * DAY_MS;
-const MOST_BLOCKS = 1000;
+const MOST_BLOCKS = 256;
 
 interface Block {
   offsetBefore: number;
@@ -17,11 +19,16 @@ interface Block {
  * microseconds, so offsets are looked up a week at a time and kept.
  */
 export class ZoneClock {
-  private readonly blocks = new Map<number, Block>();
-  private readonly timezone: string;
+  /** False where the device lacks the zone. The clock then shows UTC, and nothing may be called open by it. */
+  readonly isKnown: boolean;
+  /** A name that this device's `Intl` accepts. */
+  readonly timezone: string;
+  private readonly blocks = new LRUCache<number, Block>({ max: MOST_BLOCKS });
 
   constructor(timezone: string) {
-    this.timezone = timezone;
+    const known = zoneOnDevice(timezone);
+    this.isKnown = known !== undefined;
+    this.timezone = known ?? 'UTC';
   }
 
   offsetAt(instant: number): number {
@@ -61,7 +68,6 @@ export class ZoneClock {
       }
       block.changeAt = after;
     }
-    if (this.blocks.size >= MOST_BLOCKS) this.blocks.clear();
     this.blocks.set(index, block);
     return block;
   }
@@ -73,7 +79,7 @@ export class ZoneClock {
   }
 }
 
-const clocks = new Map<string, ZoneClock>();
+const clocks = new LRUCache<string, ZoneClock>({ max: 600 });
 
 export function zoneClock(timezone: string): ZoneClock {
   let clock = clocks.get(timezone);

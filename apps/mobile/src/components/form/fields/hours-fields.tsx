@@ -1,5 +1,5 @@
 import { readMonthDay, type Reader } from '@winery-guide/rules';
-import { LIMITS, type DayHours, type Schedule, type Season } from '@winery-guide/schemas';
+import { LIMITS, type DayHours, type Schedule, type Season, type Winery } from '@winery-guide/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { writeMonthDay } from '@/components/form/DayBox';
@@ -114,4 +114,9 @@ export function seasonsField(today: string, reader: Reader): Field<SeasonDraft[]
 /** The schedule that a room's form holds so far. */
 export function scheduleOf({ hours, closedDates, seasons }: Drafts): Schedule {
   return { hours, closedDates, seasons: readSeasons(seasons as SeasonDraft[]) } as Schedule;
+}
+
+/** All of a room's form that says when it is open. */
+export function hoursFields({ today, reader }: { winery: Winery; today: string; reader: Reader }): Field[] {
+  return [weekField, closedDatesField(today), seasonsField(today, reader)];
 }

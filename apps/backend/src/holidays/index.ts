@@ -1,0 +1,1 @@
+export { countryOf, majorHolidays, namedHolidays, publicHolidays } from './countries';
