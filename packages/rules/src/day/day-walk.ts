@@ -1,0 +1,80 @@
+import { MINUTE_MS } from '../time/calendar';
+import { doorOf, fits, meet, type Door, type Verdict } from './door';
+import { doorToDoorMinutes, type Ground } from './ground';
+import { driveCost, type Walk } from './order';
+import type { DayStep, DayTiming } from './plan';
+import type { Outset } from './timeline';
+
+export const SHORT_WAIT_MINUTES = 60;
+
+/** Each outweighs any number of those after it. A minute of waiting costs 1. */
+export const COST = { minuteLate: 2e12, missedStop: 1e10, driving: 2e3 };
+
+export interface Walked {
+  cost: number;
+  /** The last stop driven to; the outset has the number after the last stop's. */
+  at: number;
+  clock: number;
+  timed: boolean;
+  taken: number;
+}
+
+export interface DayWalk extends Walk<Walked> {
+  doors: Door[];
+}
+
+function missCost({ bookedAt, spans }: Door, verdict: Verdict, startsAt: number): number {
+  if (fits(verdict)) return 0;
+  if (bookedAt !== undefined) return COST.missedStop + ((startsAt - bookedAt) / MINUTE_MS) * COST.minuteLate;
+  // A stop without hours fits in no order. Charging for it would only hide how good a part of an order is.
+  return spans.length > 0 ? COST.missedStop : 0;
+}
+
+/** Beyond a short wait for a door, a minute counts as half one of driving, so no detour is made to pass time. */
+function waitCost({ bookedAt }: Door, minutes: number): number {
+  const long = bookedAt === undefined && minutes > SHORT_WAIT_MINUTES;
+  return minutes + (long ? driveCost((minutes - SHORT_WAIT_MINUTES) / 2) * COST.driving : 0);
+}
+
+/**
+ * A day's stops for the search, which takes them by the rules of `timeline`. `pauses[n]` is the time
+ * spent in breaks after the first n stops, whichever those are.
+ */
+export function dayWalk(
+  stops: readonly DayStep[],
+  timing: DayTiming,
+  ground: Ground,
+  outset: Outset,
+  pauses: readonly number[] = stops.map(() => 0),
+): DayWalk {
+  const doors = stops.map((step) => doorOf(ground.wineries.get(step.id)!, step, timing));
+  const legs = [...stops.map(({ id }) => id), outset.placeId].map((fromId) =>
+    stops.map(({ id }) => {
+      if (fromId === undefined) return { known: true, time: 0, cost: 0 };
+      const drive = ground.drive(fromId, id);
+      const cost = driveCost(drive?.minutes) * COST.driving;
+      return { known: drive?.minutes != null, time: doorToDoorMinutes(drive) * MINUTE_MS, cost };
+    }),
+  );
+
+  function extend(from: Walked, stop: number): Walked {
+    const door = doors[stop]!;
+    const leg = legs[from.at]![stop]!;
+    const clock = from.clock + pauses[from.taken]!;
+    const timed = from.timed && leg.known;
+    const { verdict, startsAt, endsAt } = meet(door, clock + leg.time, timed);
+    const cost = from.cost + missCost(door, verdict, startsAt);
+    const taken = from.taken + 1;
+    if (verdict === 'closed') return { cost, at: from.at, clock, timed: from.timed, taken };
+    const waiting = timed ? waitCost(door, (startsAt - clock - leg.time) / MINUTE_MS) : 0;
+    return { cost: cost + leg.cost + waiting, at: stop, clock: endsAt, timed, taken };
+  }
+
+  return {
+    stops: stops.length,
+    start: { cost: 0, at: stops.length, clock: outset.at, timed: true, taken: 0 },
+    extend,
+    gap: (from, to) => legs[from]![to]!.cost,
+    doors,
+  };
+}

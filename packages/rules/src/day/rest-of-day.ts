@@ -1,0 +1,74 @@
+import { START_ID } from '@winery-guide/schemas';
+import { MINUTE_MS } from '../time/calendar';
+import { instantAt } from '../time/zone-clock';
+import { doorToDoorMinutes, type Ground } from './ground';
+import { isBreak, phaseOf, type DayOut, type DayPhase, type DayStep } from './plan';
+import { standingOf, type DoneStep } from './progress';
+import { timeline, type Outset, type Pause, type Visit } from './timeline';
+
+export interface RestOfDay {
+  phase: DayPhase;
+  done: DoneStep[];
+  ahead: (Visit | Pause)[];
+  /** Skipped or, once the day is over, never ticked. */
+  leftOut: DayStep[];
+  /** The stop that the visitor is at or should drive to. It is never a closed one. */
+  next: Visit | undefined;
+  /** Where and when a new order could begin: after the step that the visitor is at. */
+  outset: Outset;
+}
+
+const toMinute = (instant: number): number => Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+
+/** Works back from each booking, through any breaks, to the stop before it. */
+function withLeavingTimes(entries: (Visit | Pause)[]): (Visit | Pause)[] {
+  let deadline: number | undefined;
+  const marked = [...entries].reverse().map((entry) => {
+    const { times } = entry;
+    if (!times) return entry;
+    const leaveBy = deadline;
+    if (entry.winery)
+      deadline = entry.bookedAt && entry.bookedAt - doorToDoorMinutes(entry.leg?.drive) * MINUTE_MS;
+    else deadline &&= deadline - (times.endsAt - times.startsAt);
+    const possible = leaveBy !== undefined && (entry.current || leaveBy > times.startsAt);
+    return possible ? { ...entry, leaveBy: Math.max(leaveBy, times.arrivesAt) } : entry;
+  });
+  return marked.reverse();
+}
+
+/** The day as it stands at an instant, from the clock and the latest tick. Every screen shows this. */
+export function restOfDay(day: DayOut, ground: Ground, at: number): RestOfDay {
+  const now = toMinute(at);
+  const phase = phaseOf(day.date, ground.timezone, now);
+  const { done, ahead: steps, skipped, leftAt, leftId } = standingOf(day, ground);
+  const placeId = leftId ?? (day.from && START_ID);
+  const clock = toMinute(leftAt ?? instantAt(ground.timezone, day.date, day.start));
+
+  const ahead =
+    phase === 'over' ? [] : withLeavingTimes(timeline(day, steps, ground, { placeId, at: clock }, now));
+  const here = ahead.find(({ current }) => current);
+  return {
+    phase,
+    done,
+    ahead,
+    leftOut: (phase === 'over' ? [...steps, ...skipped] : skipped).filter((step) => !isBreak(step)),
+    next: visitsOf({ ahead }).find(({ verdict }) => verdict !== 'closed'),
+    outset: { placeId: here?.winery?.id ?? placeId, at: here?.times?.endsAt ?? Math.max(clock, now) },
+  };
+}
+
+export function visitsOf({ ahead }: Pick<RestOfDay, 'ahead'>): Visit[] {
+  return ahead.filter((entry) => entry.winery !== undefined);
+}
+
+/** The drive to the next stop starts now, and not at the latest tick. */
+export function setOff<D extends DayOut>(day: D, now: number): D {
+  return { ...day, setOffAt: toMinute(now) };
+}
+
+/** A day with a change made. If that sends the visitor to another stop next, they set off for it now. */
+export function replan<D extends DayOut>(day: D, change: Partial<DayOut>, ground: Ground, now: number): D {
+  const changed = { ...day, ...change };
+  const nextOf = (version: DayOut): string | undefined => restOfDay(version, ground, now).next?.step.id;
+  return nextOf(changed) === nextOf(day) ? changed : setOff(changed, now);
+}
