@@ -1,4 +1,5 @@
 export * from './age';
+export * from './day';
 export * from './distance';
 export * from './drives';
 export * from './filters';
