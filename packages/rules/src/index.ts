@@ -15,6 +15,7 @@ export * from './roles';
 export * from './search';
 export * from './server-address';
 export * from './street';
+export * from './tags';
 export * from './time';
 export * from './trails';
 export * from './typed-date';
