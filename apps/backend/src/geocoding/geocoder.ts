@@ -1,5 +1,7 @@
 import { distanceKm } from '@winery-guide/rules';
 import type { GeocodeResult, Place, Point } from '@winery-guide/schemas';
+import type { PublishedWineries } from '../catalog/published';
+import type { Database } from '../database/tables';
 import { labelOf } from './areas';
 import { SAME_AREA_KM } from './gazetteer';
 import type { Locality } from './geonames';
@@ -24,6 +26,10 @@ export interface Geocoder {
 }
 
 export interface GeocoderOptions {
+  /** The wineries whose places it learns and prefers. */
+  published?: PublishedWineries;
+  /** Where regions are stored, with their streets. */
+  db?: Database;
   nominatimUrl?: string;
   nominatimTimeoutMs?: number;
   /** Told when Nominatim fails and the gazetteer answers alone. */
