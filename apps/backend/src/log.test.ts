@@ -1,6 +1,7 @@
 import { publishWinery } from '@winery-guide/client/testing';
 import { expect, it } from 'vitest';
-import { guideForFile } from './testing/fixture';
+import { databaseForTest, startServeCommand } from './testing/command';
+import { callAt, guideForFile } from './testing/fixture';
 
 const guide = guideForFile();
 
@@ -15,7 +16,7 @@ it('logs no token, password, address, position or message, also when a request f
   const thread = await api.threads.start(wineryId);
   await api.threads.send(thread.id, { body: 'A private word' });
 
-  await guide.services.db.schema.dropTable('messages').execute();
+  await guide.services.db.schema.alterTable('messages').renameTo('lost').execute();
   await expect(api.threads.send(thread.id, { body: 'A private word' })).rejects.toMatchObject({
     status: 500,
   });
@@ -39,4 +40,11 @@ it('logs no token, password, address, position or message, also when a request f
     'private word',
   ];
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+});
+
+it('goes on serving after the reader of its log has gone', async () => {
+  const { child, url } = await startServeCommand(await databaseForTest());
+  child.stdout.destroy();
+  for (let call = 0; call < 5; call++) expect((await callAt(url, 'POST /auth/logout')).status).toBe(401);
+  expect(child.exitCode).toBeNull();
 });

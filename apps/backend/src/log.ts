@@ -9,6 +9,9 @@ function withoutValues(error: NodeJS.ErrnoException): object {
   return { type: error.name, code: error.code, at: at?.map((line) => line.trim()), cause };
 }
 
+// A closed pipe or a full disk loses lines of the log. Unheard, its error would end the process.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+
 export function openLog(level: string, destination: DestinationStream = process.stdout): Log {
   return pino(
     {

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync, watch } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { addWineries } from '../database/winery-rows';
 import { databaseFile } from '../database/sqlite';
 import { readSettings } from '../settings';
-import { databaseForTest, runCommand } from '../testing/command';
+import { databaseForTest, runCommand, startCommand } from '../testing/command';
 import { guideForTest } from '../testing/fixture';
 import { startGuide } from '../testing/guide';
 import { EVERY_SECTION, sampleWinery } from '../testing/samples';
@@ -52,4 +52,18 @@ it('refuses to overwrite a file, to copy nothing, or to copy PostgreSQL', async 
   const first = readFileSync(file);
   expect(() => backUp(readSettings(env), file)).toThrow(/already exists/);
   expect(readFileSync(file).equals(first)).toBe(true);
+});
+
+it.for(['SIGINT', 'SIGKILL'])('leaves no partial copy for good after %s', async (signal) => {
+  const env = await embedded();
+  const { services } = await guideForTest(env);
+  await sql`create table ballast as select zeroblob(60000000) as bytes`.execute(services.db);
+  const folder = join(env.DATA_DIR, 'backups');
+  mkdirSync(folder);
+  const { child, ended } = startCommand(['backup', join(folder, 'monday.db')], env);
+  const watcher = watch(folder, () => child.kill(signal));
+  await ended;
+  watcher.close();
+  if (signal === 'SIGKILL') backUp(readSettings(env), join(folder, 'tuesday.db'));
+  expect(readdirSync(folder).filter((name) => !name.endsWith('day.db'))).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import type { Database } from './tables';
 
 // Node's network errors; PostgreSQL's classes for connections, resources and shutdown; SQLite's like.
-const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P|SQLITE_(BUSY|FULL|IOERR|CANTOPEN))/;
+const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P|DATABASE_FILE_GONE|SQLITE_(BUSY|FULL|IOERR|CANTOPEN))/;
 // The pg package gives these no code.
 const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout/;
 
@@ -13,6 +13,11 @@ function readsAsOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const { code = '', message, cause } = error as NodeJS.ErrnoException;
   return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message) || readsAsOutage(cause);
+}
+
+/** Whether a write named a row that another request deleted after this one had looked at it. */
+export function lostItsSubject(error: Error): boolean {
+  return /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/.test((error as NodeJS.ErrnoException).code ?? '');
 }
 
 /** Whether an error came from losing the database, as opposed to a fault of ours. */

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -6,6 +7,7 @@ import {
   type Driver,
   type SqliteDialectConfig,
 } from 'kysely';
+import { statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const LONGEST_WAIT_MS = 30_000;
@@ -39,41 +41,55 @@ async function connect(driver: SqliteDriver): Promise<DatabaseConnection> {
   return connection;
 }
 
+/** Tells the files apart from any that later take their names. */
+function filesAt(file: string): string {
+  return [file, `${file}-wal`].map((name) => statSync(name, { throwIfNoEntry: false })?.ino).join();
+}
+
+/** SQLite would go on writing to a deleted file, and lose all of it on closing. */
+const fileGone = (): Error =>
+  Object.assign(new Error('The database file was deleted or replaced while it was open.'), {
+    code: 'DATABASE_FILE_GONE',
+  });
+
 /**
  * Two connections: transactions queue for one, and all other statements share the other. With Kysely's
  * single connection, a write that waits for an import to finish would hold up every read behind it.
  */
 export class TwoLaneDriver implements Driver {
+  private readonly file: string;
+  private openedFiles = '';
   private readonly drivers: [SqliteDriver, SqliteDriver];
   private shared!: DatabaseConnection;
   private transactions!: DatabaseConnection;
-  private lastInQueue: Promise<void> = Promise.resolve();
+  private readonly queue = new Mutex();
   private turn: { holder: DatabaseConnection; end(): void } | undefined;
 
-  constructor(config: SqliteDialectConfig) {
+  constructor(file: string, config: SqliteDialectConfig) {
+    this.file = file;
     this.drivers = [new SqliteDriver(config), new SqliteDriver(config)];
   }
 
   async init(): Promise<void> {
     this.shared = await connect(this.drivers[0]);
     this.transactions = await connect(this.drivers[1]);
+    this.openedFiles = filesAt(this.file);
   }
 
   async acquireConnection(): Promise<DatabaseConnection> {
     const lane = (): DatabaseConnection => (this.turn?.holder === holder ? this.transactions : this.shared);
     const holder: DatabaseConnection = {
-      executeQuery: (query) => onceUnlocked(() => lane().executeQuery(query)),
+      executeQuery: async (query) => {
+        if (filesAt(this.file) !== this.openedFiles) throw fileGone();
+        return onceUnlocked(() => lane().executeQuery(query));
+      },
       streamQuery: (query, chunkSize) => this.shared.streamQuery(query, chunkSize),
     };
     return holder;
   }
 
   async beginTransaction(holder: DatabaseConnection): Promise<void> {
-    const before = this.lastInQueue;
-    let end!: () => void;
-    this.lastInQueue = new Promise((resolve) => (end = resolve));
-    await before;
-    this.turn = { holder, end };
+    this.turn = { holder, end: await this.queue.acquire() };
     await holder.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 
@@ -81,8 +97,9 @@ export class TwoLaneDriver implements Driver {
     await holder.executeQuery(CompiledQuery.raw('commit'));
   }
 
-  async rollbackTransaction(holder: DatabaseConnection): Promise<void> {
-    await holder.executeQuery(CompiledQuery.raw('rollback'));
+  async rollbackTransaction(): Promise<void> {
+    // A full disk rolls back by itself, and a complaint about this second rollback would hide that cause.
+    await this.transactions.executeQuery(CompiledQuery.raw('rollback')).catch(() => {});
   }
 
   async releaseConnection(holder: DatabaseConnection): Promise<void> {

@@ -36,7 +36,7 @@ export function sqliteDialect(file: string): Dialect {
     return new Sqlite(file, { timeout: 0 });
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new TwoLaneDriver({ database }),
+    createDriver: () => new TwoLaneDriver(file, { database }),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

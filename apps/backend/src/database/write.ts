@@ -1,14 +1,25 @@
 import { isStale, STALE_EDIT, versionAfter } from '@winery-guide/rules';
-import { conflict } from '../refusal';
+import { Mutex, withTimeout, type MutexInterface } from 'async-mutex';
+import { conflict, unavailable } from '../refusal';
 import type { Database } from './tables';
 import type { Services } from '../services';
 import { inBatches } from './batches';
+
+const LONGEST_WAIT_MS = 30_000;
 
 export interface Writing {
   /** The transaction. Any other handle would not see its changes, and could not write until it ends. */
   db: Database;
   /** Names a winery whose profile, status or records changed, so that every server reloads it. */
   touch(wineryId: string): void;
+}
+
+const turns = new WeakMap<Database, MutexInterface>();
+
+/** A server's writers wait here, where they hold none of the connections that its readers need. */
+function inTurn<T>(database: Database, work: (db: Database) => Promise<T>): Promise<T> {
+  if (!turns.has(database)) turns.set(database, withTimeout(new Mutex(), LONGEST_WAIT_MS, unavailable()));
+  return turns.get(database)!.runExclusive(() => database.transaction().execute(work));
 }
 
 /**
@@ -20,7 +31,7 @@ export async function write<T>(
   work: (writing: Writing) => Promise<T>,
 ): Promise<T> {
   const touched = new Set<string>();
-  const result = await database.transaction().execute(async (db) => {
+  const result = await inTurn(database, async (db) => {
     const { revision } = await db
       .updateTable('guide')
       .set((row) => ({ revision: row('revision', '+', 1) }))

@@ -1,14 +1,16 @@
 import type { ErrorHandler } from 'hono';
 import { routePath } from 'hono/route';
-import { isOutage } from '../database/outage';
-import { Refusal, unavailable } from '../refusal';
+import { isOutage, lostItsSubject } from '../database/outage';
+import { conflict, Refusal, unavailable } from '../refusal';
 import type { Services } from '../services';
 import { jsonReply } from './reply';
 
 export function answerFailure({ db, log }: Services): ErrorHandler {
   const refusalFor = async (fault: Error, route: string): Promise<Refusal> => {
-    if (await isOutage(db, fault)) return unavailable();
+    if (lostItsSubject(fault))
+      return conflict('The account or record that this was for has just been deleted.');
     log.error({ fault, route }, 'A request failed');
+    if (await isOutage(db, fault)) return unavailable();
     return new Refusal(500, { message: 'Something went wrong on the server. Try again.' });
   };
   return async (error, context) => {
