@@ -42,6 +42,8 @@ export async function openServices(
     roads,
     auth: await openAuthentication(db, engineOf(settings)),
     geocoder: openGeocoder({
+      db,
+      published: catalog.published,
       nominatimUrl: settings.GEOCODER_URL,
       onNominatimFailure: (fault) => log.warn({ fault }, 'GEOCODER_URL gave no answer'),
     }),

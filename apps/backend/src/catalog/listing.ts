@@ -1,19 +1,21 @@
-import { passesFilters } from '@winery-guide/rules';
+import { passesFilters, SEARCH_RANK } from '@winery-guide/rules';
 import { LIMITS, type Point, type WineryQuery } from '@winery-guide/schemas';
 import { invalid } from '../refusal';
 import type { Entry } from './entry';
 import { byDistance, cursorAfter, distanceCursor, indexAfter, nameCursor } from './ordering';
+import { pageJson, type Row } from './page';
 import { measure, type Hit } from './point-index';
 import type { PublishedWineries } from './published';
 
 /** Up to this many search matches, sorting them beats walking outwards until a page is full. */
 const FEW_MATCHES = 500;
+/** Begins a cursor that stands among the wineries whose exact name was asked for. */
+const AMONG_NAMED = 'named.';
 
 interface Narrowing {
   matches?: ReadonlySet<string>;
   filter?: (entry: Entry) => boolean;
 }
-type Row = Entry | Hit<Entry>;
 
 function nearby(
   wineries: PublishedWineries,
@@ -53,11 +55,6 @@ function alphabetical(
   return rows;
 }
 
-function matchesOf(wineries: PublishedWineries, { q, ids }: WineryQuery): Narrowing['matches'] {
-  const found = q ? new Set(wineries.matching(q).keys()) : undefined;
-  return ids ? new Set(ids.split(',').filter((id) => wineries.get(id) && (found?.has(id) ?? true))) : found;
-}
-
 const isNarrowed = ({ q, ids, openNow, hasFood, eventsThisMonth }: WineryQuery): boolean =>
   Boolean(q || ids || openNow || hasFood || eventsThisMonth);
 
@@ -66,49 +63,48 @@ export function isPlain(query: WineryQuery): boolean {
   return !isNarrowed(query) && !query.at && !query.cursor && (query.limit ?? 0) <= LIMITS.pageSize;
 }
 
-function narrowingOf(
+/** The wineries that `q` and `ids` leave, with those of exactly the name that was asked for apart. */
+function matchesOf(
   wineries: PublishedWineries,
-  query: WineryQuery,
-  now: number,
-  openAt: number,
-): Narrowing {
-  if (!isNarrowed(query)) return {};
-  const matches = matchesOf(wineries, query);
-  return {
-    matches,
-    filter: (entry) => (!matches || matches.has(entry.id)) && passesFilters(entry.winery, query, now, openAt),
-  };
-}
-
-/** Joins each winery's ready JSON; building it afresh would be most of a search's cost. */
-function pageJson(rows: Row[], limit: number, now: number, openAt: number): Buffer {
-  const parts: Buffer[] = [Buffer.from('{"items":[')];
-  let bytes = 0;
-  for (const [index, row] of rows.entries()) {
-    const [entry, km] = 'km' in row ? [row.place, Math.round(row.km * 1e6) / 1e6] : [row, null];
-    const listing = entry.listing(now, openAt);
-    bytes += listing.length;
-    const more = index + 1 < rows.length;
-    const full = index + 1 === limit || bytes >= LIMITS.pageBytes;
-    parts.push(listing, Buffer.from(`,"distanceKm":${km}}${more && !full ? ',' : ''}`));
-    if (more && full) return Buffer.concat([...parts, Buffer.from(`],"nextCursor":"${cursorAfter(row)}"}`)]);
+  { q, ids }: WineryQuery,
+): { named: Set<string>; others?: Set<string> } {
+  const [named, others] = [new Set<string>(), new Set<string>()];
+  if (!q && !ids) return { named };
+  const ranks = q ? wineries.matching(q) : undefined;
+  for (const id of ids ? ids.split(',') : ranks!.keys()) {
+    if (ranks ? ranks.has(id) : wineries.get(id))
+      (ranks?.get(id) === SEARCH_RANK.exactName ? named : others).add(id);
   }
-  return Buffer.concat([...parts, Buffer.from(']}')]);
+  return { named, others };
 }
 
 /** The answer to `GET /wineries`, as JSON. */
 export function listWineries(wineries: PublishedWineries, query: WineryQuery, now: number): Buffer {
-  const { lat, lng, at, limit = LIMITS.pageSize } = query;
+  const { lat, lng, at, cursor = AMONG_NAMED, limit = LIMITS.pageSize } = query;
   if ((lat === undefined) !== (lng === undefined)) {
     throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither');
   }
   const openAt = at ? Date.parse(at) : now;
-  const narrowing = narrowingOf(wineries, query, now, openAt);
+  const passes = ({ winery }: Entry): boolean => passesFilters(winery, query, now, openAt);
 
-  // One more than a page shows whether there is a next one.
-  const rows =
-    lat === undefined || lng === undefined
-      ? alphabetical(wineries, query, limit + 1, narrowing)
-      : nearby(wineries, { lat, lng }, query, limit + 1, narrowing);
-  return pageJson(rows, limit, now, openAt);
+  function rowsAmong(matches: Narrowing['matches'], after: string | undefined): Row[] {
+    const filter = matches ? (entry: Entry) => matches.has(entry.id) && passes(entry) : passes;
+    const narrowing = isNarrowed(query) ? { matches, filter } : {};
+    // One more than a page shows whether there is a next one.
+    return lat === undefined || lng === undefined
+      ? alphabetical(wineries, { cursor: after }, limit + 1, narrowing)
+      : nearby(wineries, { lat, lng }, { ...query, cursor: after }, limit + 1, narrowing);
+  }
+
+  const { named, others } = matchesOf(wineries, query);
+  const pastNamed = !cursor.startsWith(AMONG_NAMED);
+  const first = pastNamed || named.size === 0 ? [] : rowsAmong(named, cursor.slice(AMONG_NAMED.length));
+  const rows = first.concat(rowsAmong(others, pastNamed ? cursor : undefined));
+  return pageJson(
+    rows,
+    limit,
+    (row) => (named.has(row.id) ? AMONG_NAMED : '') + cursorAfter(row),
+    now,
+    openAt,
+  );
 }

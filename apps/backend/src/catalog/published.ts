@@ -31,8 +31,8 @@ export class PublishedWineries {
     return (this.sorted ??= this.all().sort(byName));
   }
 
-  /** The ids of the wineries that match a search. */
-  matching(query: string): ReadonlyMap<string, unknown> {
+  /** The rank of each winery, by id, that matches a search. */
+  matching(query: string): ReadonlyMap<string, number> {
     return this.words.find(query);
   }
 

@@ -52,7 +52,7 @@ it.for(Object.keys(RULES))('%s', async (endpoint) => {
   const send = (who, content) =>
     guide.call(addressOf(endpoint, scene), { token: cast[who]?.token, body: content });
   const validBody = async () => {
-    Object.assign(scene, await params?.(scene));
+    Object.assign(scene, typeof params === 'function' ? await params(scene) : params);
     return typeof body === 'function' ? body(scene) : body;
   };
 

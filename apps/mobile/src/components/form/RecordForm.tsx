@@ -99,6 +99,12 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
     setFaults((all) => Object.fromEntries(Object.entries(all).filter(([path]) => !ownsPath(field, path))));
   }
 
+  function fill(part: object): void {
+    for (const field of fields) {
+      if (Object.keys(part).some((key) => ownsPath(field, key))) change(field, field.toDraft({ ...part }));
+    }
+  }
+
   return (
     <>
       <Body ref={body}>
@@ -119,6 +125,7 @@ export function RecordForm<Value, Result>(props: RecordFormProps<Value, Result>)
               drafts,
               faults,
               error: faultsUnder(field, faults)[0],
+              fill,
               submit: () => submit(),
               onChange: (draft) => change(field, draft),
             })}

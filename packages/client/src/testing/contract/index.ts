@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { favorites } from './favorites';
 import { finding } from './finding';
 import { testWithCast, type OpenGuide } from './harness';
+import { listing } from './listing';
 import { messages } from './messages';
 import { hours } from './hours';
 import { memberLists } from './member-lists';
@@ -20,6 +21,7 @@ const PARTS = {
   accounts,
   people,
   finding,
+  listing,
   wineries,
   sections,
   photos,

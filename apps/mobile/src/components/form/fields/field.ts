@@ -16,6 +16,8 @@ export interface FieldState<Draft> {
   error: string | undefined;
   faults: Faults;
   onChange(draft: Draft): void;
+  /** Starts afresh, from a part of a record, the fields that own its keys. */
+  fill(part: object): void;
   submit(): void;
 }
 
