@@ -1,14 +1,22 @@
 import { isLoopback } from '@winery-guide/rules';
+import { UNNAMED_GUIDE, type Guide } from '@winery-guide/schemas';
 import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import type { Log } from './log';
 import type { Settings } from './settings';
 
 const TIMEOUT_MS = 10_000;
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
 export interface Mailer {
   available: boolean;
   /** Whether the mail server took it. Never throws. */
-  send(mail: { to: string; subject: string; text: string }): Promise<boolean>;
+  send(mail: Mail, sender?: Guide): Promise<boolean>;
 }
 
 export function openMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: Log): Mailer {
@@ -25,18 +33,25 @@ export function openMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: L
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
-  const from = MAIL_FROM ?? `Winery Guide <no-reply@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
-  const transport = createTransport(url.href, { from });
+  const transport = createTransport(url.href);
+  const [from] = addressparser(MAIL_FROM ?? '', { flatten: true });
+  const address = from?.address || `no-reply@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}`;
 
   return {
     available: true,
-    send: (mail) =>
-      transport.sendMail(mail).then(
-        () => true,
-        (fault: unknown) => {
-          log.error({ fault }, 'A mail could not be sent');
-          return false;
-        },
-      ),
+    send: (mail, { name, contactEmail } = UNNAMED_GUIDE) =>
+      transport
+        .sendMail({
+          ...mail,
+          from: { name: from?.name || name, address },
+          replyTo: contactEmail ?? undefined,
+        })
+        .then(
+          () => true,
+          (fault: unknown) => {
+            log.error({ fault }, 'A mail could not be sent');
+            return false;
+          },
+        ),
   };
 }

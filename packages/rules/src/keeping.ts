@@ -1,5 +1,5 @@
-import type { UserProfile, WineryStatus } from '@winery-guide/schemas';
-import { isAdmin, type Caller } from './roles';
+import type { ReportReceipt, UserProfile, WineryStatus } from '@winery-guide/schemas';
+import { isAdmin, manages, type Caller } from './roles';
 
 export const HIDDEN_WINERY = 'An administrator has hidden this winery.';
 export const LAST_ADMIN = 'This is the only administrator. Name another first.';
@@ -7,6 +7,11 @@ export const LAST_ADMIN = 'This is the only administrator. Name another first.';
 /** A hidden winery is the administrator's to restore or delete, or its staff could publish it afresh. */
 export function decidesFateOf(caller: Caller, status: WineryStatus): boolean {
   return status !== 'hidden' || isAdmin(caller);
+}
+
+/** A reported message may be the winery's own, so its staff neither see nor dismiss the report. */
+export function handlesReport(caller: Caller, { wineryId, messageId }: ReportReceipt): boolean {
+  return messageId ? isAdmin(caller) : manages(caller, wineryId);
 }
 
 /** The role of someone who is not an administrator. */

@@ -5,6 +5,7 @@ import { paging } from './queries';
 
 /** Of one winery or message. */
 export const MOST_OPEN_REPORTS = 100;
+export const REPORTED_ENOUGH = `This already has ${MOST_OPEN_REPORTS} reports waiting to be read.`;
 export const LONGEST_REASON = 500;
 
 export const reportInputSchema = z

@@ -1,15 +1,21 @@
+import { LAST_ADMIN, ordinaryRole } from '@winery-guide/rules';
 import type { Member, Page, UserProfile } from '@winery-guide/schemas';
 import { write } from '../database/write';
-import { found, invalid } from '../refusal';
+import { conflict, found, invalid, notFound } from '../refusal';
 import type { Database, UserRow } from '../database/tables';
 import type { Services } from '../services';
 import { createAccount, loadUser, replacePassword, userWithEmail } from './accounts';
+import { closeInvitesTo } from './invites';
 import { wineryRow } from '../database/winery-content';
 
 export const NO_SUCH_ACCOUNT = 'No account has this address';
 
 function memberOf({ id, email, name }: UserRow): Member {
   return { id, email, displayName: name || null };
+}
+
+async function giveOrdinaryRole(db: Database, { id, wineryIds }: UserProfile): Promise<void> {
+  await db.updateTable('user').set('role', ordinaryRole(wineryIds)).where('id', '=', id).execute();
 }
 
 export async function listStaff(db: Database, wineryId: string): Promise<Page<Member>> {
@@ -29,14 +35,9 @@ export function removeStaff(services: Services, wineryId: string, userId: string
   return write(services, async ({ db }) => {
     const removal = db.deleteFrom('staff').where((row) => row.and({ wineryId, userId }));
     found(await removal.returning('userId').executeTakeFirst(), 'Staff member');
-    const { email, role, wineryIds } = await loadUser(db, userId);
-    await db
-      .deleteFrom('invites')
-      .where((row) => row.and({ wineryId, email }))
-      .execute();
-    if (role === 'staff' && wineryIds.length === 0) {
-      await db.updateTable('user').set({ role: 'visitor' }).where('id', '=', userId).execute();
-    }
+    const user = await loadUser(db, userId);
+    await closeInvitesTo(db, user, wineryId);
+    if (user.role === 'staff') await giveOrdinaryRole(db, user);
   });
 }
 
@@ -60,6 +61,18 @@ export function promoteToAdmin(services: Services, email: string): Promise<Membe
       .executeTakeFirst();
     if (!user) throw invalid('email', `${NO_SUCH_ACCOUNT}. Ask them to register first.`);
     return memberOf(user);
+  });
+}
+
+/** They keep their account, and any winery whose staff they are on. */
+export function removeAdmin(services: Services, userId: string): Promise<void> {
+  return write(services, async ({ db }) => {
+    const { items: admins } = await listAdmins(db);
+    if (!admins.some(({ id }) => id === userId)) throw notFound('Administrator');
+    if (admins.length === 1) throw conflict(LAST_ADMIN);
+    const user = await loadUser(db, userId);
+    await closeInvitesTo(db, user);
+    await giveOrdinaryRole(db, user);
   });
 }
 

@@ -1,8 +1,16 @@
-import { sectionLimit, type Section, type SectionRecord, type UserProfile } from '@winery-guide/schemas';
+import { keepUnsentHours } from '@winery-guide/rules';
+import {
+  sectionLimit,
+  type Schedule,
+  type Section,
+  type SectionRecord,
+  type UserProfile,
+} from '@winery-guide/schemas';
 import { nextVersion, write, type Writing } from '../database/write';
 import { found, Refusal } from '../refusal';
 import { flag, type RecordRow } from '../database/tables';
 import type { Services } from '../services';
+import { markHoursConfirmed } from './confirmed-hours';
 import { exists, idToCreate } from './retries';
 import { recordOf, wineryRow } from '../database/winery-content';
 import { newRecordRow, type SectionFields } from '../database/winery-rows';
@@ -38,6 +46,7 @@ export async function createRecord(
     }
     const row = { ...newRecordRow(wineryId, section, fields, (last ?? -1) + 1), id };
     await db.insertInto('records').values(row).execute();
+    if (section === 'rooms') await markHoursConfirmed(db, wineryId);
     touch(wineryId);
     return recordOf(row);
   });
@@ -55,36 +64,27 @@ async function recordToChange({ db, touch }: Writing, address: RecordAddress): P
   return found(row, 'Record');
 }
 
-function changeRecord(
-  services: Services,
-  address: RecordAddress,
-  change: (stored: RecordRow) => Partial<RecordRow>,
-): Promise<SectionRecord> {
-  return write(services, async (writing) => {
-    const stored = await recordToChange(writing, address);
-    const columns = change(stored);
-    await writing.db.updateTable('records').set(columns).where('id', '=', stored.id).execute();
-    return recordOf({ ...stored, ...columns });
-  });
-}
-
 export function updateRecord(
   services: Services,
   address: RecordAddress,
   { updatedAt, ...fields }: SectionFields & { updatedAt?: string | null },
 ): Promise<SectionRecord> {
-  return changeRecord(services, address, (stored) => ({
-    fields: JSON.stringify(fields),
-    updatedAt: nextVersion(stored, updatedAt),
-  }));
+  return write(services, async (writing) => {
+    const stored = await recordToChange(writing, address);
+    const isRoom = stored.section === 'rooms';
+    const kept = isRoom ? keepUnsentHours(fields as Schedule, recordOf(stored) as Schedule) : fields;
+    const columns = { fields: JSON.stringify(kept), updatedAt: nextVersion(stored, updatedAt) };
+    await writing.db.updateTable('records').set(columns).where('id', '=', stored.id).execute();
+    if (isRoom) await markHoursConfirmed(writing.db, stored.wineryId);
+    return recordOf({ ...stored, ...columns });
+  });
 }
 
-export async function setRecordHidden(
-  services: Services,
-  address: RecordAddress,
-  hidden: boolean,
-): Promise<void> {
-  await changeRecord(services, address, () => ({ hidden: flag(hidden) }));
+export function setRecordHidden(services: Services, address: RecordAddress, hidden: boolean): Promise<void> {
+  return write(services, async (writing) => {
+    const { id } = await recordToChange(writing, address);
+    await writing.db.updateTable('records').set('hidden', flag(hidden)).where('id', '=', id).execute();
+  });
 }
 
 export function deleteRecord(services: Services, address: RecordAddress): Promise<void> {

@@ -1,21 +1,30 @@
+import {
+  decidesFateOf,
+  HIDDEN_WINERY,
+  isAdmin,
+  isStale,
+  STALE_EDIT,
+  versionUnderEdit,
+  wineryVersion,
+  type Caller,
+} from '@winery-guide/rules';
 import type { UserProfile, Winery } from '@winery-guide/schemas';
-import { nextVersion, write } from '../database/write';
-import { notAllowed } from '../refusal';
-import type { WineryRow } from '../database/tables';
+import { stamp, write } from '../database/write';
+import { conflict, notAllowed } from '../refusal';
+import type { Database, WineryRow } from '../database/tables';
 import type { Services } from '../services';
 import { setWineryPhotos } from './photos';
 import { withPin, type WineryFields } from './pin-placement';
 import { exists, idToCreate } from './retries';
-import { isAdmin } from '@winery-guide/rules';
-import { loadProfile, wineryRow } from '../database/winery-content';
+import { loadProfile, statusOf, wineryRow } from '../database/winery-content';
 import { insertWineries, profileColumns } from '../database/winery-rows';
 
 const STATUS_CHANGES = {
-  publish: { status: 'published', hidden: 0 },
-  unpublish: { status: 'draft', hidden: 0 },
-  hide: { hidden: 1 },
-  unhide: { hidden: 0 },
-} satisfies Record<string, Partial<WineryRow>>;
+  publish: () => ({ status: 'published', hidden: 0, takenDownAt: null }),
+  unpublish: () => ({ status: 'draft', hidden: 0, takenDownAt: stamp() }),
+  hide: () => ({ hidden: 1 }),
+  unhide: () => ({ hidden: 0 }),
+} satisfies Record<string, () => Partial<WineryRow>>;
 export type StatusChange = keyof typeof STATUS_CHANGES;
 
 export async function createWinery(
@@ -52,16 +61,16 @@ export async function updateWinery(
 ): Promise<Winery> {
   // Geocoding may be slow, so it is done before taking a turn to write, and again if another edit got in.
   const seen = await wineryRow(services.db, id);
-  const updatedAt = nextVersion(seen, fields.updatedAt);
   const columns = profileColumns(await withPin(services, fields, seen));
   const saved = await write(services, async ({ db, touch }) => {
-    const { numUpdatedRows } = await db
+    const stored = await wineryRow(db, id);
+    if (isStale(fields.updatedAt, versionUnderEdit(stored, fields))) throw conflict(STALE_EDIT);
+    if (stored.updatedAt !== seen.updatedAt) return undefined;
+    await db
       .updateTable('wineries')
-      .set({ ...columns, updatedAt })
+      .set({ ...columns, updatedAt: stamp(wineryVersion(stored)) })
       .where('id', '=', id)
-      .where('updatedAt', '=', seen.updatedAt)
-      .executeTakeFirstOrThrow();
-    if (!numUpdatedRows) return undefined;
+      .execute();
     if (fields.photoIds) await setWineryPhotos(db, caller, id, fields.photoIds);
     touch(id);
     return loadProfile(db, id);
@@ -69,9 +78,13 @@ export async function updateWinery(
   return saved ?? updateWinery(services, caller, id, fields);
 }
 
-export function deleteWinery(services: Services, id: string): Promise<void> {
+async function checkDecidesFate(db: Database, caller: Caller, id: string): Promise<void> {
+  if (!decidesFateOf(caller, statusOf(await wineryRow(db, id)))) throw notAllowed(HIDDEN_WINERY);
+}
+
+export function deleteWinery(services: Services, id: string, caller?: Caller): Promise<void> {
   return write(services, async ({ db, touch }) => {
-    await wineryRow(db, id);
+    await checkDecidesFate(db, caller, id);
     await db.deleteFrom('wineries').where('id', '=', id).execute();
     touch(id);
   });
@@ -85,9 +98,8 @@ export function changeStatus(
   change: StatusChange,
 ): Promise<Winery> {
   return write(services, async ({ db, touch }) => {
-    const { hidden } = await wineryRow(db, id);
-    if (hidden && !isAdmin(caller)) throw notAllowed('An administrator has hidden this winery.');
-    await db.updateTable('wineries').set(STATUS_CHANGES[change]).where('id', '=', id).execute();
+    await checkDecidesFate(db, caller, id);
+    await db.updateTable('wineries').set(STATUS_CHANGES[change]()).where('id', '=', id).execute();
     touch(id);
     return loadProfile(db, id);
   });

@@ -1,6 +1,17 @@
-import { bulkPublishSchema, managedQuerySchema, managedWinerySchema, pageOf } from '@winery-guide/schemas';
+import { withPhoto } from '@winery-guide/rules';
+import {
+  bulkPublishSchema,
+  managedCountsSchema,
+  managedQuerySchema,
+  managedWinerySchema,
+  pageOf,
+  photoPlacingSchema,
+  winerySchema,
+} from '@winery-guide/schemas';
 import * as z from 'zod';
-import { listManaged, publishMany } from '../controllers/managed-wineries';
+import { confirmHours } from '../controllers/confirmed-hours';
+import { countManaged, listManaged, publishMany } from '../controllers/managed-wineries';
+import { changePhotos } from '../controllers/winery-photos';
 import type { Routes } from './route';
 
 export const managedWineryRoutes: Routes = (route, services) => {
@@ -16,6 +27,16 @@ export const managedWineryRoutes: Routes = (route, services) => {
   );
 
   route(
+    'GET /managed-wineries/counts',
+    {
+      summary: "How many of the caller's wineries need attention",
+      access: 'staff',
+      returns: managedCountsSchema,
+    },
+    ({ caller }) => countManaged(services.db, caller),
+  );
+
+  route(
     'POST /managed-wineries/publish',
     {
       summary: 'Publish many drafts',
@@ -24,5 +45,31 @@ export const managedWineryRoutes: Routes = (route, services) => {
       returns: z.object({ published: z.int() }),
     },
     ({ body }) => publishMany(services, body),
+  );
+
+  route(
+    'POST /wineries/{wineryId}/confirm-hours',
+    { summary: "Say that a winery's hours are still right", access: 'wineryStaff', returns: winerySchema },
+    ({ params }) => confirmHours(services, params.wineryId),
+  );
+
+  route(
+    'PUT /wineries/{wineryId}/photos/{photoId}',
+    {
+      summary: "Add an upload to a winery's photos, or show one of them first",
+      access: 'wineryStaff',
+      body: photoPlacingSchema,
+      returns: winerySchema,
+    },
+    ({ caller, params: { wineryId, photoId }, body }) =>
+      changePhotos(services, caller, wineryId, (ids) => withPhoto(ids, photoId, body.first)),
+  );
+
+  route(
+    'DELETE /wineries/{wineryId}/photos/{photoId}',
+    { summary: "Delete one of a winery's photos", access: 'wineryStaff' },
+    async ({ caller, params: { wineryId, photoId } }) => {
+      await changePhotos(services, caller, wineryId, (ids) => ids.filter((id) => id !== photoId));
+    },
   );
 };

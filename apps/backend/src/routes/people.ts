@@ -1,44 +1,23 @@
-import {
-  emailOnlySchema,
-  inviteAcceptanceSchema,
-  inviteInputSchema,
-  issuedLinkSchema,
-  memberSchema,
-  pageOf,
-  profileSchema,
-} from '@winery-guide/schemas';
-import { acceptInvite, invite } from '../controllers/invites';
+import { emailOnlySchema, issuedLinkSchema, memberSchema, pageOf } from '@winery-guide/schemas';
 import { HANDED_LINK_HOURS, issueReset } from '../controllers/password-resets';
-import { listAdmins, listStaff, NO_SUCH_ACCOUNT, promoteToAdmin, removeStaff } from '../controllers/people';
+import {
+  listAdmins,
+  listStaff,
+  NO_SUCH_ACCOUNT,
+  promoteToAdmin,
+  removeAdmin,
+  removeStaff,
+} from '../controllers/people';
 import { invalid } from '../refusal';
+import { inviteRoutes } from './invites';
+import { reminderRoutes } from './reminders';
 import type { Routes } from './route';
 
 export const peopleRoutes: Routes = (route, services) => {
   const members = pageOf(memberSchema);
 
-  route(
-    'POST /invites',
-    {
-      summary: 'Invite staff',
-      access: 'admin',
-      body: inviteInputSchema,
-      returns: issuedLinkSchema,
-      creates: true,
-    },
-    ({ body }) => invite(services, body),
-  );
-
-  route(
-    'POST /invites/accept',
-    {
-      summary: 'Accept an invitation',
-      access: 'signedIn',
-      limited: true,
-      body: inviteAcceptanceSchema,
-      returns: profileSchema,
-    },
-    ({ caller, body }) => acceptInvite(services, caller.id, body.token),
-  );
+  inviteRoutes(route, services);
+  reminderRoutes(route, services);
 
   route(
     'GET /wineries/{wineryId}/staff',
@@ -66,6 +45,12 @@ export const peopleRoutes: Routes = (route, services) => {
       creates: true,
     },
     ({ body }) => promoteToAdmin(services, body.email),
+  );
+
+  route(
+    'DELETE /admins/{userId}',
+    { summary: 'Remove an administrator, unless they are the last', access: 'admin' },
+    ({ params }) => removeAdmin(services, params.userId),
   );
 
   route(

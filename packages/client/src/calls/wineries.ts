@@ -1,9 +1,11 @@
 import { coarsePoint } from '@winery-guide/rules';
 import type {
   BulkPublish,
+  ManagedCounts,
   ManagedQuery,
   ManagedWinery,
   Page,
+  PhotoPlacing,
   PinSet,
   Winery,
   WineryDetail,
@@ -22,10 +24,15 @@ export interface WineryCalls {
   pins(): Promise<PinSet>;
   /** The caller's own wineries, drafts included; for an administrator, all. */
   managed(query?: ManagedQuery): Promise<Page<ManagedWinery>>;
+  managedCounts(): Promise<ManagedCounts>;
   create(input: WineryInput): Promise<Winery>;
   update(id: string, input: WineryInput): Promise<Winery>;
   remove(id: string): Promise<void>;
   changeStatus(id: string, change: StatusChange): Promise<Winery>;
+  confirmHours(id: string): Promise<Winery>;
+  /** Adds an upload, or shows one of its photos first. */
+  placePhoto(id: string, photoId: string, placing?: PhotoPlacing): Promise<Winery>;
+  removePhoto(id: string, photoId: string): Promise<void>;
   publishMany(selection: BulkPublish): Promise<{ published: number }>;
 }
 
@@ -39,9 +46,13 @@ export const wineryCalls = (send: Send): WineryCalls => ({
   get: (id, at) => send('GET', path`/wineries/${id}`, { params: { at } }),
   pins: () => send('GET', '/pins'),
   managed: (params) => send('GET', '/managed-wineries', { params }),
+  managedCounts: () => send('GET', '/managed-wineries/counts'),
   create: (data) => send('POST', '/wineries', { data }),
   update: (id, data) => send('PUT', path`/wineries/${id}`, { data }),
   remove: (id) => send('DELETE', path`/wineries/${id}`),
   changeStatus: (id, change) => send('POST', path`/wineries/${id}/${change}`),
+  confirmHours: (id) => send('POST', path`/wineries/${id}/confirm-hours`),
+  placePhoto: (id, photoId, data = {}) => send('PUT', path`/wineries/${id}/photos/${photoId}`, { data }),
+  removePhoto: (id, photoId) => send('DELETE', path`/wineries/${id}/photos/${photoId}`),
   publishMany: (data) => send('POST', '/managed-wineries/publish', { data }),
 });

@@ -1,1 +1,1 @@
-export { AdminHome as default } from '@/components/console/AdminScreens';
+export { AdminHome as default } from '@/components/console/AdminHome';

@@ -1,46 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { Fact, Muted } from '@/components/ui/Words';
-import { useAdministrators } from '@/hooks/console';
-import { api } from '@/stores/api';
+import { addAdministrator, issueResetLink, removeAdministrator, useAdministrators } from '@/hooks/people';
 import { EmailForm } from './EmailForm';
 import { LinkCard } from './LinkCard';
 import { Members } from './Members';
-import { MenuRow } from '@/components/ui/MenuRow';
-
-export function AdminHome(): ReactElement {
-  return (
-    <Screen title="Admin console">
-      <ScrollView>
-        <MenuRow
-          icon="store-outline"
-          label="Wineries"
-          detail="Create, publish and hide them, and invite their staff"
-          to="/manage"
-        />
-        <MenuRow
-          icon="map-marker-path"
-          label="Trails"
-          detail="Build them from published wineries"
-          to="/admin/trails"
-        />
-        <MenuRow
-          icon="shield-account-outline"
-          label="Administrators"
-          detail="See them, and name another"
-          to="/admin/administrators"
-        />
-        <MenuRow
-          icon="lock-reset"
-          label="Password reset"
-          detail="Issue a link for someone who is locked out"
-          to="/admin/password-reset"
-        />
-      </ScrollView>
-    </Screen>
-  );
-}
 
 export function AdministratorsScreen(): ReactElement {
   return (
@@ -56,13 +20,18 @@ export function AdministratorsScreen(): ReactElement {
         question={(email) => ({
           title: `Make ${email} an administrator?`,
           message:
-            'They will be able to change everything, and you cannot take it back. Addresses are not verified, so make sure that the account is theirs.',
+            'They will be able to change everything, and read every message. Addresses are not verified, so make sure that the account is theirs.',
           action: 'Confirm',
         })}
-        save={(email) => api().people.addAdmin(email)}
+        save={addAdministrator}
         outcome={({ email }) => <Fact icon="check">{`${email} is now an administrator.`}</Fact>}
       >
-        <Members title="Who they are" query={useAdministrators()} />
+        <Members
+          title="Who they are"
+          query={useAdministrators()}
+          afterRemoval="They keep their account, and only the wineries whose staff they are on."
+          remove={removeAdministrator}
+        />
       </EmailForm>
     </Screen>
   );
@@ -80,7 +49,7 @@ export function ResetLinkScreen(): ReactElement {
         }
         label="Their e-mail"
         submitLabel="Issue link"
-        save={(email) => api().people.issueReset(email)}
+        save={issueResetLink}
         outcome={(issued, email) => <LinkCard issued={issued} email={email} />}
       />
     </Screen>

@@ -9,10 +9,13 @@ interface Props<Result> {
   label: string;
   submitLabel: string;
   intro: ReactNode;
+  /** The address that the box starts with. */
+  suggested?: string | null;
   question?(email: string): Question;
   save(email: string): Promise<Result>;
   /** Shown under the box, which is emptied for the next address. */
   outcome(result: Result, email: string): ReactNode;
+  onSaved?(result: Result): void;
   children?: ReactNode;
 }
 
@@ -21,9 +24,11 @@ export function EmailForm<Result>({
   label,
   submitLabel,
   intro,
+  suggested,
   question,
   save,
   outcome,
+  onSaved,
   children,
 }: Props<Result>): ReactElement {
   const [last, setLast] = useState<{ round: number; email: string; result: Result }>();
@@ -32,10 +37,14 @@ export function EmailForm<Result>({
       key={last?.round}
       fields={[emailField(label)]}
       schema={emailOnlySchema}
+      record={{ email: last ? '' : suggested }}
       submitLabel={submitLabel}
       confirm={question && (({ email }) => ask(question(email)))}
       save={async ({ email }) => ({ email, result: await written(save(email)) })}
-      onSaved={(saved) => setLast({ ...saved, round: (last?.round ?? 0) + 1 })}
+      onSaved={(saved) => {
+        setLast({ ...saved, round: (last?.round ?? 0) + 1 });
+        onSaved?.(saved.result);
+      }}
       header={intro}
       footer={
         <>

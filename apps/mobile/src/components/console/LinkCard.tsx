@@ -9,12 +9,16 @@ import { Fact, Muted } from '@/components/ui/Words';
 import { notify } from '@/lib/notices';
 import { useNow, useReader } from '@/stores/clock';
 
+export function CopyLink({ link, spokenAs }: { link: string; spokenAs?: string }): ReactElement {
+  async function copy(): Promise<void> {
+    notify((await setStringAsync(link)) ? 'Link copied' : 'The link could not be copied.');
+  }
+  return <Action label="Copy link" spokenAs={spokenAs} icon="content-copy" emphasis="tonal" onPress={copy} />;
+}
+
 /** A single-use link. The server keeps no copy, so this is the only time that it is shown. */
 export function LinkCard({ issued, email }: { issued: IssuedLink; email: string }): ReactElement {
   const until = formatMoment(Date.parse(issued.expiresAt), useNow(), useReader());
-  async function copy(): Promise<void> {
-    notify((await setStringAsync(issued.link)) ? 'Link copied' : 'Select the link to copy it.');
-  }
   return (
     <Card role="status">
       <Fact icon={issued.mailed ? 'email-check-outline' : 'email-off-outline'}>
@@ -24,7 +28,7 @@ export function LinkCard({ issued, email }: { issued: IssuedLink; email: string 
         {issued.link}
       </Text>
       <Muted variant="bodySmall">{`It works once, until ${until}, for whoever opens it.`}</Muted>
-      <Action label="Copy link" icon="content-copy" emphasis="tonal" onPress={copy} />
+      <CopyLink link={issued.link} />
     </Card>
   );
 }

@@ -7,14 +7,31 @@ import { Loaded } from '@/components/ui/Loaded';
 import { type Loadable } from '@/lib/loadable';
 import { Heading, Muted } from '@/components/ui/Words';
 import { space } from '@/lib/theme';
+import { WriteAction } from './WriteAction';
+
+/** Lets rows reach the edges of a padded form. */
+export function FullWidth({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.fullWidth}>{children}</View>;
+}
 
 interface Props {
   title: string;
   query: Loadable<Member[]>;
-  action?(member: Member): ReactNode;
+  /** Says what removing someone does. */
+  afterRemoval: string;
+  remove(userId: string): Promise<void>;
 }
 
-export function Members({ title, query, action }: Props): ReactElement {
+export function Members({ title, query, afterRemoval, remove }: Props): ReactElement {
+  const removal = ({ id, email }: Member): ReactElement => (
+    <WriteAction
+      label="Remove"
+      spokenAs={`Remove ${email}`}
+      emphasis="danger"
+      question={{ title: `Remove ${email}?`, message: afterRemoval, action: 'Remove', destructive: true }}
+      write={() => remove(id)}
+    />
+  );
   return (
     <>
       <Heading>{title}</Heading>
@@ -23,14 +40,14 @@ export function Members({ title, query, action }: Props): ReactElement {
           members.length === 0 ? (
             <Muted>Nobody yet. People appear here once they accept.</Muted>
           ) : (
-            <View style={styles.fullWidth}>
+            <FullWidth>
               {members.map((member) => (
-                <Row key={member.id} trailing={action?.(member)}>
+                <Row key={member.id} trailing={removal(member)}>
                   <Text variant="titleMedium">{member.displayName || member.email}</Text>
                   {member.displayName ? <Muted>{member.email}</Muted> : null}
                 </Row>
               ))}
-            </View>
+            </FullWidth>
           )
         }
       </Loaded>

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { LIMITS, type Winery } from '@winery-guide/schemas';
+import { LIMITS, TOO_MANY_PHOTOS, type Winery } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PrivatePhoto } from '@/components/messages/PrivatePhoto';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
 import { Body, layout } from '@/components/ui/Layout';
-import { changePhotos, written } from '@/hooks/console';
-import { api } from '@/stores/api';
+import { written } from '@/hooks/console';
+import { addPhoto, deletePhoto, setPhotoHidden, showPhotoFirst } from '@/hooks/winery-photos';
 import { hapticTick } from '@/lib/device/haptics';
 import { pickPhoto } from '@/lib/device/photo';
 import { notify } from '@/lib/notices';
@@ -20,7 +20,6 @@ function PhotoEntry({ winery, id }: { winery: Winery; id: string }): ReactElemen
   const place = winery.photoIds.indexOf(id);
   const name = `photo ${place + 1}`;
   const hidden = Boolean(winery.hiddenPhotoIds?.includes(id));
-  const without = (ids: string[]): string[] => ids.filter((other) => other !== id);
   return (
     <View style={layout.tight}>
       <PrivatePhoto id={id} label={`${winery.name}, ${name}`} style={styles.photo} />
@@ -32,17 +31,17 @@ function PhotoEntry({ winery, id }: { winery: Winery; id: string }): ReactElemen
           icon="trash-can-outline"
           emphasis="danger"
           question={deletion(name)}
-          write={() => changePhotos(winery.id, without)}
+          write={() => deletePhoto(winery.id, id)}
         />
         {place > 0 && (
           <WriteAction
             label="Show first"
             spokenAs={`Show first: ${name}`}
             icon="arrow-up"
-            write={() => changePhotos(winery.id, (ids) => [id, ...without(ids)])}
+            write={() => showPhotoFirst(winery.id, id)}
           />
         )}
-        <HideAction name={name} hidden={hidden} setHidden={(hide) => api().photos.setHidden(id, hide)} />
+        <HideAction name={name} hidden={hidden} setHidden={(hide) => setPhotoHidden(id, hide)} />
       </View>
     </View>
   );
@@ -52,16 +51,13 @@ function Photos({ winery }: { winery: Winery }): ReactElement {
   const online = useOnline();
   const { mutate: add, isPending } = useMutation({
     async mutationFn(base64: string) {
-      const { id } = await api().photos.upload(base64);
-      await written(changePhotos(winery.id, (ids) => [...ids, id]));
+      await written(addPhoto(winery.id, base64));
       hapticTick();
       notify('Photo added');
     },
   });
   async function pick(): Promise<void> {
-    const most = LIMITS.photosPerWinery;
-    if (winery.photoIds.length >= most)
-      return notify(`A winery can have at most ${most} photos. Delete one first.`);
+    if (winery.photoIds.length >= LIMITS.photosPerWinery) return notify(TOO_MANY_PHOTOS);
     const photo = await pickPhoto();
     if (photo) add(photo.base64);
   }

@@ -6,8 +6,9 @@ import type { ZodType } from 'zod';
 import { Blank } from '@/components/ui/Blank';
 import { layout } from '@/components/ui/Layout';
 import { goBack } from '@/lib/navigation';
-import { Problem } from '@/components/ui/Words';
-import { api } from '@/stores/api';
+import { Muted, Problem } from '@/components/ui/Words';
+import { loadWinery } from '@/hooks/managed-wineries';
+import { sectionWrites } from '@/hooks/sections';
 import { nameOf, sectionGuides, type SectionGuide } from '@/components/form/fields/sections';
 import { EditForm } from './EditForm';
 import { HiddenNote, HideAction } from './Hiding';
@@ -24,7 +25,7 @@ interface Props {
 function SectionForm({ winery, section, recordId }: Props): ReactElement {
   const context = useSectionContext(winery);
   const { noun, fields, blank, preview, confirm }: SectionGuide = sectionGuides[section];
-  const { sections, wineries } = api();
+  const records = sectionWrites(winery.id, section);
   const find = (within: WineryDetail): SectionRecord | undefined =>
     within[section].find(({ id }) => id === recordId);
 
@@ -38,7 +39,7 @@ function SectionForm({ winery, section, recordId }: Props): ReactElement {
     return <Blank icon="trash-can-outline" title="Not found" message={gone} />;
 
   async function loadLatest(): Promise<SectionRecord> {
-    const latest = find(await wineries.get(winery.id));
+    const latest = find(await loadWinery(winery.id));
     if (!latest) throw new Error(gone);
     return latest;
   }
@@ -51,15 +52,16 @@ function SectionForm({ winery, section, recordId }: Props): ReactElement {
       loadLatest={loadLatest}
       confirm={confirm && ((value) => confirm(value, context))}
       // What was typed for a record that someone has deleted is saved as a new one.
-      save={(input) =>
-        current
-          ? sections.update(winery.id, section, recordId, input)
-          : sections.create(winery.id, section, input)
-      }
+      save={(input) => (current ? records.update(recordId, input) : records.create(input))}
       preview={preview && ((drafts) => preview(drafts, context, recordId))}
       header={
-        record &&
-        (current ? current.hidden && <HiddenNote /> : <Problem>{`${gone} Saving adds it again.`}</Problem>)
+        <>
+          {record && !current && <Problem>{`${gone} Saving adds it again.`}</Problem>}
+          {current?.hidden && <HiddenNote />}
+          {section === 'rooms' && (
+            <Muted>Saving tells visitors that the winery has confirmed its hours.</Muted>
+          )}
+        </>
       }
       footer={(release) =>
         current && (
@@ -69,12 +71,12 @@ function SectionForm({ winery, section, recordId }: Props): ReactElement {
               icon="trash-can-outline"
               emphasis="danger"
               question={deletion(nameOf(current))}
-              write={() => sections.remove(winery.id, section, recordId).then(() => release(goBack))}
+              write={() => records.remove(recordId).then(() => release(goBack))}
             />
             <HideAction
               name={noun}
               hidden={Boolean(current.hidden)}
-              setHidden={(hidden) => sections.setHidden(winery.id, section, recordId, hidden)}
+              setHidden={(hidden) => records.setHidden(recordId, hidden)}
             />
           </View>
         )

@@ -2,15 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { sectionLimit, type Section, type SectionRecord, type WineryDetail } from '@winery-guide/schemas';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
-import { Row } from '@/components/ui/Layout';
+import { layout, Row } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
 import { nameOf, sectionGuides, type SectionGuide } from '@/components/form/fields/sections';
 import { notify } from '@/lib/notices';
 import { useOnline } from '@/stores/connectivity';
 import { AddFirst } from './AddFirst';
+import { StillRight } from './attention/StillRight';
 import { HiddenNote } from './Hiding';
 import { NEW_RECORD, useRouteSection, useSectionContext } from './section-route';
 import { WineryFrame } from './WineryFrame';
@@ -39,6 +40,13 @@ function Records({ winery, section }: { winery: WineryDetail; section: Section }
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={
+          section === 'rooms' ? (
+            <View style={layout.padded}>
+              <StillRight winery={winery} />
+            </View>
+          ) : null
+        }
         renderItem={({ item }) => {
           const details = summary(item, context);
           return (

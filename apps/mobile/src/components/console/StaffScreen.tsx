@@ -1,44 +1,73 @@
-import type { Winery } from '@winery-guide/schemas';
+import type { IssuedLink, Winery } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { Blank } from '@/components/ui/Blank';
-import { Muted } from '@/components/ui/Words';
-import { useStaff } from '@/hooks/console';
-import { api } from '@/stores/api';
+import { Loaded } from '@/components/ui/Loaded';
+import { Heading, Muted } from '@/components/ui/Words';
+import { invite, useContact, usePendingInvites } from '@/hooks/invites';
+import { removeStaff, useStaff } from '@/hooks/people';
+import { notify } from '@/lib/notices';
+import { useNextInRound } from './attention/round';
 import { EmailForm } from './EmailForm';
 import { useIsAdmin } from './Hiding';
+import { ContactRow } from './invites/ContactRow';
+import { PendingRow } from './invites/PendingRow';
 import { LinkCard } from './LinkCard';
-import { Members } from './Members';
+import { FullWidth, Members } from './Members';
 import { WineryFrame } from './WineryFrame';
 import { WriteAction } from './WriteAction';
 
-function Staff({ winery: { id, name } }: { winery: Winery }): ReactElement {
+function Invited({ wineryId }: { wineryId: string }): ReactElement | null {
+  const pending = usePendingInvites().data?.filter(({ wineries }) =>
+    wineries.some(({ id }) => id === wineryId),
+  );
+  if (!pending?.length) return null;
   return (
-    <EmailForm
-      intro={<Muted variant="bodyLarge">{`Staff keep ${name} up to date and answer its messages.`}</Muted>}
-      label="E-mail to invite"
-      submitLabel="Invite"
-      save={(email) => api().people.invite({ email, wineryIds: [id] })}
-      outcome={(issued, email) => <LinkCard issued={issued} email={email} />}
-    >
-      <Members
-        title="On the staff"
-        query={useStaff(id)}
-        action={({ id: userId, email }) => (
-          <WriteAction
-            label="Remove"
-            spokenAs={`Remove ${email}`}
-            emphasis="danger"
-            question={{
-              title: `Remove ${email}?`,
-              message: `They keep their account, but can no longer edit ${name} or read its messages.`,
-              action: 'Remove',
-              destructive: true,
-            }}
-            write={() => api().people.removeStaff(id, userId)}
+    <>
+      <Heading>Invited</Heading>
+      <FullWidth>
+        {pending.map((each) => (
+          <PendingRow key={each.id} pending={each} />
+        ))}
+      </FullWidth>
+    </>
+  );
+}
+
+function Staff({ winery: { id, name } }: { winery: Winery }): ReactElement {
+  const [contact, staff, next] = [useContact(id), useStaff(id), useNextInRound()];
+  // A link that was not mailed must stay in view.
+  function leadOn({ mailed }: IssuedLink): void {
+    if (!mailed || !next) return;
+    notify('Invitation mailed');
+    void next();
+  }
+  return (
+    <Loaded query={contact}>
+      {({ email: suggested }) => (
+        <EmailForm
+          intro={
+            <Muted variant="bodyLarge">{`Staff keep ${name} up to date and answer its messages.`}</Muted>
+          }
+          label="E-mail to invite"
+          submitLabel="Invite"
+          suggested={next && suggested}
+          save={(email) => invite({ email, wineryIds: [id] })}
+          outcome={(issued, email) => <LinkCard issued={issued} email={email} />}
+          onSaved={leadOn}
+        >
+          <Members
+            title="On the staff"
+            query={staff}
+            afterRemoval={`They keep their account, but can no longer edit ${name} or read its messages.`}
+            remove={(userId) => removeStaff(id, userId)}
           />
-        )}
-      />
-    </EmailForm>
+          <Invited wineryId={id} />
+          <FullWidth>
+            <ContactRow wineryId={id} title="Contact address" email={suggested} />
+          </FullWidth>
+        </EmailForm>
+      )}
+    </Loaded>
   );
 }
 

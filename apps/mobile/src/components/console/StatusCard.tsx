@@ -1,14 +1,17 @@
-import { unhidden } from '@winery-guide/rules';
+import { hoursListed, unhidden } from '@winery-guide/rules';
 import type { WineryDetail } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { sectionGuides } from '@/components/form/fields/sections';
 import { ClosedToday } from '@/components/hours/ClosedToday';
 import { Card } from '@/components/ui/Layout';
-import { Fact } from '@/components/ui/Words';
+import { Fact, Muted } from '@/components/ui/Words';
 import { OpeningLine } from '@/components/winery/OpeningLine';
-import { api } from '@/stores/api';
+import { changeStatus } from '@/hooks/managed-wineries';
 import { space } from '@/lib/theme';
+import { StillRight } from './attention/StillRight';
 import { HiddenNote } from './Hiding';
+import { useSectionContext } from './section-route';
 import { WriteAction } from './WriteAction';
 
 /** What visitors see of a winery at this minute, with the two things that change it at once. */
@@ -21,13 +24,27 @@ export function StatusCard({ winery }: { winery: WineryDetail }): ReactElement {
       {status === 'published' && <Fact icon="eye-outline">Published</Fact>}
       <OpeningLine winery={{ timezone, rooms: unhidden(rooms) }} />
       {status === 'draft' && (
-        <WriteAction
-          label="Publish"
-          emphasis="filled"
-          write={() => api().wineries.changeStatus(id, 'publish')}
-        />
+        <WriteAction label="Publish" emphasis="filled" write={() => changeStatus(id, 'publish')} />
       )}
       <ClosedToday winery={winery} />
+    </Card>
+  );
+}
+
+/** The hours as they stand, so that "Still right" is said of something in view. */
+export function HoursCard({ winery }: { winery: WineryDetail }): ReactElement | null {
+  const context = useSectionContext(winery);
+  const rooms = unhidden(winery.rooms);
+  if (!hoursListed({ rooms })) return null;
+  return (
+    <Card style={styles.card}>
+      {rooms.map((room) => (
+        <Muted key={room.id}>
+          {rooms.length > 1 && `${room.name}\n`}
+          {sectionGuides.rooms.summary(room, context)}
+        </Muted>
+      ))}
+      <StillRight winery={winery} />
     </Card>
   );
 }

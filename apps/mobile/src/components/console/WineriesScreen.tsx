@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ManagedQuery, ManagedWinery } from '@winery-guide/schemas';
-import { router } from 'expo-router';
+import { needFilterSchema, type ManagedQuery, type ManagedWinery } from '@winery-guide/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/AddButton';
@@ -8,18 +8,22 @@ import { Blank } from '@/components/ui/Blank';
 import { Row } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { Muted, Name } from '@/components/ui/Words';
-import { useManagedWineries } from '@/hooks/console';
+import { Fact, Muted, Name } from '@/components/ui/Words';
+import { useManagedWineries } from '@/hooks/managed-wineries';
+import { useColors } from '@/lib/theme';
 import { dotted } from '@/lib/wording';
 import { useOnline } from '@/stores/connectivity';
 import { AddFirst } from './AddFirst';
+import { NEED_GUIDES } from './attention/needs';
+import { pageFor } from './attention/round';
 import { HiddenNote, useIsAdmin } from './Hiding';
-import { STATUS_NAMES, WineryFinder } from './WineryFinder';
+import { STATUS_NAMES, WineryFilters, WineryFinder } from './WineryFinder';
 
-function ManagedRow({ winery }: { winery: ManagedWinery }): ReactElement {
-  const { id, name, town, status, imported } = winery;
+function ManagedRow({ winery, filter }: { winery: ManagedWinery; filter: ManagedQuery }): ReactElement {
+  const { name, town, status, imported, needs } = winery;
+  const { caution } = useColors();
   return (
-    <Row onPress={() => router.push(`/manage/${id}`)}>
+    <Row onPress={() => router.push(pageFor(winery, filter))}>
       <Name>{name}</Name>
       <Muted>
         {dotted(
@@ -29,7 +33,24 @@ function ManagedRow({ winery }: { winery: ManagedWinery }): ReactElement {
         )}
       </Muted>
       {status === 'hidden' && <HiddenNote />}
+      {needs.length > 0 && (
+        <Fact icon="alert-circle-outline" color={caution}>
+          {dotted(...needs.map((need) => NEED_GUIDES[need].name))}
+        </Fact>
+      )}
     </Row>
+  );
+}
+
+function NoMatch({ filter: { q, status, needs } }: { filter: ManagedQuery }): ReactElement {
+  if (q || status)
+    return <Blank icon="magnify" title="No winery matches" message="Try other words, or another filter." />;
+  return (
+    <Blank
+      icon="check"
+      title={needs === 'any' ? 'Nothing needs attention' : 'None is left'}
+      message="Turn the filter off to see every winery."
+    />
   );
 }
 
@@ -37,47 +58,39 @@ function ManagedRow({ winery }: { winery: ManagedWinery }): ReactElement {
 export function WineriesScreen(): ReactElement {
   const admin = useIsAdmin();
   const online = useOnline();
-  const [filter, setFilter] = useState<ManagedQuery>({});
+  const needs = needFilterSchema.safeParse(useLocalSearchParams().needs).data;
+  const [filter, setFilter] = useState<ManagedQuery>(admin ? { needs } : {});
   const query = useManagedWineries(filter);
-  // Publishing in bulk takes no notice of a search, so it is not offered beside one.
-  const offersBulk =
-    !filter.q &&
-    Boolean(query.data?.some(({ status, imported }) => status === 'draft' && (imported || filter.status)));
   const adding = { label: 'New winery', disabled: !online, onPress: () => router.push('/manage/new') };
-
-  const nothing =
-    filter.q || filter.status ? (
-      <Blank icon="magnify" title="No winery matches" message="Try other words, or another status." />
-    ) : (
-      <AddFirst
-        noun="winery"
-        icon="store-outline"
-        message="It stays a draft until you publish it."
-        adding={adding}
-      />
-    );
   return (
     <Screen title={admin ? 'Wineries' : 'Your wineries'}>
-      {admin && <WineryFinder filter={filter} offersBulk={offersBulk} onChange={setFilter} />}
+      {admin && <WineryFinder filter={filter} onChange={setFilter} />}
       <Loaded query={query} noun="list">
         {(wineries) =>
-          wineries.length === 0 ? (
-            nothing
+          wineries.length === 0 && !query.isPlaceholderData && !Object.values(filter).some(Boolean) ? (
+            <AddFirst
+              noun="winery"
+              icon="store-outline"
+              message="It stays a draft until you publish it."
+              adding={adding}
+            />
           ) : (
             <>
               <FlashList
-                // Another filter starts at the top.
-                key={JSON.stringify(filter)}
+                // Another search starts at the top.
+                key={filter.q}
                 data={wineries}
                 keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <ManagedRow winery={item} />}
+                renderItem={({ item }) => <ManagedRow winery={item} filter={filter} />}
+                ListHeaderComponent={admin ? <WineryFilters filter={filter} onChange={setFilter} /> : null}
+                ListEmptyComponent={query.isPlaceholderData ? null : <NoMatch filter={filter} />}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.list}
                 maintainVisibleContentPosition={{ disabled: true }}
                 onEndReachedThreshold={1}
                 onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
               />
-              <AddButton {...adding} />
+              {!filter.needs && <AddButton {...adding} />}
             </>
           )
         }

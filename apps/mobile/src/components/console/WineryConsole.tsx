@@ -1,14 +1,17 @@
+import { decidesFateOf } from '@winery-guide/rules';
 import { SECTIONS, type WineryDetail } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isUnread, useThreads } from '@/hooks/threads';
-import { api } from '@/stores/api';
+import { changeStatus, deleteWinery } from '@/hooks/managed-wineries';
 import { sectionGuides } from '@/components/form/fields/sections';
 import { space } from '@/lib/theme';
+import { useUser } from '@/stores/session';
 import { HideAction, useIsAdmin } from './Hiding';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { StatusCard } from './StatusCard';
+import { ReportsRow } from './reports/ReportsRow';
+import { HoursCard, StatusCard } from './StatusCard';
 import { WineryFrame } from './WineryFrame';
 import { WriteAction, deletion } from './WriteAction';
 
@@ -21,6 +24,7 @@ function Menu({ winery }: { winery: WineryDetail }): ReactElement {
   const home = `/manage/${id}`;
   return (
     <View>
+      <ReportsRow wineryId={id} />
       <MenuRow
         icon="store-outline"
         label="Profile and pin"
@@ -61,6 +65,12 @@ function Menu({ winery }: { winery: WineryDetail }): ReactElement {
         detail="What you offer on each trail"
         to={`${home}/trails`}
       />
+      <MenuRow
+        icon="bell-outline"
+        label="Reminders"
+        detail="Choose what you are mailed about"
+        to="/manage/reminders"
+      />
       {useIsAdmin() && (
         <MenuRow
           icon="account-multiple-outline"
@@ -73,8 +83,8 @@ function Menu({ winery }: { winery: WineryDetail }): ReactElement {
   );
 }
 
-function Withdrawing({ winery: { id, name, status } }: { winery: WineryDetail }): ReactElement {
-  const { wineries } = api();
+function Withdrawing({ winery: { id, name, status } }: { winery: WineryDetail }): ReactElement | null {
+  if (!decidesFateOf(useUser() ?? undefined, status)) return null;
   return (
     <View style={styles.withdrawing}>
       {status === 'published' && (
@@ -86,20 +96,20 @@ function Withdrawing({ winery: { id, name, status } }: { winery: WineryDetail })
             message: 'Visitors will not see it until it is published again.',
             action: 'Unpublish',
           }}
-          write={() => wineries.changeStatus(id, 'unpublish')}
+          write={() => changeStatus(id, 'unpublish')}
         />
       )}
       <HideAction
         name="winery"
         hidden={status === 'hidden'}
-        setHidden={(hidden) => wineries.changeStatus(id, hidden ? 'hide' : 'unhide')}
+        setHidden={(hidden) => changeStatus(id, hidden ? 'hide' : 'unhide')}
       />
       <WriteAction
         label="Delete winery"
         icon="trash-can-outline"
         emphasis="danger"
         question={deletion(name, 'All that it lists, its photos and its messages go with it, for good.')}
-        write={() => wineries.remove(id).then(() => router.dismissTo('/manage'))}
+        write={() => deleteWinery(id).then(() => router.dismissTo('/manage'))}
       />
     </View>
   );
@@ -111,6 +121,7 @@ export function WineryConsole(): ReactElement {
       {(winery) => (
         <ScrollView>
           <StatusCard winery={winery} />
+          <HoursCard winery={winery} />
           <Menu winery={winery} />
           <Withdrawing winery={winery} />
         </ScrollView>

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextBox } from '@/components/form/TextBox';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { api } from '@/stores/api';
+import { publishImportedDrafts, useManagedCounts } from '@/hooks/managed-wineries';
 import { notify } from '@/lib/notices';
 import { space } from '@/lib/theme';
 import { counted } from '@/lib/wording';
+import { NeedChips } from './attention/NeedChips';
 import { WriteAction } from './WriteAction';
 
 export const STATUS_NAMES: Record<WineryStatus, string> = {
@@ -17,18 +18,16 @@ export const STATUS_NAMES: Record<WineryStatus, string> = {
 const CHOICES = [undefined, 'draft', 'published', 'hidden'] as const;
 
 async function publishImported(): Promise<void> {
-  const { published } = await api().wineries.publishMany({ importedDrafts: true });
-  notify(`Published ${counted(published, 'winery', 'wineries')}`);
+  notify(`Published ${counted(await publishImportedDrafts(), 'winery', 'wineries')}`);
 }
 
 interface Props {
   filter: ManagedQuery;
-  offersBulk: boolean;
   onChange(filter: ManagedQuery): void;
 }
 
 /** An administrator's way through thousands of wineries. */
-export function WineryFinder({ filter, offersBulk, onChange }: Props): ReactElement {
+export function WineryFinder({ filter, onChange }: Props): ReactElement {
   return (
     <View style={styles.finder}>
       <TextBox
@@ -41,6 +40,16 @@ export function WineryFinder({ filter, offersBulk, onChange }: Props): ReactElem
         returnKeyType="search"
         onChangeText={(q) => onChange({ ...filter, q: q || undefined })}
       />
+    </View>
+  );
+}
+
+/** These scroll away with the list, which they would crowd out of a small phone. */
+export function WineryFilters({ filter, onChange }: Props): ReactElement {
+  const counts = useManagedCounts().data;
+  const drafts = counts?.importedDrafts ?? 0;
+  return (
+    <View style={styles.finder}>
       <View role="radiogroup" aria-label="Status">
         <ChipRow>
           {CHOICES.map((status) => (
@@ -54,14 +63,22 @@ export function WineryFinder({ filter, offersBulk, onChange }: Props): ReactElem
           ))}
         </ChipRow>
       </View>
-      {offersBulk && (
+      {counts && (
+        <NeedChips
+          counts={counts.needs}
+          chosen={filter.needs}
+          onChange={(needs) => onChange({ ...filter, needs })}
+        />
+      )}
+      {/* Publishing in bulk takes no notice of a search or a need, so it is not offered beside one. */}
+      {drafts > 0 && !filter.q && !filter.needs && (
         <WriteAction
           label="Publish all imported drafts"
           emphasis="tonal"
           question={{
-            title: 'Publish all imported drafts?',
+            title: `Publish ${counted(drafts, 'imported draft')}?`,
             message:
-              'Visitors will see every draft that came from a file. Drafts made in the app, and hidden wineries, stay as they are.',
+              'Visitors will see them. Drafts made in the app, and wineries that were taken down or hidden, stay as they are.',
             action: 'Publish all',
           }}
           write={publishImported}

@@ -1,11 +1,13 @@
+import { manages } from '@winery-guide/rules';
 import type { WineryDetail } from '@winery-guide/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Blank } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { useManagedWinery } from '@/hooks/console';
+import { useManagedWinery } from '@/hooks/managed-wineries';
 import { useUser } from '@/stores/session';
+import { RoundBar } from './attention/RoundBar';
 
 interface Props {
   /** The winery's name, unless given. */
@@ -20,11 +22,12 @@ export function WineryFrame({ title, holdsForm, children }: Props): ReactElement
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
   const [held, setHeld] = useState(false);
-  const allowed = held || user?.role === 'admin' || Boolean(user?.wineryIds.includes(id));
+  const allowed = held || manages(user ?? undefined, id);
   const { data, error, dataUpdatedAt, errorUpdatedAt, refetch } = useManagedWinery(id, allowed);
   if (holdsForm && !held && allowed && data && !error) setHeld(true);
   return (
     <Screen title={title ?? data?.name ?? 'Winery'}>
+      {allowed && data && <RoundBar winery={data} />}
       {allowed ? (
         <Loaded
           query={{ data, error: held ? null : error, dataUpdatedAt, errorUpdatedAt, refetch }}

@@ -3,8 +3,12 @@ const backListeners = new Set<(event: Event) => void>();
 window.addEventListener('popstate', (event) => backListeners.forEach((listener) => listener(event)));
 
 export const page = {
-  setTitle(title: string): void {
-    document.title = `${title} · Winery Guide`;
+  setTitle(title: string, guideName = 'Winery Guide'): void {
+    document.title = `${title} · ${guideName}`;
+  },
+
+  guideName(): string | undefined {
+    return document.querySelector<HTMLMetaElement>('meta[name="application-name"]')?.content;
   },
 
   keepForOffline(): void {

@@ -1,9 +1,13 @@
 import { issuedLinkSchema, memberSchema, profileSchema } from '@winery-guide/schemas';
 import { expect } from 'vitest';
 import { registerVisitor } from '../people';
+import { draftWinery } from '../wineries';
 import { ADMIN, itemsOf, refused, shaped, type It } from './harness';
+import { invites } from './invites';
 
 export function people(it: It): void {
+  invites(it);
+
   it('makes staff by an invitation that works once', async ({ connect, guest, admin, home }) => {
     const email = 'invited@example.com';
     const { token, link, expiresAt } = await shaped(
@@ -38,6 +42,33 @@ export function people(it: It): void {
     expect(await admin.people.staff(home)).toEqual({ items: [] });
     expect(await staff.api.account.get()).toMatchObject({ role: 'visitor', wineryIds: [] });
     await refused(staff.api.wineries.update(home, { name: 'Mine' }), 403);
+  });
+
+  it('cannot remove someone who is not on that staff', async ({ admin, staff, visitor, home }) => {
+    await refused(admin.people.removeStaff(home, visitor.user.id), 404);
+    await refused(admin.people.removeStaff((await draftWinery(admin)).id, staff.user.id), 404);
+    expect((await staff.api.account.get()).wineryIds).toEqual([home]);
+  });
+
+  it('lets staff turn each kind of reminder off and on', async ({ staff }) => {
+    const { people } = staff.api;
+    const all = { oldHours: true, holidays: true, messages: true, mailAvailable: false };
+    expect(await people.reminders()).toEqual(all);
+    await people.chooseReminders({ holidays: false, messages: false });
+    expect(await people.chooseReminders({ messages: true })).toEqual({ ...all, holidays: false });
+  });
+
+  it('removes an administrator, though never the last', async ({ admin, staff, visitor, home }) => {
+    await refused(admin.people.removeAdmin((await admin.account.get()).id), 409);
+    await refused(admin.people.removeAdmin(staff.user.id), 404);
+    for (const { email } of [staff, visitor]) await admin.people.addAdmin(email);
+    const kept = await visitor.api.people.invite({ email: 'other@example.com', wineryIds: [home] });
+    for (const { user } of [staff, visitor]) await admin.people.removeAdmin(user.id);
+
+    expect(await staff.api.account.get()).toMatchObject({ role: 'staff', wineryIds: [home] });
+    await refused(visitor.api.threads.list({ wineryId: home }), 403);
+    await refused(visitor.api.people.acceptInvite(kept.token), 422, 'token');
+    expect((await visitor.api.account.get()).role).toBe('visitor');
   });
 
   it('names another administrator among those with an account', async ({ admin, visitor }) => {

@@ -3,8 +3,13 @@ import { managedWinerySchema, wineryDetailSchema, winerySchema } from '@winery-g
 import { expect } from 'vitest';
 import { WATKINS_GLEN, draftWinery, publishWinery } from '../wineries';
 import { ZONE, itemsOf, names, refused, shaped, type It } from './harness';
+import { needs } from './needs';
+import { wineryPhotos } from './winery-photos';
 
 export function wineries(it: It): void {
+  needs(it);
+  wineryPhotos(it);
+
   it('keeps what staff create as their own draft until they publish it', async ({ guest, staff, home }) => {
     const input = { name: ' New Cellars ', town: 'Watkins Glen', website: 'example.com' };
     const draft = await shaped(winerySchema, staff.api.wineries.create(input));
@@ -98,6 +103,13 @@ export function wineries(it: It): void {
     expect(await admin.wineries.publishMany({ importedDrafts: true })).toEqual({ published: 0 });
     expect(await admin.wineries.publishMany({ ids: [id, home] })).toEqual({ published: 1 });
     expect(names((await guest.wineries.list()).items)).toEqual(['Draft']);
+  });
+
+  it('leaves a hidden winery for an administrator to delete', async ({ admin, staff, home }) => {
+    await admin.wineries.changeStatus(home, 'hide');
+    await refused(staff.api.wineries.remove(home), 403);
+    await admin.wineries.remove(home);
+    await refused(admin.wineries.get(home), 404);
   });
 
   it('deletes a winery, and its place among its staff’s', async ({ guest, admin, staff, home }) => {

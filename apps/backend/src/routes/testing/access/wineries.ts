@@ -13,6 +13,10 @@ export const wineries = () => ({
   'POST /wineries/{wineryId}/unpublish': { may: KEEPERS },
   ...hiding('/wineries/{wineryId}'),
   'GET /managed-wineries': { may: ANY_STAFF },
+  'GET /managed-wineries/counts': { may: ANY_STAFF },
+  'POST /wineries/{wineryId}/confirm-hours': { may: KEEPERS },
+  'PUT /wineries/{wineryId}/photos/{photoId}': { may: KEEPERS, body: { first: true } },
+  'DELETE /wineries/{wineryId}/photos/{photoId}': { may: KEEPERS },
   'POST /managed-wineries/publish': { may: ADMINS, body: ({ wineryId }) => ({ ids: [wineryId] }) },
   ...Object.assign(
     {},

@@ -1,0 +1,1 @@
+export { HoursRedirect as default } from '@/components/console/attention/HoursRedirect';

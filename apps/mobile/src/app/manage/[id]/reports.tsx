@@ -1,0 +1,1 @@
+export { WineryReportsScreen as default } from '@/components/console/reports/ReportScreens';
