@@ -68,7 +68,7 @@ export const wineryRoutes: Routes = (route, services) => {
   route(
     'DELETE /wineries/{wineryId}',
     { summary: 'Delete a winery and all that it holds', access: 'wineryStaff' },
-    ({ params }) => deleteWinery(services, params.wineryId),
+    ({ caller, params }) => deleteWinery(services, params.wineryId, caller),
   );
 
   for (const [change, access, summary] of STATUS_ROUTES) {

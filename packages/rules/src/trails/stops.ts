@@ -1,4 +1,5 @@
 import { LIMITS, type Winery, type WineryStatus } from '@winery-guide/schemas';
+import { withLeftOut } from '../merge-edits';
 import { isAdmin, manages, type Caller } from '../roles';
 
 interface Stop {
@@ -39,14 +40,11 @@ export function keepUnseenStops<T extends { wineryId: string }>(
   edited: readonly T[],
   mustKeep: (stop: T) => boolean,
 ): T[] {
-  const merged = [...edited];
-  let previous = -1;
-  for (const stop of stored) {
-    const position = merged.findIndex(({ wineryId }) => wineryId === stop.wineryId);
-    if (position >= 0) previous = position;
-    else if (mustKeep(stop)) merged.splice(++previous, 0, stop);
-  }
-  return merged;
+  const idsOf = (stops: readonly T[]): string[] => stops.map(({ wineryId }) => wineryId);
+  const editedIds = idsOf(edited);
+  const staying = stored.filter((stop) => editedIds.includes(stop.wineryId) || mustKeep(stop));
+  const byId = new Map([...stored, ...edited].map((stop) => [stop.wineryId, stop]));
+  return withLeftOut(idsOf(staying), editedIds).map((id) => byId.get(id)!);
 }
 
 /** The stops to store after an edit, or why it is refused. */

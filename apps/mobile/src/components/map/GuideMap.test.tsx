@@ -21,7 +21,7 @@ const HIDDEN = { includeHiddenElements: true };
 
 const map = ({ theme = themes.light, ...props } = {}) => (
   <PaperProvider theme={theme}>
-    <GuideMap label="Trail map" markers={STOPS} line={STOPS} fit={STOPS} {...props} />
+    <GuideMap label="Trail map" markers={STOPS} lines={[STOPS]} fit={STOPS} {...props} />
   </PaperProvider>
 );
 async function draw(props) {
@@ -46,7 +46,7 @@ test('draws numbered pins on Google, joined in order', async () => {
 
 test('one stop has no line, and is shown with its surroundings', async () => {
   const one = STOPS.slice(0, 1);
-  await draw({ markers: one, line: one, fit: one });
+  await draw({ markers: one, lines: [one], fit: one });
   expect(screen.queryByTestId('google-line')).toBeNull();
   expect(googleMap.camera).toMatchObject({ center: { latitude: expect.closeTo(42.4) }, zoom: 12 });
 });

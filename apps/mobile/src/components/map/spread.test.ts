@@ -15,11 +15,14 @@ const apart = (a, b) =>
 
 test('stops with room stay exactly where they are', () => {
   const roomy = stops(5, 0.05);
-  expect(spreadStops(roomy, roomy, ZOOM)).toEqual({ markers: roomy, line: roomy, compact: false });
+  expect(spreadStops(roomy, [roomy], ZOOM)).toEqual({ markers: roomy, lines: [roomy], compact: false });
 });
 
 test('stops at one spot each show their number, and the line goes through them in order', () => {
-  const { markers, line } = spreadStops(stops(3, 0), stops(3, 0), ZOOM);
+  const {
+    markers,
+    lines: [line],
+  } = spreadStops(stops(3, 0), [stops(3, 0)], ZOOM);
   for (const [a, b] of [
     [0, 1],
     [1, 2],
@@ -38,7 +41,10 @@ test('a small crowd turns compact, and no stop strays far from its place', () =>
 
 test('a large crowd keeps its shape: the ends are numbered, and stops with no room are dots', () => {
   const crowd = stops(100, 0.001);
-  const { markers, line } = spreadStops(crowd, crowd, ZOOM);
+  const {
+    markers,
+    lines: [line],
+  } = spreadStops(crowd, [crowd], ZOOM);
   expect(markers).toMatchObject(crowd);
   expect(line).toEqual(crowd);
   expect(markers.filter(({ dot }) => !dot).map(({ id }) => id)).toEqual(['0', '17', '34', '51', '68', '99']);

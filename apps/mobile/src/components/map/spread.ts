@@ -1,6 +1,5 @@
-import type { Point } from '@winery-guide/schemas';
 import { toPixel, toPoint, type Pixel } from './projection';
-import type { MapMarker } from './types';
+import type { MapLine, MapMarker } from './types';
 
 /** The distance between the centres of stops that touch, at full size and at the size for a crowd. */
 export const STOP_PITCH = { full: 32, compact: 24 };
@@ -14,7 +13,7 @@ const ROUNDS = 40;
 
 export interface Arrangement {
   markers: readonly MapMarker[];
-  line: readonly Point[];
+  lines: readonly MapLine[];
   compact: boolean;
 }
 
@@ -53,10 +52,10 @@ function crowdedOut(stops: readonly MapMarker[], places: readonly Pixel[]): Set<
   return dots;
 }
 
-/** Moves stops that would cover each other just far enough to show every number. The line follows them. */
+/** Moves stops that would cover each other just far enough to show every number. The lines follow them. */
 export function spreadStops(
   markers: readonly MapMarker[],
-  line: readonly Point[],
+  lines: readonly MapLine[],
   zoom: number,
 ): Arrangement {
   const stops = markers.filter(({ kind, draggable }) => kind === 'stop' && !draggable);
@@ -69,7 +68,7 @@ export function spreadStops(
   const pins = compact ? nudgeApart(places, STOP_PITCH.compact) : roomy;
   if (pins.filter((pin, index) => shift(pin, index) > CROWDED_NUDGE).length > MOST_DISPLACED) {
     const dots = crowdedOut(stops, places);
-    return { compact, line, markers: markers.map((marker) => ({ ...marker, dot: dots.has(marker) })) };
+    return { compact, lines, markers: markers.map((marker) => ({ ...marker, dot: dots.has(marker) })) };
   }
   const drawnAt = new Map(
     stops.flatMap((stop, index) =>
@@ -77,13 +76,15 @@ export function spreadStops(
     ),
   );
 
-  const unvisited = new Set(drawnAt.keys());
+  const unvisited = [...drawnAt.keys()];
   return {
     compact,
     markers: markers.map((marker) => ({ ...marker, ...drawnAt.get(marker) })),
-    line: line.map((point) => {
-      const stop = [...unvisited].find(({ lat, lng }) => lat === point.lat && lng === point.lng);
-      return stop && unvisited.delete(stop) ? drawnAt.get(stop)! : point;
-    }),
+    lines: lines.map((line) =>
+      line.map((point) => {
+        const index = unvisited.findIndex(({ lat, lng }) => lat === point.lat && lng === point.lng);
+        return index < 0 ? point : drawnAt.get(unvisited.splice(index, 1)[0]!)!;
+      }),
+    ),
   };
 }

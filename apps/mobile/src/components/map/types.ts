@@ -23,6 +23,8 @@ export interface MapMarker extends Point {
   draggable?: boolean;
 }
 
+export type MapLine = readonly Point[];
+
 export interface GuideMapHandle {
   /** Without a zoom, the map keeps the one it has. */
   moveTo(point: Point, zoom?: number): void;
@@ -33,7 +35,8 @@ export interface GuideMapProps {
   /** The map's accessible name. */
   label: string;
   markers: readonly MapMarker[];
-  line?: readonly Point[];
+  /** A route is several lines where it has legs with no known drive. */
+  lines?: readonly MapLine[];
   /** The visitor's own position. */
   here?: Point;
   /** Drawn larger and on top. */

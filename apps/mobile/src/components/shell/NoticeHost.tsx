@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { layout } from '@/components/ui/Layout';
 import { Tap } from '@/components/ui/Tap';
+import { useAnnouncement } from '@/lib/device/announce';
 import type { NoticeAction } from '@/lib/notices';
 import { CARD_SHADOW, RADIUS, space, useColors } from '@/lib/theme';
 
@@ -17,6 +18,7 @@ function Notice({
 }: ToastConfigParams<{ action?: NoticeAction }>): ReactElement | null {
   const colors = useColors();
   const { action } = props;
+  useAnnouncement(isVisible ? text1 : undefined);
   if (!isVisible) return null;
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colors.inverseSurface }]}>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isStrayTap } from '@/lib/double-tap';
 import { READABLE_WIDTH, space, useColors } from '@/lib/theme';
 import { IconAction } from './Action';
 import { Body, layout } from './Layout';
@@ -35,7 +36,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           accessibilityRole="none"
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={(event) => isStrayTap('backdrop', event) || onClose()}
         />
         <View
           style={[

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
+import { useAnnouncement } from '@/lib/device/announce';
 import { reused } from '@/lib/reused-style';
 import { fonts, space, useColors } from '@/lib/theme';
 import { Glyph, type GlyphName } from './Glyph';
@@ -61,6 +62,7 @@ export const Tag = memo(function Tag({ children }: { children: string }): ReactE
 
 export function Problem({ children }: { children: string | undefined }): ReactElement | null {
   const { error } = useColors();
+  useAnnouncement(children);
   return children ? (
     <Text role="alert" style={[fonts.bodyMedium, { color: error }]}>
       {children}

@@ -27,7 +27,7 @@ export function Drawing({ engine, releaseCamera, ...props }: Props): ReactElemen
   const palette = mapPalette(useTheme().dark);
   const online = useOnline();
   const [zoom, setZoom] = useState(() => map.getZoom());
-  const { markers, line, compact } = useSpreadStops(props, zoom);
+  const { markers, lines, compact } = useSpreadStops(props, zoom);
 
   const report = useEffectEvent(() => {
     const [west, south, east, north] = map.getBounds().toArray().flat() as [number, number, number, number];
@@ -47,8 +47,8 @@ export function Drawing({ engine, releaseCamera, ...props }: Props): ReactElemen
   }, [map]);
 
   useEffect(() => {
-    map.setStyle(mapStyle(engine.sources, { markers, line, here }, palette, colors), { validate: false });
-  }, [engine, map, markers, line, here, palette, colors]);
+    map.setStyle(mapStyle(engine.sources, { markers, lines, here }, palette, colors), { validate: false });
+  }, [engine, map, markers, lines, here, palette, colors]);
 
   useEffect(() => {
     if (online) engine.mendTiles();

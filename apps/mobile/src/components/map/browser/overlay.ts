@@ -3,12 +3,12 @@ import type { GeoJSONSourceSpecification, StyleSpecification } from 'maplibre-gl
 import { typeface, type Colors } from '@/lib/theme';
 import { LINE_WIDTH, type MapPalette } from '../palette';
 import { unwrapped } from '../projection';
-import type { MapMarker } from '../types';
+import type { MapLine, MapMarker } from '../types';
 import { ROUND, groundLayers, nameLayers } from './basemap';
 
 interface Content {
   markers: readonly MapMarker[];
-  line: readonly Point[];
+  lines: readonly MapLine[];
   here?: Point;
 }
 
@@ -26,11 +26,11 @@ function points(places: readonly (Point & { caption?: string })[]): GeoJSONSourc
 /** The whole drawing but for the markers, which are buttons above it. */
 export function mapStyle(
   basemap: StyleSpecification['sources'],
-  { markers, line, here }: Content,
+  { markers, lines, here }: Content,
   palette: MapPalette,
   colors: Colors,
 ): StyleSpecification {
-  const coordinates = line.length > 1 ? [unwrapped(line).map(position)] : [];
+  const coordinates = lines.map((line) => unwrapped(line).map(position));
   const stroke = (id: string, color: string, width: number) =>
     ({
       id,

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, Polyline, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
@@ -31,7 +31,7 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
   const [size, setSize] = useState<Size>();
   const [ready, setReady] = useState(false);
   const [zoom, setZoom] = useState(CLOSEST_ZOOM);
-  const { markers, line, compact } = useSpreadStops(props, zoom);
+  const { markers, lines, compact } = useSpreadStops(props, zoom);
 
   const releaseCamera = useCamera(props, ready ? size : undefined, (to, animated) => {
     const camera = {
@@ -57,7 +57,7 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
     onViewChange?.({ bounds, zoom: shown });
   };
 
-  const path = line.map(toLatLng);
+  const paths = useMemo(() => lines.map((line) => line.map(toLatLng)), [lines]);
   return (
     <View style={[styles.frame, style]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <MapView
@@ -79,22 +79,22 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
         }}
         onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onSelect?.(null)}
       >
-        {path.length > 1 && (
-          <Polyline
-            coordinates={path}
-            strokeColor={colors.surface}
-            strokeWidth={LINE_WIDTH.casing}
-            zIndex={0}
-          />
-        )}
-        {path.length > 1 && (
-          <Polyline
-            coordinates={path}
-            strokeColor={colors.primary}
-            strokeWidth={LINE_WIDTH.core}
-            zIndex={1}
-          />
-        )}
+        {paths.map((path, index) => (
+          <Fragment key={index}>
+            <Polyline
+              coordinates={path}
+              strokeColor={colors.surface}
+              strokeWidth={LINE_WIDTH.casing}
+              zIndex={0}
+            />
+            <Polyline
+              coordinates={path}
+              strokeColor={colors.primary}
+              strokeWidth={LINE_WIDTH.core}
+              zIndex={1}
+            />
+          </Fragment>
+        ))}
         {here && (
           <PhoneMarker at={here} look={palette.here} accessibilityLabel="Your position" tappable={false}>
             <View style={[styles.here, { backgroundColor: palette.here, borderColor: colors.surface }]} />

@@ -43,7 +43,7 @@ export default function TrailEditor({ trail }: { trail?: Trail }): ReactElement 
         map={{
           label: 'Map of the trail',
           markers,
-          line: stops.filter(isVisible),
+          lines: [stops.filter(isVisible)],
           fit: stops,
           selectedId,
           onSelect: setSelectedId,
