@@ -5,6 +5,7 @@ export * from './drives';
 export * from './filters';
 export * from './fold';
 export * from './keeping';
+export * from './merge-edits';
 export * from './money';
 export * from './needs';
 export * from './open-counts';
