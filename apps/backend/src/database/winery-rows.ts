@@ -19,6 +19,7 @@ export type NewWinery = PlacedProfile & { [S in Section]?: SectionFields<S>[] } 
   id?: string;
   status: WineryRow['status'];
   importKey?: string | null;
+  hoursConfirmedAt?: string | null;
 };
 
 export function profileColumns(
@@ -77,7 +78,7 @@ export async function insertWineries(
           records.push(newRecordRow(id, section, fields, position)),
         );
       }
-      const { status, importKey = null } = winery;
+      const { status, importKey = null, hoursConfirmedAt = null } = winery;
       return {
         ...profileColumns(winery),
         id,
@@ -85,7 +86,7 @@ export async function insertWineries(
         hidden: 0,
         importKey,
         updatedAt: stamp(),
-        hoursConfirmedAt: null,
+        hoursConfirmedAt,
       };
     });
     await db.insertInto('wineries').values(rows).execute();

@@ -1,4 +1,4 @@
-import { localDate } from '@winery-guide/rules';
+import { DAY_MS, localDate } from '@winery-guide/rules';
 import {
   SECTIONS,
   sectionSchemas,
@@ -25,6 +25,8 @@ function newWinery(winery: SampleWinery, index: number): NewWinery {
     approximate: false,
     timezone: SAMPLE_ZONE,
     status: 'published',
+    // A few are left for the administrator's list of what needs attention.
+    hoursConfirmedAt: index % 10 === 9 ? null : new Date(Date.now() - index * DAY_MS).toISOString(),
   };
 }
 

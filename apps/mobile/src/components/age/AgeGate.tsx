@@ -10,12 +10,14 @@ import { Blank } from '@/components/ui/Blank';
 import { Body, layout } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
 import { VineyardDrawing } from '@/components/winery/VineyardDrawing';
+import { useGuide } from '@/hooks/guide';
 import { space, useColors } from '@/lib/theme';
 import { useNow, useReader } from '@/stores/clock';
 import { ask } from '@/stores/question';
 import { useSettings } from '@/stores/settings';
 
 function BirthDateQuestion(): ReactElement {
+  const { name } = useGuide();
   const reader = useReader();
   const today = localDate(reader.timezone, useNow());
   const [parts, setParts] = useState<DateParts>({ month: '', day: '', year: '' });
@@ -41,7 +43,7 @@ function BirthDateQuestion(): ReactElement {
       </View>
       <View style={layout.tight}>
         <Text role="heading" variant="displaySmall">
-          Winery Guide
+          {name}
         </Text>
         <Muted variant="bodyLarge">
           Find tasting rooms near you, see which are open, and plan a day on a wine trail.
@@ -63,6 +65,7 @@ function BirthDateQuestion(): ReactElement {
 }
 
 export function AgeGate(): ReactElement {
+  const { name } = useGuide();
   const underage = useSettings((settings) => settings.age === 'underage');
   return (
     <SafeAreaView role="main" style={[layout.fill, { backgroundColor: useColors().background }]}>
@@ -71,7 +74,7 @@ export function AgeGate(): ReactElement {
           <Blank
             icon="hand-back-left-outline"
             title={`You must be ${LIMITS.minimumAge} or older`}
-            message={`Winery Guide is about wine and the places that serve it, so it is only for people aged ${LIMITS.minimumAge} and over.`}
+            message={`${name} is about wine and the places that serve it, so it is only for people aged ${LIMITS.minimumAge} and over.`}
           />
         ) : (
           <BirthDateQuestion />
