@@ -10,7 +10,7 @@ const wineries = Object.entries({
   keitz: { name: 'Keitz', town: 'Saint Helena', postalCode: '94574-1234' },
   initials: { name: 'M&M Vineyards', town: 'Lodi' },
   mill: { name: 'Marl Mill Vineyards', town: 'Lodi' },
-  lodi: { name: 'Lodi Cellars', town: 'Ovid' },
+  lodi: { name: 'Lodi Cellars', town: 'Großau' },
   three: { name: 'Three Redstarts Winery', town: 'Mt. Airy' },
 }).map(([id, winery]) => ({ id, postalCode: '', tags: [], wineNames: [], wineTypes: [], ...winery }));
 const ranked = (query, search = new WinerySearch(wineries)) =>
@@ -40,6 +40,7 @@ test.each([
   ['cellars', ['ross', 'lodi']],
   ['St Helena', ['elk', 'keitz']],
   ['Saint Helena', ['elk', 'keitz']],
+  ['gross', ['lodi']],
   ['mount airy', ['three']],
   ['3 redstarts', ['three']],
   ['Watkins Glen, NY', ['owl']],

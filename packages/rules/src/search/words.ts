@@ -20,10 +20,14 @@ const SHORT_FORMS = (
 const SHORTENED = new Map(SHORT_FORMS);
 const OTHER_FORM = new Map([...SHORT_FORMS, ...SHORT_FORMS.map(([long, short]) => [short, long] as const)]);
 
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
 const ZIP_PLUS_FOUR = /\b(\d{5})-\d{1,4}\b/;
 
 export function wordsOf(text: string): string[] {
-  return foldText(text.replace(ZIP_PLUS_FOUR, '$1')).split(' ').filter(Boolean);
+  return foldText(text.replace(ZIP_PLUS_FOUR, '$1'))
+    .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .split(' ')
+    .filter(Boolean);
 }
 
 export function goesWithoutSaying(word: string): boolean {
