@@ -10,11 +10,13 @@ import { memberListRoutes } from './routes/member-lists';
 import { driveRoutes } from './routes/drives';
 import { reportRoutes } from './routes/reports';
 import { guideRoutes } from './routes/guide';
+import { inviteRoutes } from './routes/invites';
 import { peopleRoutes } from './routes/people';
 import { photoRoutes } from './routes/photos';
 import { pinRoutes } from './routes/pins';
 import { placeRoutes } from './routes/places';
 import { addReference } from './routes/reference';
+import { reminderRoutes } from './routes/reminders';
 import { routesOn, type Routes } from './routes/route';
 import { sectionRoutes } from './routes/sections';
 import { threadRoutes } from './routes/threads';
@@ -32,7 +34,7 @@ const ROUTES_BY_TAG: Record<string, Routes[]> = {
   Favourites: [favoriteRoutes],
   Messages: [threadRoutes],
   Photos: [photoRoutes],
-  People: [peopleRoutes],
+  People: [peopleRoutes, inviteRoutes, reminderRoutes],
   Hours: [hoursRoutes],
   'Member lists': [memberListRoutes],
   Drives: [driveRoutes],
@@ -50,7 +52,7 @@ export function createApp(services: Services): OpenAPIHono {
   addReference(app);
 
   // Not a wildcard route, which every API call would then have to be matched against too.
-  const web = webApp(services.settings);
+  const web = webApp(services);
   app.notFound((context) =>
     /^\/api(\/|$)/.test(context.req.path)
       ? jsonReply(context, { message: 'No such call. /api/docs lists them all.' }, 404)

@@ -1,6 +1,5 @@
-import { HOUR_MS } from '@winery-guide/rules';
 import { createApp } from './app';
-import { clearExpired } from './controllers/housekeeping';
+import { startChores } from './controllers/housekeeping';
 import { listen } from './listen';
 import type { Services } from './services';
 import { checkTransport } from './settings';
@@ -20,12 +19,9 @@ export async function startServer(services: Services): Promise<RunningServer> {
     const { url, drain } = await listen(services.settings, createApp(services).fetch);
     services.publicUrl = services.settings.PUBLIC_URL ?? url;
 
-    const tidy = (): void => services.inBackground(() => clearExpired(services));
-    const tidying = setInterval(tidy, HOUR_MS);
-    tidy();
-
+    const stopChores = startChores(services);
     const stop = async (): Promise<void> => {
-      clearInterval(tidying);
+      stopChores();
       await drain();
       await services.close();
     };

@@ -14,6 +14,14 @@ await generateSW({
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+  // The server writes the guide's name into the page, and a hash of that name in place of this mark.
+  manifestTransforms: [
+    (entries) => ({
+      manifest: entries.map((entry) =>
+        entry.url === 'index.html' ? { ...entry, revision: `${entry.revision}-GUIDE_NAME_HASH` } : entry,
+      ),
+    }),
+  ],
   swDest: `${EXPORTED}/sw.js`,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//, /^\/\.well-known\//],
@@ -26,7 +34,7 @@ await generateSW({
 const files = await readdir(EXPORTED, { recursive: true });
 await Promise.all(
   files
-    .filter((file) => /\.(html|m?js|css|ttf)$/.test(file))
+    .filter((file) => /\.(m?js|css|ttf)$/.test(file) && file !== 'sw.js')
     .map(async (file) => {
       const path = `${EXPORTED}/${file}`;
       const bytes = await readFile(path);

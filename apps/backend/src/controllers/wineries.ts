@@ -6,7 +6,6 @@ import {
   STALE_EDIT,
   versionUnderEdit,
   wineryVersion,
-  type Caller,
 } from '@winery-guide/rules';
 import type { UserProfile, Winery } from '@winery-guide/schemas';
 import { stamp, write } from '../database/write';
@@ -78,11 +77,11 @@ export async function updateWinery(
   return saved ?? updateWinery(services, caller, id, fields);
 }
 
-async function checkDecidesFate(db: Database, caller: Caller, id: string): Promise<void> {
+async function checkDecidesFate(db: Database, caller: UserProfile, id: string): Promise<void> {
   if (!decidesFateOf(caller, statusOf(await wineryRow(db, id)))) throw notAllowed(HIDDEN_WINERY);
 }
 
-export function deleteWinery(services: Services, id: string, caller?: Caller): Promise<void> {
+export function deleteWinery(services: Services, id: string, caller: UserProfile): Promise<void> {
   return write(services, async ({ db, touch }) => {
     await checkDecidesFate(db, caller, id);
     await db.deleteFrom('wineries').where('id', '=', id).execute();

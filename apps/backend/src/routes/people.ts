@@ -9,15 +9,10 @@ import {
   removeStaff,
 } from '../controllers/people';
 import { invalid } from '../refusal';
-import { inviteRoutes } from './invites';
-import { reminderRoutes } from './reminders';
 import type { Routes } from './route';
 
 export const peopleRoutes: Routes = (route, services) => {
   const members = pageOf(memberSchema);
-
-  inviteRoutes(route, services);
-  reminderRoutes(route, services);
 
   route(
     'GET /wineries/{wineryId}/staff',

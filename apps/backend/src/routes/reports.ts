@@ -12,7 +12,7 @@ import { clientAddress, RateLimit } from '../middleware/rate-limit';
 import type { Routes } from './route';
 
 /** Enough for a tour group that finds the door locked. */
-export const REPORTS_A_MINUTE = 20;
+const REPORTS_A_MINUTE = 20;
 
 export const reportRoutes: Routes = (route, services) => {
   const limit = new RateLimit(REPORTS_A_MINUTE, MINUTE_MS, 'Too many reports. Try again in a minute.');
