@@ -1,12 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AgeGate } from '@/components/age/AgeGate';
 import { layout } from '@/components/ui/Layout';
 import { api } from '@/stores/api';
 import { page } from '@/lib/device/page';
-import { hideSplash } from '@/lib/device/splash';
 import { loadFonts } from '@/lib/fonts';
 import { queryClient } from '@/lib/query-client';
 import { loadDeviceState, watchDevice } from '@/hooks/start-up';
@@ -29,8 +28,8 @@ export function AppRoot(): ReactElement | null {
     return watchDevice();
   }, []);
 
-  useLayoutEffect(() => {
-    if (ready) hideSplash();
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
   }, [ready]);
 
   if (!ready) return null;

@@ -1,12 +1,11 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
-import { hideSplash } from '@/lib/device/splash';
 import { Themed } from './Themed';
 
 export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
-  useEffect(hideSplash, []);
+  useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <Themed>
       <Blank icon="glass-fragile" title="Something went wrong" message={error.message}>

@@ -1,5 +1,0 @@
-import { SplashScreen } from 'expo-router';
-
-export function hideSplash(): void {
-  void SplashScreen.hideAsync();
-}
