@@ -1,8 +1,11 @@
 import { WATKINS_GLEN } from '@winery-guide/client/testing';
 
 const initial = () => ({
-  /** A point, 'denied', or 'silent' for a phone that never gets a fix. */
-  position: WATKINS_GLEN as typeof WATKINS_GLEN | 'denied' | 'silent',
+  /** A point, 'denied', 'off' for location switched off, or 'silent' for a phone that never gets a fix. */
+  position: WATKINS_GLEN as typeof WATKINS_GLEN | 'denied' | 'off' | 'silent',
+  accuracyMetres: 10,
+  /** The system's dialogs about location that the person has been shown. */
+  prompts: [] as ('permission' | 'turn on location')[],
   locale: 'en-US',
   timeZone: 'America/New_York',
   connected: true,

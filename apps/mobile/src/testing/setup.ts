@@ -44,22 +44,7 @@ jest.mock('expo-localization', () => {
   };
 });
 
-jest.mock('expo-location', () => {
-  const { device } = require('./device');
-  return {
-    Accuracy: { Balanced: 3 },
-    requestForegroundPermissionsAsync: async () => ({
-      status: device.position === 'denied' ? 'denied' : 'granted',
-    }),
-    getLastKnownPositionAsync: async () => null,
-    getCurrentPositionAsync: () =>
-      new Promise((resolve) => {
-        const { position } = device;
-        if (position !== 'silent') resolve({ coords: { latitude: position.lat, longitude: position.lng } });
-      }),
-  };
-});
-
+jest.mock('expo-location', () => require('./location').locationModule);
 jest.mock('expo-calendar', () => require('./calendar').calendarModule);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => require('./photo-library').fileSystemModule);
