@@ -103,7 +103,7 @@ test('a long list follows the keyboard, keeps its place behind other screens, an
   await importLongList(guide);
   await page.clock.setFixedTime(SATURDAY('14:00'));
   await visit(page, '/', { at: north(-1) });
-  await expect(text(page, '699 of 700 wineries open now')).toBeVisible();
+  await expect(text(page, '699 open now · 1 closed')).toBeVisible();
   const row = (number: number) => link(page, new RegExp(`^Winery ${number} `));
   await row(0).focus();
   for (let number = 1; number <= 30; number++) {
@@ -131,12 +131,13 @@ test('a long list follows the keyboard, keeps its place behind other screens, an
 test('a long list that loads behind a shared link draws only its first rows', async ({ page, guide }) => {
   await importLongList(guide);
   const { id } = (await guide.admin.api.wineries.list()).items[0];
+  await page.clock.setFixedTime(SATURDAY('14:00'));
   await visit(page, `/wineries/${id}`, { at: north(-1) });
   await button(page, 'Back').click();
-  await expect(text(page, /of 700 wineries/)).toBeVisible();
+  await expect(text(page, '699 open now')).toBeVisible();
   // Now that the place is known, the list loads at once.
   await page.goto(`/wineries/${id}`);
-  await expect(page.getByText(/of 700 wineries/)).toBeAttached();
+  await expect(page.getByText('699 open now')).toBeAttached();
   expect(await page.locator('[role=link]').count()).toBeLessThan(20);
   await button(page, 'Back').click();
   await expect(link(page, /^Winery 4 /)).toBeInViewport();
@@ -154,7 +155,7 @@ test('the filters cover wineries beyond the first page, and only a rounded posit
   );
   await page.clock.setFixedTime(SATURDAY('20:00'));
   await visit(page, '/', { at: { lat: 42.38449, lng: -76.87 } });
-  await expect(text(page, '1 of 700 wineries open now')).toBeVisible();
+  await expect(text(page, '1 open now · 699 closed')).toBeVisible();
   await expect(page.getByRole('link').first()).toContainText('Winery 5');
   expect(new Set(sent)).toEqual(new Set(['42.38']));
 
@@ -165,7 +166,7 @@ test('the filters cover wineries beyond the first page, and only a rounded posit
   await button(page, 'Another date').click();
   await inspect(page, 'open-at-calendar');
   await button(page, 'Show what is open then').click();
-  await expect(text(page, '699 of 700 wineries open then')).toBeVisible();
+  await expect(text(page, '699 open then · 1 closed')).toBeVisible();
   await expect(page.getByRole('link').first()).toContainText('Open then · Closes at 5 PM');
   await inspect(page, 'explore');
 });
@@ -195,39 +196,6 @@ test('acceptance 10, offline list: reopened with no network it shows the list, w
   await context.setOffline(false);
   await expect(link(page, 'New Cellars')).toBeVisible();
   await expect(text(page, /^Offline/)).toHaveCount(0);
-});
-
-test('a return visit draws its rows ahead of the router, labelled for now and where they then stay', async ({
-  page,
-  guide,
-}) => {
-  await publishWinery(guide.admin.api, { name: 'Glen Cellars', rooms: [room('10:00', '17:00')] });
-  await page.clock.setFixedTime(SATURDAY('14:00'));
-  await visit(page);
-  await expect(link(page, 'Glen Cellars')).toContainText('Open now');
-  await readyForOffline(page);
-
-  await page.addInitScript(() =>
-    new MutationObserver(() => {
-      const row = document.querySelector('[inert] [role=link]');
-      if (row)
-        Object.assign(window, { early: { words: row.textContent, top: row.getBoundingClientRect().y } });
-    }).observe(document, { childList: true, subtree: true }),
-  );
-  const drawnAhead = () => page.evaluate(() => window['early']);
-  await page.clock.setFixedTime(SATURDAY('18:00'));
-  await page.reload();
-  await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
-  expect(await drawnAhead()).toEqual({
-    words: expect.stringContaining('Opens at 10 AM tomorrow'),
-    top: (await link(page, 'Glen Cellars').boundingBox()).y,
-  });
-  await expect(page.locator('[inert]')).toHaveCount(0);
-
-  await page.evaluate(() => localStorage.removeItem('settings'));
-  await page.reload();
-  await expect(text(page, 'Your date of birth')).toBeVisible();
-  expect(await drawnAhead()).toBeUndefined();
 });
 
 test('on a network that hangs, the list shows at once and the banner follows', async ({ page, guide }) => {

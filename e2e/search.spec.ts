@@ -30,7 +30,8 @@ test('search finds near and far wineries through typos, and goes on offline', as
   await visit(page);
   await expect(rows).toHaveCount(2);
   await page.getByRole('tab', { name: 'Search' }).click();
-  await expect(button(page, 'hidden gem')).toBeVisible();
+  await expect(button(page, 'local favourite')).toBeVisible();
+  await expect(button(page, 'hidden gem')).toBeHidden();
   await inspect(page, 'search-start');
   await button(page, 'local favourite').click();
   await expect(rows).toHaveText([/Birch/]);

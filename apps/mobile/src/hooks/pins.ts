@@ -1,27 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
-import type { WineryHours } from '@winery-guide/rules';
-import type { PinSet } from '@winery-guide/schemas';
-import { useMemo } from 'react';
-import type { Loadable } from '@/lib/loadable';
+import { unpackPins } from '@winery-guide/rules';
+import type { WinerySummary } from '@winery-guide/schemas';
+import { statusOf, type Loadable } from '@/lib/loadable';
 import { api } from '@/stores/api';
-import { storedQuery } from '@/lib/stored-query';
-import { useStoredNearby } from './nearby';
+import { learn, nextStamp, useKnowledge } from '@/stores/known-wineries';
+import { useHeardAt, useKnownWineries } from './wineries';
 
-export type WineryPin = Omit<PinSet['items'][number], 'schedule'> & WineryHours;
+async function loadPins(): Promise<null> {
+  const stamp = nextStamp();
+  learn(stamp, { wineries: unpackPins(await api().wineries.pins()), covers: 'guide' });
+  return null;
+}
 
-const pinsQuery = storedQuery(['pins'], () => api().wineries.pins());
-
-/** Every published winery. Until those have been loaded once, the nearby list on the device stands in. */
-export function usePins(): Loadable<readonly WineryPin[]> {
-  const { data, error, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery(pinsQuery);
-  const nearby = useStoredNearby();
-  const pins = useMemo(
-    () => data?.items.map(({ schedule, ...pin }) => ({ ...pin, rooms: data.schedules[schedule] ?? [] })),
-    [data],
-  );
-  const status = { error, errorUpdatedAt, refetch };
-  // An empty nearby list says nothing about the rest of the guide.
-  return pins || !nearby.data?.items.length
-    ? { ...status, data: pins, dataUpdatedAt }
-    : { ...status, data: nearby.data.items, dataUpdatedAt: nearby.dataUpdatedAt };
+/** Every published winery. Until those have been loaded once, the ones on the device stand in. */
+export function usePins(): Loadable<readonly WinerySummary[]> {
+  const query = useQuery({ queryKey: ['pins'], queryFn: loadPins });
+  const wineries = useKnownWineries();
+  const whole = useKnowledge(({ surveys }) => surveys.find(({ area }) => !area));
+  const heardAt = useHeardAt(wineries);
+  const data = whole || wineries.length > 0 ? wineries : undefined;
+  return { ...statusOf(query), data, dataUpdatedAt: whole?.at ?? heardAt };
 }

@@ -1,15 +1,18 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { coarsePoint, passesFilters, type WineryFilters } from '@winery-guide/rules';
-import type { Page, Point, WineryListing, WinerySummary } from '@winery-guide/schemas';
-import { useMemo } from 'react';
-import { candidatesOf, hasWords, matching, sourceOf } from '@/lib/search-matches';
+import type { WineryQuery, WinerySummary } from '@winery-guide/schemas';
+import { useEffect, useMemo } from 'react';
+import { byDistance } from '@/lib/by-distance';
+import { hasWords, readyIndex, searchWineries } from '@/lib/search-matches';
 import { api } from '@/stores/api';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connectivity';
+import { learn, nextStamp } from '@/stores/known-wineries';
 import { useOrigin } from '@/stores/place';
 import { useDebounced } from './debounced';
 import { useFavourites } from './favourites';
-import { useNearby, useStoredNearby } from './nearby';
+import { useNearby } from './nearby';
+import { summariesOf, useHeardAt, useKnownWineries, useRenewed } from './wineries';
 
 const NEAREST_SHOWN = 10;
 
@@ -24,24 +27,16 @@ export interface SearchOutcome {
   cutShort: boolean;
   /** Why the server's matches are missing. */
   error: Error | null;
-  /** When the wineries on the device were loaded; 0 if there are none. */
+  /** When the stalest of them, or else the nearby list, was loaded; 0 if neither was. */
   storedAt: number;
 }
 
-function useServerMatches(
-  q: string,
-  filters: WineryFilters,
-  origin: Point | null,
-  enabled: boolean,
-): UseQueryResult<Page<WineryListing>> {
-  const query = { ...filters, ...(origin && coarsePoint(origin)), q: q || undefined };
-  return useQuery({
-    queryKey: ['search', query],
-    queryFn: () => api().wineries.list(query),
-    enabled,
-    // The last answer is searched like the rest until the next arrives, so rows don't blink while typing.
-    placeholderData: keepPreviousData,
-  });
+/** The server's matches join the wineries on the device, where they are then found like the rest. */
+async function loadMatches(query: WineryQuery): Promise<{ cutShort: boolean }> {
+  const stamp = nextStamp();
+  const { items, nextCursor } = await api().wineries.list(query);
+  learn(stamp, { wineries: summariesOf(items) });
+  return { cutShort: nextCursor !== undefined };
 }
 
 export function isSearch(text: string, filters: SearchFilters): boolean {
@@ -53,8 +48,8 @@ export function useSearch(text: string, filters: SearchFilters): SearchOutcome {
   const now = useNow();
   const online = useOnline();
   const origin = useOrigin();
-  const inRange = useNearby(origin);
-  const nearby = useStoredNearby();
+  const known = useKnownWineries();
+  const nearby = useNearby(origin);
   const favourites = useFavourites();
 
   const q = hasWords(text) ? text.trim() : '';
@@ -62,42 +57,37 @@ export function useSearch(text: string, filters: SearchFilters): SearchOutcome {
   const { favourites: onlyFavourites, ...serverFilters } = filters;
   // The device has every favourite, and with a place it has all that filters alone would find.
   const asksServer =
-    online && !onlyFavourites && isSearch(q, filters) && (q !== '' || !inRange.data?.complete);
-  const server = useServerMatches(paused, serverFilters, origin, asksServer && q === paused);
+    online && !onlyFavourites && isSearch(q, filters) && (q !== '' || !nearby.data?.complete);
+  const query = { ...serverFilters, ...(origin && coarsePoint(origin)), q: paused || undefined };
+  const server = useQuery({
+    queryKey: ['search', query],
+    queryFn: () => loadMatches(query),
+    enabled: asksServer && q === paused,
+  });
 
-  const near = useMemo(() => sourceOf(nearby.data?.items), [nearby.data?.items]);
-  const kept = useMemo(() => sourceOf(favourites.data), [favourites.data]);
-  const farther = asksServer || !online ? server.data : undefined;
-  const far = useMemo(() => sourceOf(farther?.items), [farther]);
-  const candidates = useMemo(() => {
-    const loaded = [
-      { source: near, at: nearby.dataUpdatedAt },
-      { source: kept, at: favourites.dataUpdatedAt },
-      { source: far, at: server.dataUpdatedAt },
-    ];
-    // Where lists disagree about a winery's hours, the newest is right.
-    return candidatesOf(
-      loaded.sort((a, b) => a.at - b.at).map(({ source }) => source),
-      origin,
-    );
-  }, [near, kept, far, origin, nearby.dataUpdatedAt, favourites.dataUpdatedAt, server.dataUpdatedAt]);
-
+  const candidates = useMemo(() => byDistance(known, origin), [known, origin]);
+  // Ahead of the first keystroke.
+  useEffect(() => readyIndex(candidates), [candidates]);
   const wineries = useMemo(() => {
-    if (!isSearch(q, filters)) return origin ? matching(candidates.slice(0, NEAREST_SHOWN), '') : [];
-    const favouriteIds = new Set(kept.wineries.map(({ id }) => id));
-    return matching(candidates, q).filter(
+    const inRange = nearby.data?.wineries ?? [];
+    if (!isSearch(q, filters)) return inRange.slice(0, NEAREST_SHOWN);
+    const favouriteIds = new Set(favourites.data?.map(({ id }) => id));
+    // As on the server, filters alone look no farther than the list does.
+    return (q === '' && origin && !filters.favourites ? inRange : searchWineries(candidates, q)).filter(
       (winery) => (!filters.favourites || favouriteIds.has(winery.id)) && passesFilters(winery, filters, now),
     );
-  }, [candidates, kept, q, filters, now, origin]);
+  }, [candidates, nearby.data, favourites.data, q, filters, now, origin]);
 
   const waiting = asksServer
-    ? q !== paused || server.isPending || server.isPlaceholderData
+    ? q !== paused || server.isPending
     : Boolean(onlyFavourites) && !favourites.data && !favourites.error;
+  // A match that the server did not send may be one that has closed or gone since it was stored.
+  useRenewed(wineries, asksServer && !waiting);
   return {
     wineries,
     waiting,
-    cutShort: !waiting && farther?.nextCursor !== undefined,
+    cutShort: asksServer && !waiting && Boolean(server.data?.cutShort),
     error: asksServer ? server.error : null,
-    storedAt: nearby.dataUpdatedAt || favourites.dataUpdatedAt,
+    storedAt: useHeardAt(wineries) || nearby.dataUpdatedAt,
   };
 }

@@ -1,22 +1,29 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { runClock, stopClock } from '@/stores/clock';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
+import { useHolidays } from '@/stores/holidays';
+import { restoreWineries, useTurns } from '@/stores/known-wineries';
 import { usePlace } from '@/stores/place';
 import { usePlans } from '@/stores/plans';
 import { resumeSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { api } from '@/stores/api';
 import { queryClient } from '@/lib/query-client';
+import { carryCacheOver } from './carried-cache';
+import { followHolidays } from './holidays';
 
 const PROBE_EVERY_MS = 5000;
 
 export async function loadDeviceState(): Promise<void> {
-  await Promise.all([
-    resumeSession(),
-    ...[useSettings, usePlace, usePlans].map((store) => store.persist.rehydrate()),
+  const [restored] = await Promise.all([
+    restoreWineries(),
+    ...[useSettings, usePlace, usePlans, useHolidays, useTurns].map((store) => store.persist.rehydrate()),
   ]);
+  // An unreadable cache must not keep the person from their session.
+  if (!restored) await carryCacheOver().catch(() => undefined);
+  await resumeSession();
 }
 
 function watchConnectivity(): () => void {
@@ -54,13 +61,18 @@ function watchConnectivity(): () => void {
 export function watchDevice(): () => void {
   runClock();
   const stopConnectivity = watchConnectivity();
+  const stopHolidays = followHolidays();
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') runClock();
+    if (state !== 'active') return;
+    runClock();
+    // Another tab may have stored newer facts, which this one would otherwise write over.
+    if (Platform.OS === 'web') void restoreWineries();
   });
   return () => {
     stopClock();
     stopConnectivity();
+    stopHolidays();
     appState?.remove();
   };
 }

@@ -1,65 +1,114 @@
 import { useQuery } from '@tanstack/react-query';
-import { ApiError } from '@winery-guide/client';
-import { summarize, visibleTrails } from '@winery-guide/rules';
-import type { TrailListing, WinerySummary } from '@winery-guide/schemas';
+import { hasStatus } from '@winery-guide/client';
+import { visibleTrails } from '@winery-guide/rules';
+import type { TrailListing } from '@winery-guide/schemas';
 import { useMemo } from 'react';
-import type { Loadable } from '@/lib/loadable';
+import {
+  bare,
+  newestTrail,
+  overlaid,
+  relisted,
+  stopIds,
+  withWineries,
+  type BareTrail,
+  type ShownTrail,
+  type StoredTrails,
+} from '@/lib/bare-trails';
+import { GONE, statusOf, type Loadable } from '@/lib/loadable';
+import type { StoredKey } from '@/lib/stored-pages';
+import { amend, keep, restore, storedQuery, useStoredCopy } from '@/lib/stored-query';
 import { api } from '@/stores/api';
-import { storedQuery, useStoredCopy } from '@/lib/stored-query';
-import { useStoredNearby } from './nearby';
-import { keepWinery } from './wineries';
+import { learn, nextStamp } from '@/stores/known-wineries';
+import { askAfterDropped, loadWineries, useWineriesById } from './wineries';
+import { splitDetail, wineryPageKey } from './winery-page';
 
-export type ListedStop = TrailListing['stops'][number];
+export type { ListedStop, ShownTrail } from '@/lib/bare-trails';
+
+const TRAILS_KEY: StoredKey = ['trails'];
+const trailKey = (id: string): StoredKey => ['trail', id];
 
 // An administrator is also sent drafts and hidden stops; these screens show what visitors see.
-const trailsQuery = storedQuery(['trails'], async () => visibleTrails((await api().trails.list()).items));
+async function loadTrails(): Promise<StoredTrails> {
+  const stamp = nextStamp();
+  const listed: TrailListing[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api().trails.list({ cursor });
+    listed.push(...visibleTrails(page.items));
+    cursor = page.nextCursor;
+  } while (cursor);
+  learn(stamp, { wineries: listed.flatMap(({ stops }) => stops.map(({ winery }) => winery)) });
+  const before = (await restore<StoredTrails>(TRAILS_KEY))?.trails;
+  askAfterDropped(stopIds(before), stopIds(listed));
+  return { turn: stamp.turn, trails: listed.map(bare) };
+}
 
-async function loadTrail(id: string): Promise<TrailListing> {
-  const [trail] = visibleTrails([await api().trails.get(id)]);
-  if (!trail) throw new ApiError(404, { message: 'Not published' });
+const trailsQuery = storedQuery(TRAILS_KEY, loadTrails);
+
+async function storedTrail(id: string): Promise<BareTrail | undefined> {
+  const [own, list] = await Promise.all([trailKey(id), TRAILS_KEY].map(restore<StoredTrails>));
+  return newestTrail(id, own, list) ?? undefined;
+}
+
+async function loadTrail(id: string): Promise<StoredTrails> {
+  const before = await storedTrail(id);
+  const stamp = nextStamp();
+  const [trail] = await api()
+    .trails.get(id)
+    .then(
+      (whole) => visibleTrails([whole]),
+      (error) => (hasStatus(error, 404) ? [] : Promise.reject(error)),
+    );
+  const stops = trail?.stops ?? [];
+  const details = stops.filter(({ abridged }) => !abridged).map(({ winery }) => splitDetail(winery));
+  learn(stamp, { wineries: details.map(({ summary }) => summary) });
   // Each stop's winery screen is stored now, while there is signal.
-  for (const { winery } of trail.stops) void keepWinery(winery);
-  return {
-    ...trail,
-    stops: trail.stops.map((stop) => ({ ...stop, winery: summarize(stop.winery, Date.now()) })),
-  };
+  keep(details.map(({ summary, page }) => [wineryPageKey(summary.id), page]));
+  await loadWineries(stops.filter(({ abridged }) => abridged).map(({ wineryId }) => wineryId));
+
+  const own = { turn: stamp.turn, trails: trail ? [overlaid(before, bare(trail))] : [] };
+  askAfterDropped(stopIds(before && [before]), stopIds(own.trails));
+  await amend<StoredTrails>(TRAILS_KEY, (list) => relisted(list, id, own));
+  if (!trail) throw GONE;
+  return own;
 }
 
-/** The nearby list, where it is newer: a closure seen at breakfast must hold on last night's trail. */
-function useNewerWineries(updatedAt: number): WinerySummary[] | undefined {
-  const nearby = useStoredNearby();
-  return nearby.dataUpdatedAt > updatedAt ? nearby.data?.items : undefined;
+/** The winery ids of a trail as the device has it, without asking the server. */
+export async function storedTrailOrder(id: string): Promise<string[] | undefined> {
+  const trail = await storedTrail(id);
+  return trail && stopIds([trail]);
 }
 
-function refreshed(trails: TrailListing[], newer: WinerySummary[] = []): TrailListing[] {
-  const byId = new Map(newer.map((winery) => [winery.id, winery]));
-  return trails.map((trail) => ({
-    ...trail,
-    stops: trail.stops.map((stop) => ({ ...stop, winery: byId.get(stop.wineryId) ?? stop.winery })),
-  }));
+/** Trails with the device's copy of each stop that is still in the guide. One that it has only in part is left out. */
+function useJoined(trails: readonly BareTrail[] | undefined): ShownTrail[] | undefined {
+  const wineries = useWineriesById(stopIds(trails), { ask: false }).data;
+  return useMemo(() => {
+    if (!trails || !wineries) return undefined;
+    const unloaded = new Set(wineries.unloaded);
+    const whole = trails.filter(({ stops }) => !stops.some(({ wineryId }) => unloaded.has(wineryId)));
+    if (whole.length === 0 && trails.length > 0) return undefined;
+    return whole.map((trail) => withWineries(trail, wineries.found)).filter(({ stops }) => stops.length > 0);
+  }, [trails, wineries]);
 }
 
-export function useTrails(): Loadable<TrailListing[]> {
-  const { data: stored, error, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery(trailsQuery);
-  const newer = useNewerWineries(dataUpdatedAt);
-  const data = useMemo(() => stored && refreshed(stored, newer), [stored, newer]);
-  return { data, error, dataUpdatedAt, errorUpdatedAt, refetch };
+export function useTrails(): Loadable<ShownTrail[]> {
+  const query = useQuery(trailsQuery);
+  return { ...statusOf(query), data: useJoined(query.data?.trails), dataUpdatedAt: query.dataUpdatedAt };
 }
 
-/** A trail from its own request or, where that is newer or all there is, from the stored list. */
-export function useTrail(id: string): Loadable<TrailListing> {
-  const {
-    data: own,
-    error,
-    dataUpdatedAt: ownAt,
-    errorUpdatedAt,
-    refetch,
-  } = useQuery(storedQuery(['trail', id], () => loadTrail(id)));
+/** With no id, nothing is asked and there is no data. */
+export function useTrail(id = ''): Loadable<ShownTrail> {
+  const own = useQuery({ ...storedQuery(trailKey(id), () => loadTrail(id)), enabled: id !== '' });
   const list = useStoredCopy(trailsQuery);
-  const listed = list.dataUpdatedAt > ownAt ? list.data?.find((trail) => trail.id === id) : undefined;
-  const trail = listed ?? own;
-  const dataUpdatedAt = listed ? list.dataUpdatedAt : ownAt;
-  const newer = useNewerWineries(dataUpdatedAt);
-  const data = useMemo(() => trail && refreshed([trail], newer)[0], [trail, newer]);
-  return { data, error, dataUpdatedAt, errorUpdatedAt, refetch };
+  const trails = useMemo(() => {
+    const trail = newestTrail(id, own.data, list.data);
+    return trail === null ? [] : trail && [trail];
+  }, [id, own.data, list.data]);
+  const joined = useJoined(trails);
+  return {
+    ...statusOf(own),
+    data: joined?.[0],
+    error: joined?.length === 0 ? GONE : own.error,
+    dataUpdatedAt: Math.max(own.dataUpdatedAt, list.dataUpdatedAt),
+  };
 }

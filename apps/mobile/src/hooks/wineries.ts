@@ -1,73 +1,112 @@
 import { useQuery } from '@tanstack/react-query';
-import { asVisitorsSeeIt, type WineryContent } from '@winery-guide/rules';
-import type { WineryDetail, WinerySummary } from '@winery-guide/schemas';
-import { ApiError } from '@winery-guide/client';
+import { MINUTE_MS } from '@winery-guide/rules';
+import { LIMITS, type WineryListing, type WineryQuery, type WinerySummary } from '@winery-guide/schemas';
 import { useMemo } from 'react';
-import type { Loadable } from '@/lib/loadable';
+import { useShallow } from 'zustand/shallow';
+import type { Answer } from '@/lib/knowledge';
+import { statusOf, type Loadable } from '@/lib/loadable';
 import { api } from '@/stores/api';
-import { keep, storedQuery } from '@/lib/stored-query';
 import { useNow } from '@/stores/clock';
-import { useStoredNearby } from './nearby';
+import { learn, nextStamp, useKnowledge } from '@/stores/known-wineries';
+import { storeMissingPages } from './winery-page';
 
-const wineryKey = (id: string): string[] => ['winery', id];
+const IDS_A_REQUEST = LIMITS.stopsPerTrail;
+const LATELY_MS = 5 * MINUTE_MS;
 
-// Staff are also sent drafts and hidden records, which must not stay on the device after they sign out.
-async function loadAsVisitor(id: string): Promise<WineryDetail> {
-  const winery = await api().wineries.get(id);
-  if (winery.status !== 'published') throw new ApiError(404, { message: 'Not published' });
-  return asVisitorsSeeIt(winery, Date.now());
+/** The phone works out distance and opening itself, so the server's are never shown stale. */
+export function summariesOf(listings: readonly WineryListing[]): WinerySummary[] {
+  return listings.map(({ distanceKm, opening, ...summary }) => summary);
 }
 
-export function keepWinery(winery: WineryDetail): Promise<void> {
-  return keep(wineryKey(winery.id), winery);
+/** Takes in each page of a list as it comes. Only the last can tell which wineries the list lacks. */
+export async function loadList(
+  query: WineryQuery,
+  whole: Omit<Answer, 'wineries'>,
+  signal?: AbortSignal,
+): Promise<null> {
+  const stamp = nextStamp();
+  let cursor: string | undefined;
+  do {
+    const page = await api().wineries.list({ ...query, limit: LIMITS.largestPage, cursor });
+    cursor = page.nextCursor;
+    learn(stamp, { wineries: summariesOf(page.items), ...(!cursor && whole) });
+  } while (cursor && !signal?.aborted);
+  return null;
 }
 
-const NOTHING_MORE = {
-  description: '',
-  updatedAt: '',
-  photoIds: [],
-  wines: [],
-  clubs: [],
-  events: [],
-  food: [],
-  activities: [],
-  offers: [],
-};
-
-function overlay(detail: WineryDetail | undefined, row: WinerySummary): WineryContent {
-  return { ...NOTHING_MORE, ...detail, ...row };
+export async function loadWineries(ids: readonly string[]): Promise<null> {
+  for (let start = 0; start < ids.length; start += IDS_A_REQUEST) {
+    const asked = ids.slice(start, start + IDS_A_REQUEST);
+    await loadList({ ids: asked.join() }, { asked });
+  }
+  return null;
 }
 
-export interface ShownWinery extends WineryContent {
-  /** Only what the nearby list knows: place, hours and fees. */
-  partial: boolean;
+/** A winery that has left a trail or the favourites may have left the guide too, which the server can tell. */
+export function askAfterDropped(before: readonly string[], now: readonly string[]): void {
+  const { sightings } = useKnowledge.getState();
+  const still = new Set(now);
+  const dropped = [...new Set(before)].filter((id) => !still.has(id) && sightings.get(id)?.winery);
+  // The next list of its area settles it otherwise.
+  loadWineries(dropped).catch(() => undefined);
 }
 
-/**
- * A winery as visitors see it at this minute. Where the nearby list is all there is, or is newer than
- * the stored winery, its hours are used, so that the two screens never disagree.
- */
-export function useWinery(id: string): Loadable<ShownWinery> {
-  const {
-    data: detail,
-    error,
-    dataUpdatedAt,
-    errorUpdatedAt,
-    refetch,
-  } = useQuery(storedQuery(wineryKey(id), () => loadAsVisitor(id)));
-  const nearby = useStoredNearby();
+/** Every winery on the device, without asking the server. */
+export function useKnownWineries(): readonly WinerySummary[] {
+  return useKnowledge(({ wineries }) => wineries);
+}
+
+/** When the stalest of these was last heard of; 0 for none. */
+export function useHeardAt(wineries: readonly { id: string }[]): number {
+  const sightings = useKnowledge((knowledge) => knowledge.sightings);
+  return useMemo(() => {
+    const oldest = wineries.reduce((at, { id }) => Math.min(at, sightings.get(id)?.at ?? at), Infinity);
+    return oldest < Infinity ? oldest : 0;
+  }, [wineries, sightings]);
+}
+
+/** Asks the server about those at the top of a list that it has not spoken of lately. */
+export function useRenewed(wineries: readonly WinerySummary[], enabled: boolean): void {
   const now = useNow();
-  const row =
-    nearby.dataUpdatedAt > dataUpdatedAt ? nearby.data?.items.find((item) => item.id === id) : undefined;
-  const data = useMemo(() => {
-    const winery = row ? overlay(detail, row) : detail;
-    return winery && { ...asVisitorsSeeIt(winery, now), partial: !detail };
-  }, [detail, row, now]);
-  return {
-    data,
-    error,
-    dataUpdatedAt: detail ? dataUpdatedAt : nearby.dataUpdatedAt,
-    errorUpdatedAt,
-    refetch,
-  };
+  const sightings = useKnowledge((knowledge) => knowledge.sightings);
+  const stale = wineries
+    .slice(0, enabled ? IDS_A_REQUEST : 0)
+    .filter(({ id }) => Math.abs(now - (sightings.get(id)?.at ?? 0)) > LATELY_MS)
+    .map(({ id }) => id);
+  useQuery({ queryKey: ['renewed', stale], queryFn: () => loadWineries(stale), enabled: stale.length > 0 });
+}
+
+export interface WineriesById {
+  /** In the order asked. */
+  found: ReadonlyMap<string, WinerySummary>;
+  /** Hidden, deleted, or never in the guide. */
+  gone: string[];
+  /** The device has yet to hear of these. */
+  unloaded: string[];
+}
+
+/** The device's copy of some wineries. With `ask` they are kept fresh, and their screens are stored too. */
+export function useWineriesById(ids: readonly string[], { ask = true } = {}): Loadable<WineriesById> {
+  const idsKey = JSON.stringify(ids);
+  const copies = useKnowledge(useShallow(({ sightings }) => ids.map((id) => sightings.get(id)?.winery)));
+  const { wineries, byId } = useMemo(() => {
+    const asked: string[] = JSON.parse(idsKey);
+    const wineries = copies.flatMap((winery) => winery ?? []);
+    const found = new Map(wineries.map((winery) => [winery.id, winery]));
+    const gone = asked.filter((_, index) => copies[index] === null);
+    const unloaded = asked.filter((_, index) => copies[index] === undefined);
+    return { wineries, byId: { found, gone, unloaded } };
+  }, [idsKey, copies]);
+
+  const query = useQuery({
+    queryKey: ['wineries', [...ids].sort()],
+    async queryFn() {
+      await loadWineries(ids);
+      void storeMissingPages(ids);
+      return null;
+    },
+    enabled: ask && ids.length > 0,
+  });
+  const awaited = ask && byId.unloaded.length > 0 && !query.isFetched;
+  return { ...statusOf(query), data: awaited ? undefined : byId, dataUpdatedAt: useHeardAt(wineries) };
 }

@@ -11,8 +11,11 @@ export const queryClient = new QueryClient({
     queries: {
       // The connectivity store decides what offline means, and cached data must load without a network.
       networkMode: 'always',
-      retry: false,
-      staleTime: MINUTE_MS / 2,
+      // A refused token has ended the session by now, and what is public can be read as a guest.
+      retry: (failures, error) => failures === 0 && hasStatus(error, 401),
+      retryDelay: 0,
+      // A clock that was set back must not keep an answer fresh.
+      staleTime: ({ state }) => (state.dataUpdatedAt > Date.now() ? -Infinity : MINUTE_MS / 2),
       // Hours can change while a screen is open, and a failed read should mend by itself.
       refetchInterval: ({ state }) =>
         state.error && !hasStatus(state.error, 403, 404) ? MINUTE_MS / 4 : 5 * MINUTE_MS,

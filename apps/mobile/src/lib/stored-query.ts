@@ -1,54 +1,46 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { hasStatus } from '@winery-guide/client';
 import { useEffect } from 'react';
-import { cacheShelf } from './device/cache-shelf';
 import { queryClient } from './query-client';
-
-export type StoredKey = readonly string[];
-
-interface Stored<T> {
-  savedAt: number;
-  data: T;
-}
-
-// The last slash keeps one key from being the start of another.
-const shelfKey = (key: StoredKey): string => `v1/${key.map(encodeURIComponent).join('/')}/`;
-
-// The cache is a convenience: a full or unreadable one must not fail a read that the server can answer.
-const ignore = (): undefined => undefined;
-
-const reading = new Map<string, Promise<Stored<unknown> | undefined>>();
-
-function readOnce(name: string): Promise<Stored<unknown> | undefined> {
-  const read = reading.get(name) ?? cacheShelf.read<Stored<unknown>>(name).catch(ignore);
-  reading.set(name, read);
-  return read.finally(() => reading.delete(name));
-}
+import { readPage, removePages, writePages, type StoredKey } from './stored-pages';
 
 /** Puts the device's copy into a query that has no data yet. However new, the server is still asked. */
-export async function restore(key: StoredKey): Promise<void> {
-  if (queryClient.getQueryData(key) !== undefined) return;
-  const stored = await readOnce(shelfKey(key));
+export async function restore<T>(key: StoredKey): Promise<T | undefined> {
+  const stored = queryClient.getQueryData(key) === undefined ? await readPage(key) : undefined;
   if (stored && queryClient.getQueryData(key) === undefined) {
     queryClient.setQueryData(key, stored.data, { updatedAt: stored.savedAt });
     void queryClient.invalidateQueries({ queryKey: key, exact: true, refetchType: 'none' });
   }
+  return queryClient.getQueryData<T>(key);
 }
 
-function save(key: StoredKey, data: unknown): Promise<void> {
-  return cacheShelf.write(shelfKey(key), { savedAt: Date.now(), data }).catch(ignore);
+type Entries = readonly (readonly [StoredKey, unknown])[];
+
+function save(entries: Entries): void {
+  void writePages(entries.map(([key, data]) => [key, { savedAt: Date.now(), data }]));
 }
 
-/** Puts data that arrived another way into a query, and onto the device. */
-export function keep(key: StoredKey, data: unknown): Promise<void> {
-  queryClient.setQueryData(key, data);
-  return save(key, data);
+/** Puts data that arrived another way into its queries, and onto the device. */
+export function keep(entries: Entries): void {
+  for (const [key, data] of entries) queryClient.setQueryData(key, data);
+  save(entries);
+}
+
+/** Corrects the device's copy, if it has one, without making it any fresher. */
+export async function amend<T>(key: StoredKey, change: (data: T) => T): Promise<void> {
+  await restore(key);
+  const { data: before, dataUpdatedAt: savedAt = 0 } = queryClient.getQueryState<T>(key) ?? {};
+  if (before === undefined) return;
+  const data = replaceEqualDeep(before, change(before));
+  if (data === before) return;
+  queryClient.setQueryData(key, data, { updatedAt: savedAt });
+  void writePages([[key, { savedAt, data }]]);
 }
 
 /** Drops every query whose key starts with this one, from memory and from the device. */
-export async function forget(key: StoredKey): Promise<void> {
+export function forget(key: StoredKey): Promise<void> {
   queryClient.removeQueries({ queryKey: key });
-  await cacheShelf.removeAll(shelfKey(key)).catch(ignore);
+  return removePages(key);
 }
 
 /** Options for a query that shows the device's copy at once, then asks the server and keeps its answer. */
@@ -63,10 +55,10 @@ export function storedQuery<T>(
       try {
         const data = await load(signal);
         // An answer that outlives its query, as after signing out, is not kept.
-        if (!signal.aborted) void save(queryKey, data);
+        if (!signal.aborted) save([[queryKey, data]]);
         return data;
       } catch (error) {
-        if (hasStatus(error, 403, 404)) await cacheShelf.removeAll(shelfKey(queryKey)).catch(ignore);
+        if (hasStatus(error, 403, 404)) await removePages(queryKey);
         throw error;
       }
     },

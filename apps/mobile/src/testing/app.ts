@@ -2,9 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/query-client';
+import { inTurn } from '@/lib/stored-pages';
+import { useChoices } from '@/stores/choices';
 import { useConnectivity } from '@/stores/connectivity';
 import { useDrafts } from '@/stores/drafts';
 import { useFavouriteStore } from '@/stores/favourites';
+import { useHolidays } from '@/stores/holidays';
+import { useKnowledge, useTurns } from '@/stores/known-wineries';
 import { usePlace } from '@/stores/place';
 import { usePlans } from '@/stores/plans';
 import { useQuestion } from '@/stores/question';
@@ -14,14 +18,18 @@ import { device } from './device';
 import { guide } from './stand-in';
 
 const STORES = [
+  useChoices,
   useConnectivity,
   useDrafts,
   useFavouriteStore,
+  useHolidays,
+  useKnowledge,
   usePlace,
   usePlans,
   useQuestion,
   useSession,
   useSettings,
+  useTurns,
 ];
 
 /** Lets time pass, and whatever was waiting on it finish. */
@@ -33,7 +41,8 @@ async function quit() {
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of STORES) store.setState(store.getInitialState(), true);
   queryClient.clear();
-  await AsyncStorage.clear();
+  // Emptying the stores sets off writes, which a phone that ends the app would not.
+  await inTurn(() => AsyncStorage.clear());
   await AsyncStorage.multiSet(stored);
 }
 

@@ -3,12 +3,12 @@ import { WATKINS_GLEN, everyDay, publishWinery } from '@winery-guide/client/test
 import { AppState, RefreshControl } from 'react-native';
 import { launch, pass, press, setNetwork, type } from '@/testing/app';
 import { device } from '@/testing/device';
+import { listedNames } from '@/testing/long-list';
 import { guide, signInAdmin } from '@/testing/stand-in';
 
 const NAPA = { lat: 38.3, lng: -122.29 };
 const open = (from, to, more = {}) => [{ name: 'Tasting room', hours: everyDay(from, to), ...more }];
 const north = (km) => ({ lat: WATKINS_GLEN.lat + km / 111.195, lng: WATKINS_GLEN.lng });
-const names = () => screen.queryAllByText(/ Cellars$/).map((name) => name.props.children);
 const row = (name) => screen.getByRole('link', { name: new RegExp(name) });
 
 async function publish(...plans) {
@@ -58,7 +58,7 @@ test('rows are nearest first from the exact position, in the region’s unit', a
   );
   Object.assign(device, { position: north(0.5), locale: 'en-CA' });
   await launch();
-  expect(names()).toEqual(['Near Cellars', 'Rounded Cellars']);
+  expect(listedNames()).toEqual(['Near Cellars', 'Rounded Cellars']);
   expect(row('Near')).toHaveTextContent(/0\.2 km.*Watkins Glen.*12\.50 tasting.*hidden gem/);
   expect(row('Rounded')).toHaveTextContent(/Hours not listed/);
 });
@@ -70,12 +70,12 @@ test('"Open now" and "Open at…" filter the list, and a chosen time is never ca
   );
   await launch();
   await press('Open now', 'checkbox');
-  expect(names()).toEqual(['Day Cellars']);
+  expect(listedNames()).toEqual(['Day Cellars']);
 
   await press('Open at…');
   await press('6 PM', 'radio');
   await press('Show what is open then');
-  expect(names()).toEqual(['Night Cellars']);
+  expect(listedNames()).toEqual(['Night Cellars']);
   expect(row('Night')).toHaveTextContent(/Open then · Closes at 11 PM/);
 });
 
@@ -92,15 +92,15 @@ test.each(['denied', 'silent'])(
     expect(screen.getByText('Place not found')).toBeOnTheScreen();
     type('Town or postal code', '14891');
     await press('Find wineries');
-    expect(names()).toEqual(['Glen Cellars']);
+    expect(listedNames()).toEqual(['Glen Cellars']);
 
     device.position = NAPA;
     await launch();
-    expect(names()).toEqual(['Glen Cellars']);
+    expect(listedNames()).toEqual(['Glen Cellars']);
     await press(/Near Watkins Glen, NY/);
     await press('Use my location');
     await press(/^Try Watkins Glen/);
-    expect(names()).toEqual(['Glen Cellars']);
+    expect(listedNames()).toEqual(['Glen Cellars']);
   },
 );
 
@@ -111,7 +111,7 @@ test('a pull refreshes the list', async () => {
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await pass();
   await pass();
-  expect(names()).toEqual(['Old Cellars', 'New Cellars']);
+  expect(listedNames()).toEqual(['Old Cellars', 'New Cellars']);
 });
 
 describe('offline', () => {
@@ -137,7 +137,7 @@ describe('offline', () => {
     await launch();
     Object.assign(guide.switches, switches);
     await launch();
-    expect(names()).toEqual(['Day Cellars']);
+    expect(listedNames()).toEqual(['Day Cellars']);
     await pass(10_000);
     expect(screen.getByText(/^Offline, last updated/)).toBeOnTheScreen();
 
@@ -152,7 +152,7 @@ describe('offline', () => {
     await setNetwork(false);
     device.position = north(25);
     await launch();
-    expect(names()).toEqual(['North Cellars', 'South Cellars']);
+    expect(listedNames()).toEqual(['North Cellars', 'South Cellars']);
 
     device.position = NAPA;
     await launch();

@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/ui/Action';
-import { Blank, Waiting } from '@/components/ui/Blank';
+import { Waiting } from '@/components/ui/Blank';
+import { Body, layout } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { Heading, Muted } from '@/components/ui/Words';
 import { useFollowedDevice } from '@/hooks/followed-device';
 import { useNearby } from '@/hooks/nearby';
 import { space } from '@/lib/theme';
 import { followDevice, usePlace } from '@/stores/place';
+import { ChoiceChips } from './ChoiceChips';
 import { NearbyList } from './NearbyList';
 import { NothingNearby } from './NothingNearby';
-import { OpenFilter, type OpenChoice } from './OpenFilter';
 import { PlaceBar } from './PlaceBar';
 import { PlaceForm } from './PlaceForm';
 
@@ -22,38 +24,34 @@ function NoPlaceYet(): ReactElement {
   if (!waiting && !asked) setAsked(true);
   if (!asked) return <Waiting label="Finding where you are" />;
   return (
-    <Blank
-      icon="map-marker-radius-outline"
-      title="Where shall we look?"
-      message="We don’t have your location. Enter a place to see the tasting rooms around it."
-    >
+    <Body>
+      <View style={layout.tight}>
+        <Heading>Where shall we look?</Heading>
+        <Muted variant="bodyLarge">
+          We don’t have your location. Enter a place to see the tasting rooms around it.
+        </Muted>
+      </View>
       <PlaceForm />
-    </Blank>
+    </Body>
   );
 }
 
 export function ExploreScreen(): ReactElement {
   useFollowedDevice();
-  return <ExploreView frame={Screen} />;
-}
-
-/** Needs no router to be drawn, unless its frame does. */
-export function ExploreView({ frame: Frame }: { frame: typeof Screen }): ReactElement {
   const origin = usePlace((place) => place.origin);
   const query = useNearby(origin);
-  const [choice, setChoice] = useState<OpenChoice>('any');
   const [changingPlace, setChangingPlace] = useState(false);
 
   const changePlace = (): void => setChangingPlace(true);
   const stopChangingPlace = (): void => setChangingPlace(false);
-  const refresh = (): Promise<unknown> => {
+  const refresh = (): unknown => {
     followDevice();
     return query.refetch();
   };
 
   return (
     // A browser has no pull to refresh.
-    <Frame
+    <Screen
       tab
       title="Explore"
       actions={
@@ -62,23 +60,16 @@ export function ExploreView({ frame: Frame }: { frame: typeof Screen }): ReactEl
     >
       {origin ? (
         <>
-          <View style={styles.controls}>
+          <View style={styles.place}>
             <PlaceBar origin={origin} onChange={changePlace} />
-            <OpenFilter choice={choice} timezone={query.data?.wineries[0]?.timezone} onChange={setChoice} />
           </View>
+          <ChoiceChips wineries={query.data?.wineries} />
           <Loaded query={query} noun="list">
             {(nearby) =>
               nearby.wineries.length === 0 ? (
                 <NothingNearby origin={origin} onChangePlace={changePlace} />
               ) : (
-                <NearbyList
-                  key={origin.label}
-                  nearby={nearby}
-                  origin={origin}
-                  choice={choice}
-                  onShowAll={() => setChoice('any')}
-                  onRefresh={refresh}
-                />
+                <NearbyList key={origin.label} nearby={nearby} origin={origin} onRefresh={refresh} />
               )
             }
           </Loaded>
@@ -91,10 +82,10 @@ export function ExploreView({ frame: Frame }: { frame: typeof Screen }): ReactEl
           <PlaceForm onDone={stopChangingPlace} />
         </Sheet>
       )}
-    </Frame>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.lg, paddingBottom: space.xs, gap: space.xs },
+  place: { paddingHorizontal: space.lg },
 });

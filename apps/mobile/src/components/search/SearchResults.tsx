@@ -1,3 +1,4 @@
+import { commonestTags, hasTag } from '@winery-guide/rules';
 import { SUGGESTED_TAGS, type WinerySummary } from '@winery-guide/schemas';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +9,16 @@ import { LongList } from '@/components/ui/LongList';
 import { Fact, Heading, Muted } from '@/components/ui/Words';
 import { WineryRow } from '@/components/winery/WineryRow';
 import { isSearch, type SearchFilters, type SearchOutcome } from '@/hooks/search';
+import { useKnownWineries } from '@/hooks/wineries';
+import { useAnnouncement } from '@/lib/device/announce';
 import { failureText } from '@/lib/notices';
 import { space } from '@/lib/theme';
 import { counted, dotted } from '@/lib/wording';
 import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';
 import { matchedWine } from '@/lib/search-matches';
+
+const MOST_TAGS = 4;
 
 const Result = memo(function Result({ winery, text }: { winery: WinerySummary; text: string }): ReactElement {
   const wine = useMemo(() => matchedWine(winery, text), [winery, text]);
@@ -39,16 +44,32 @@ interface Props {
   onSearch(words: string): void;
 }
 
+/** Only tags that find something, with those for lesser-known and locally favoured wineries first. */
+function tagsToOffer(wineries: readonly WinerySummary[]): string[] {
+  const rank = (tag: string): number => (hasTag({ tags: SUGGESTED_TAGS }, tag) ? 0 : 1);
+  return commonestTags(wineries)
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, MOST_TAGS);
+}
+
 function Suggestions({ outcome, onSearch }: Props): ReactElement {
+  const known = useKnownWineries();
+  const tags = useMemo(() => tagsToOffer(known), [known]);
   return (
     <View style={[styles.note, layout.stack]}>
       <Heading>Find a new favourite</Heading>
-      <View style={layout.wrap}>
-        {SUGGESTED_TAGS.map((tag) => (
-          <Action key={tag} label={tag} icon="tag-outline" emphasis="tonal" onPress={() => onSearch(tag)} />
-        ))}
-      </View>
-      <Muted>{outcome.wineries.length > 0 ? 'Or start with the nearest' : 'Or type above'}</Muted>
+      {tags.length > 0 && (
+        <View style={layout.wrap}>
+          {tags.map((tag) => (
+            <Action key={tag} label={tag} icon="tag-outline" emphasis="tonal" onPress={() => onSearch(tag)} />
+          ))}
+        </View>
+      )}
+      <Muted>
+        {outcome.wineries.length > 0
+          ? 'Type above, or start with the nearest'
+          : 'Type above to search the guide'}
+      </Muted>
     </View>
   );
 }
@@ -73,6 +94,7 @@ export function SearchResults(props: Props): ReactElement {
   const note = shortfall(outcome, useOnline());
   const count = dotted(counted(wineries.length, 'winery', 'wineries'), waiting && 'looking farther…');
   const searching = isSearch(text, filters);
+  useAnnouncement(searching && !waiting ? count : undefined);
   return (
     <LongList
       items={wineries}

@@ -4,6 +4,7 @@ import { WinerySearch } from '@winery-guide/rules';
 import { api } from '@/stores/api';
 import { launch, pass, press, setNetwork, type } from '@/testing/app';
 import { device } from '@/testing/device';
+import { listedNames } from '@/testing/long-list';
 import { connect, guide, signInAdmin } from '@/testing/stand-in';
 
 const wine = (name) => ({ name, type: 'white', abv: 12 });
@@ -36,13 +37,11 @@ beforeEach(async () => {
   for (const plan of plans) ids.push((await publishWinery(admin.api, plan)).id);
 });
 
-/** The first letters of the wineries found, in order. A recycled row's place in the tree says nothing. */
-function found() {
-  const list = screen
-    .UNSAFE_queryAllByProps({ keyboardShouldPersistTaps: 'handled' })
-    .find(({ props }) => props.data);
-  return (list?.props.data ?? []).map(({ name }) => name[0]).join('');
-}
+/** The first letters of the wineries found. */
+const found = () =>
+  listedNames()
+    .map(([initial]) => initial)
+    .join('');
 
 async function search(words) {
   type('Search wineries', words);

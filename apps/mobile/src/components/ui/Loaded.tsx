@@ -18,7 +18,8 @@ interface Props<T> {
 export function Loaded<T>({ query, noun = 'page', children }: Props<T>): ReactElement {
   const { data, error, dataUpdatedAt, errorUpdatedAt } = query;
   const online = useOnline();
-  const failed = errorUpdatedAt > dataUpdatedAt;
+  // A new try clears the error, but not its time.
+  const failed = error !== null || errorUpdatedAt > dataUpdatedAt;
 
   // A refusal outranks the cache: what was hidden or deleted must not live on.
   if (hasStatus(error, 404)) {

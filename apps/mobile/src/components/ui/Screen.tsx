@@ -1,13 +1,16 @@
+import { UNNAMED_GUIDE } from '@winery-guide/schemas';
 import { router, useFocusEffect, useSegments } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGuide } from '@/hooks/guide';
 import { page } from '@/lib/device/page';
 import { goBack } from '@/lib/navigation';
 import { space, useColors } from '@/lib/theme';
 import { IconAction } from './Action';
 import { layout } from './Layout';
+import { Muted } from './Words';
 
 interface Props {
   title: string;
@@ -21,22 +24,10 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen(props: Props): ReactElement {
-  const { title } = props;
-  useFocusEffect(useCallback(() => page.setTitle(title), [title]));
-  return <ScreenFrame {...props} aboveTabBar={useSegments()[0] === '(tabs)'} />;
-}
-
-/** What a Screen draws, which needs no router. */
-export function ScreenFrame({
-  title,
-  tab,
-  bareHeader,
-  wide,
-  actions,
-  aboveTabBar,
-  children,
-}: Props & { aboveTabBar?: boolean }): ReactElement {
+export function Screen({ title, tab, bareHeader, wide, actions, children }: Props): ReactElement {
+  const { name } = useGuide();
+  useFocusEffect(useCallback(() => page.setTitle(title, name), [title, name]));
+  const aboveTabBar = useSegments()[0] === '(tabs)';
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const frame = {
@@ -52,6 +43,11 @@ export function ScreenFrame({
         <View style={[styles.header, !wide && layout.readable]}>
           {!tab && <IconAction icon="arrow-left" label="Back" onPress={goBack} />}
           <View style={[styles.title, tab && styles.tabTitle]}>
+            {tab && name !== UNNAMED_GUIDE.name && (
+              <Muted variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                {name}
+              </Muted>
+            )}
             {!bareHeader && (
               <Text
                 role="heading"

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { IconAction } from '@/components/ui/Action';
 import { useFavourites, useSetFavourite } from '@/hooks/favourites';
 import { useColors } from '@/lib/theme';
@@ -12,6 +12,21 @@ export function FavouriteButton({ wineryId }: { wineryId: string }): ReactElemen
   const signedIn = useUser() !== null;
   const saved = useFavourites().data?.some(({ id }) => id === wineryId) ?? false;
   const change = useSetFavourite(wineryId);
+  const { mutate } = change;
+
+  // A guest's tap is carried out if they come back signed in, and forgotten if they come back without.
+  const tappedAsGuest = useRef(false);
+  const inView = useIsFocused();
+  useEffect(() => {
+    if (!inView) return;
+    if (tappedAsGuest.current && signedIn) mutate(true);
+    tappedAsGuest.current = false;
+  }, [inView, signedIn, mutate]);
+  const signInFirst = (): void => {
+    tappedAsGuest.current = true;
+    router.push('/sign-in');
+  };
+
   // The heart answers at once, and turns back if the server refuses.
   const favourite = change.isPending ? change.variables : saved;
   return (
@@ -20,7 +35,7 @@ export function FavouriteButton({ wineryId }: { wineryId: string }): ReactElemen
       label={favourite ? 'Remove from favourites' : 'Add to favourites'}
       color={favourite ? primary : undefined}
       disabled={!online || change.isPending}
-      onPress={() => (signedIn ? change.mutate(!favourite) : router.push('/sign-in'))}
+      onPress={() => (signedIn ? mutate(!favourite) : signInFirst())}
     />
   );
 }

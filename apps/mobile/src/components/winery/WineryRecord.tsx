@@ -1,4 +1,3 @@
-import { ApiError } from '@winery-guide/client';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,10 +6,9 @@ import { Row, layout } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Name } from '@/components/ui/Words';
-import { useWinery, type ShownWinery } from '@/hooks/wineries';
+import { useWinery, type ShownWinery } from '@/hooks/winery-page';
+import { GONE } from '@/lib/loadable';
 import { OpeningLine } from './OpeningLine';
-
-const GONE = new ApiError(404, { message: 'Not found' });
 
 interface Props<T> {
   noun: string;

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { everyDay, publishWinery, registerVisitor } from '@winery-guide/client/testing';
 import { Linking, Share } from 'react-native';
+import { beginSession } from '@/stores/session';
 import { launch, pass, press, setNetwork, type } from '@/testing/app';
 import { connect, guide, signInAdmin } from '@/testing/stand-in';
 
@@ -51,15 +52,15 @@ test('acceptance 11, share: the share sheet opens with the name and a link', asy
   });
 });
 
-test('Call dials the number without its extension, and Website opens the site', async () => {
+test('Call prints the number and dials it without its extension, and Website opens the site', async () => {
   const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await launch(`/wineries/${await publish({ phone: '(607) 555-0100 ext. 4', website: 'example.com' })}`);
-  await press(/^Call/);
+  await press('Call (607) 555-0100 ext. 4');
   await press('Website');
-  expect(open.mock.calls).toEqual([['tel:6075550100'], ['https://example.com']]);
+  expect(open.mock.calls).toEqual([['tel:+16075550100'], ['https://example.com']]);
 });
 
-test('a guest sees no Message, and Favourite leads to sign-in and back', async () => {
+test('a guest sees no Message, and their heart is kept through signing in', async () => {
   const visitor = await registerVisitor(connect);
   await launch(`/wineries/${await publish()}`);
   expect(screen.queryByRole('button', { name: 'Message' })).toBeNull();
@@ -68,11 +69,32 @@ test('a guest sees no Message, and Favourite leads to sign-in and back', async (
   type('Password', visitor.password);
   await press('Sign in');
   expect(button('Message')).toBeOnTheScreen();
-
-  await press('Add to favourites');
   expect((await visitor.api.favorites.list()).items).toHaveLength(1);
+
   await press('Remove from favourites');
   expect((await visitor.api.favorites.list()).items).toEqual([]);
+});
+
+test('a guest who backs out of signing in is given no favourite later', async () => {
+  const visitor = await registerVisitor(connect);
+  await launch(`/wineries/${await publish()}`);
+  await press('Add to favourites');
+  await press('Back');
+  await act(() => beginSession(visitor));
+  await pass();
+  expect(button('Message')).toBeOnTheScreen();
+  expect((await visitor.api.favorites.list()).items).toEqual([]);
+});
+
+test('when the server has ended the session, a winery shows as it does to a guest', async () => {
+  const visitor = await registerVisitor(connect);
+  const id = await publish({ description: 'Poured by the lake.' });
+  await visitor.api.auth.logout();
+  await launch(`/wineries/${id}`, { as: visitor });
+  expect(screen.getByText('You have been signed out.')).toBeOnTheScreen();
+  expect(screen.getByText('Poured by the lake.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Message' })).toBeNull();
 });
 
 test('a 403 shows "Not allowed", and the heart turns back', async () => {

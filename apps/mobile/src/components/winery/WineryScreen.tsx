@@ -9,7 +9,7 @@ import { layout } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Fact, Muted, Tag } from '@/components/ui/Words';
-import { useWinery, type ShownWinery } from '@/hooks/wineries';
+import { useWinery, type ShownWinery } from '@/hooks/winery-page';
 import { openDirections, openOutside } from '@/lib/device/directions';
 import { shareLink } from '@/lib/device/share';
 import { space } from '@/lib/theme';
@@ -17,20 +17,16 @@ import { dotted } from '@/lib/wording';
 import { useReader } from '@/stores/clock';
 import { useOnline } from '@/stores/connectivity';
 import { useOrigin } from '@/stores/place';
+import { CallButton } from './CallButton';
 import { FavouriteButton } from './FavouriteButton';
 import { OpeningLine } from './OpeningLine';
 import { WineryPhotos } from './WineryPhotos';
 import { WinerySections } from './WinerySections';
 
-/** The digits to dial, without an extension or a second number written after them. */
-function dialable(phone: string): string {
-  return /\+?[\d(][\d\s().\-–]*/.exec(phone)?.[0].replace(/[^\d+]/g, '') ?? '';
-}
-
 function Introduction({ winery }: { winery: ShownWinery }): ReactElement {
   const reader = useReader();
   const origin = useOrigin();
-  const { name, address, town, phone, website, tags, description } = winery;
+  const { name, address, town, website, tags, description } = winery;
   const distance = origin && formatDistance(distanceKm(origin, winery), reader, winery.approximate);
   const place = dotted([address, town].filter(Boolean).join(', '), distance && `${distance} away`);
   return (
@@ -51,16 +47,7 @@ function Introduction({ winery }: { winery: ShownWinery }): ReactElement {
           style={styles.action}
           onPress={() => openDirections(winery)}
         />
-        {phone ? (
-          <Action
-            label="Call"
-            spokenAs={`Call ${phone}`}
-            icon="phone-outline"
-            emphasis="tonal"
-            style={styles.action}
-            onPress={() => openOutside(`tel:${dialable(phone)}`, `The number is ${phone}.`)}
-          />
-        ) : null}
+        <CallButton winery={winery} style={styles.action} />
         {website ? (
           <Action
             label="Website"

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { HoursStanding } from '@/components/report/HoursStanding';
 import { Glyph } from '@/components/ui/Glyph';
 import { Row, layout } from '@/components/ui/Layout';
 import { Fact, Heading, Muted } from '@/components/ui/Words';
@@ -53,6 +54,9 @@ export function WinerySections({ winery }: { winery: WineryContent }): ReactElem
           <RoomCard key={room.id} room={room} timezone={timezone} labelled={rooms.length > 1} />
         ))}
       </Section>
+      <View style={[styles.inset, styles.standing]}>
+        <HoursStanding winery={winery} />
+      </View>
       <Section title="Wines">
         {winery.wines.map((wine) => (
           <Row
@@ -121,5 +125,6 @@ export function WinerySections({ winery }: { winery: WineryContent }): ReactElem
 
 const styles = StyleSheet.create({
   section: { gap: space.md, marginBottom: space.xl },
+  standing: { marginTop: -space.lg, marginBottom: space.lg },
   inset: { paddingHorizontal: space.lg },
 });

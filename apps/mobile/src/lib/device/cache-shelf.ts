@@ -15,26 +15,44 @@ function split(text: string): string[] {
   return parts;
 }
 
-const partKey = (key: string, index: number): string => `${PREFIX}${key}#${index}`;
+const partKeys = (key: string, length: number): string[] =>
+  Array.from({ length }, (_, index) => `${PREFIX}${key}#${index}`);
+
+async function storedPartKeys(key: string): Promise<string[]> {
+  return partKeys(key, Number(await AsyncStorage.getItem(PREFIX + key)));
+}
+
+async function storageKeys(keyStart: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX + keyStart));
+}
 
 export const cacheShelf = {
   async read<T>(key: string): Promise<T | undefined> {
-    const length = Number(await AsyncStorage.getItem(PREFIX + key));
-    if (!length) return undefined;
-    const parts = await AsyncStorage.multiGet(Array.from({ length }, (_, index) => partKey(key, index)));
-    return JSON.parse(parts.map(([, part]) => part).join(''));
+    const keys = await storedPartKeys(key);
+    if (keys.length === 0) return undefined;
+    return JSON.parse((await AsyncStorage.multiGet(keys)).map(([, part]) => part).join(''));
   },
 
-  async write(key: string, value: unknown): Promise<void> {
-    const parts = split(JSON.stringify(value));
+  /** Gives the length of what was written. */
+  async write(key: string, value: unknown): Promise<number> {
+    const text = JSON.stringify(value);
+    const parts = split(text);
+    const leftOver = (await storedPartKeys(key)).slice(parts.length);
     await AsyncStorage.multiSet([
-      ...parts.map((part, index): [string, string] => [partKey(key, index), part]),
+      ...partKeys(key, parts.length).map((name, index): [string, string] => [name, parts[index]!]),
       [PREFIX + key, String(parts.length)],
     ]);
+    if (leftOver.length > 0) await AsyncStorage.multiRemove(leftOver);
+    return text.length;
+  },
+
+  async keys(keyStart: string): Promise<string[]> {
+    return (await storageKeys(keyStart)).flatMap((key) =>
+      key.includes('#') ? [] : key.slice(PREFIX.length),
+    );
   },
 
   async removeAll(keyStart: string): Promise<void> {
-    const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX + keyStart)));
+    await AsyncStorage.multiRemove(await storageKeys(keyStart));
   },
 };

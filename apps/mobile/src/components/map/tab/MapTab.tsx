@@ -1,10 +1,19 @@
-import { router, useFocusEffect } from 'expo-router';
+import type { WinerySummary } from '@winery-guide/schemas';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceChips } from '@/components/explore/ChoiceChips';
+import { WorthACall } from '@/components/explore/WorthACall';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
+import { Muted } from '@/components/ui/Words';
+import { useFollowedDevice } from '@/hooks/followed-device';
+import { useNarrowed } from '@/hooks/narrowed';
+import { useInRange } from '@/hooks/nearby';
 import { usePins } from '@/hooks/pins';
-import { followDevice } from '@/stores/place';
+import { space } from '@/lib/theme';
+import { useOrigin } from '@/stores/place';
 import { mapAvailable } from '../GuideMap';
 import { WineryMap } from './WineryMap';
 
@@ -20,13 +29,32 @@ function NoMap(): ReactElement {
   );
 }
 
+function NarrowedMap({ wineries }: { wineries: readonly WinerySummary[] }): ReactElement {
+  const { shown, groups } = useNarrowed(wineries);
+  const near = useInRange(useOrigin());
+  return (
+    <>
+      <ChoiceChips wineries={near.length > 0 ? near : wineries} />
+      <View style={styles.inset}>
+        <WorthACall groups={groups} />
+        {shown.length === 0 && (
+          <Muted role="status" style={styles.none}>
+            No pins match these filters.
+          </Muted>
+        )}
+      </View>
+      <WineryMap wineries={wineries} pins={shown} fallback={<NoMap />} />
+    </>
+  );
+}
+
 function LoadedMap(): ReactElement {
-  useFocusEffect(followDevice);
+  useFollowedDevice();
   return (
     <Loaded query={usePins()} noun="map">
       {(pins) =>
         pins.length > 0 ? (
-          <WineryMap pins={pins} fallback={<NoMap />} />
+          <NarrowedMap wineries={pins} />
         ) : (
           <Blank
             icon="map-marker-outline"
@@ -42,3 +70,8 @@ function LoadedMap(): ReactElement {
 export function MapTab(): ReactElement {
   return mapAvailable ? <LoadedMap /> : <NoMap />;
 }
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.lg },
+  none: { paddingBottom: space.sm },
+});

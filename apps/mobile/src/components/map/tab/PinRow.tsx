@@ -1,25 +1,31 @@
-import { describeDay, openingAt } from '@winery-guide/rules';
+import { describeDay, localDate, openingAt } from '@winery-guide/rules';
+import type { WinerySummary } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { nameDay } from '@/components/form/WhenPicker';
 import { Glyph } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
 import { Tap } from '@/components/ui/Tap';
 import { Fact, Name } from '@/components/ui/Words';
 import { OpeningLine } from '@/components/winery/OpeningLine';
-import type { WineryPin } from '@/hooks/pins';
+import { chosenInstant } from '@/hooks/narrowed';
+import { useChoices } from '@/stores/choices';
 import { useNow, useReader } from '@/stores/clock';
 
 interface Props {
-  winery: WineryPin;
+  winery: WinerySummary;
   onLeave?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pin's winery with today's hours, leading to its screen. */
+/** A pin's winery with its hours today, or on the chosen day, leading to its screen. */
 export function PinRow({ winery, onLeave, style }: Props): ReactElement {
   const now = useNow();
   const reader = useReader();
+  const chosen = chosenInstant(winery, useChoices().when);
+  const at = chosen ?? now;
+  const day = nameDay(localDate(winery.timezone, at), localDate(winery.timezone, now), reader);
   const open = (): void => {
     onLeave?.();
     router.push(`/wineries/${winery.id}`);
@@ -28,9 +34,9 @@ export function PinRow({ winery, onLeave, style }: Props): ReactElement {
     <Tap role="link" onPress={open} style={[layout.inline, style]}>
       <View style={styles.text}>
         <Name>{winery.name}</Name>
-        <OpeningLine winery={winery} />
-        {openingAt(winery, now).state !== 'unknown' && (
-          <Fact icon="calendar-today">{`Today: ${describeDay(winery, now, reader)}`}</Fact>
+        <OpeningLine winery={winery} at={chosen} />
+        {openingAt(winery, at).state !== 'unknown' && (
+          <Fact icon="calendar-today">{`${day}: ${describeDay(winery, at, reader)}`}</Fact>
         )}
         {winery.town !== '' && <Fact icon="map-marker-outline">{winery.town}</Fact>}
       </View>

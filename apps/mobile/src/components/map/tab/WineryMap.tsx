@@ -1,11 +1,12 @@
+import type { WinerySummary } from '@winery-guide/schemas';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, layout } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
-import type { WineryPin } from '@/hooks/pins';
+import { useAnnouncement } from '@/lib/device/announce';
 import { space } from '@/lib/theme';
+import { useChoices } from '@/stores/choices';
 import { useNow, useReader } from '@/stores/clock';
-import { useFollowedDevice } from '@/hooks/followed-device';
 import { useOrigin } from '@/stores/place';
 import { indexPins } from '../clusters';
 import { GuideMap } from '../GuideMap';
@@ -17,15 +18,18 @@ import { clusterMarker, wineryMarker } from './markers';
 import { PinRow } from './PinRow';
 
 interface Props {
-  pins: readonly WineryPin[];
+  /** The whole guide, which decides where the map opens. */
+  wineries: readonly WinerySummary[];
+  /** Those that the visitor's choices leave. */
+  pins: readonly WinerySummary[];
   fallback: ReactNode;
 }
 
-export function WineryMap({ pins, fallback }: Props): ReactElement {
+export function WineryMap({ wineries, pins, fallback }: Props): ReactElement {
   const now = useNow();
   const reader = useReader();
   const origin = useOrigin();
-  useFollowedDevice(origin !== null);
+  const { when } = useChoices();
   const floating = useFloating();
   const map = useRef<GuideMapHandle>(null);
   const [view, setView] = useState<MapViewport>();
@@ -35,22 +39,28 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
   const close = (): void => setChosenIds(new Set());
 
   // Another place moves the map. A refresh or a small move must not pull it from under a finger.
-  const [home, setHome] = useState(() => ({ origin, points: homeView(pins, origin) }));
-  if (isElsewhere(origin, home.origin)) setHome({ origin, points: homeView(pins, origin) });
+  const [home, setHome] = useState(() => ({ origin, points: homeView(wineries, origin) }));
+  if (isElsewhere(origin, home.origin)) {
+    setHome({ origin, points: homeView(wineries, origin) });
+    close();
+  }
 
   const index = useMemo(() => indexPins(pins), [pins]);
   const shown = useMemo(() => (view ? index.inView(view) : { pins: [], clusters: [] }), [index, view]);
   const markers = useMemo(
-    () => [...shown.clusters.map(clusterMarker), ...shown.pins.map((pin) => wineryMarker(pin, now, reader))],
-    [shown, now, reader],
+    () => [
+      ...shown.clusters.map(clusterMarker),
+      ...shown.pins.map((pin) => wineryMarker(pin, when, now, reader)),
+    ],
+    [shown, when, now, reader],
   );
 
   const select = (id: string | null): void => {
     const cluster = shown.clusters.find((candidate) => clusterMarker(candidate).id === id);
     const pressed = cluster ?? shown.pins.find((pin) => pin.id === id);
     const inside = cluster && index.open(cluster.clusterId);
-    const wineries = inside && 'pins' in inside ? inside.pins : shown.pins.filter((pin) => pin.id === id);
-    setChosenIds(new Set(wineries.map((winery) => winery.id)));
+    const there = inside && 'pins' in inside ? inside.pins : shown.pins.filter((pin) => pin.id === id);
+    setChosenIds(new Set(there.map((winery) => winery.id)));
     if (pressed)
       map.current?.moveTo(
         pressed,
@@ -59,6 +69,7 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
   };
 
   const card = chosen.length === 1 ? chosen[0] : undefined;
+  useAnnouncement(card && wineryMarker(card, when, now, reader).label);
   return (
     <View style={layout.fill}>
       <GuideMap
@@ -80,12 +91,12 @@ export function WineryMap({ pins, fallback }: Props): ReactElement {
             {
               icon: origin ? 'crosshairs-gps' : 'fit-to-screen-outline',
               label: origin ? `Show wineries near ${origin.label ?? 'you'}` : 'Show all wineries',
-              onPress: () => map.current?.fitTo(homeView(pins, origin)),
+              onPress: () => map.current?.fitTo(homeView(wineries, origin)),
             },
           ]}
         />
       )}
-      <View aria-live="polite" style={styles.foot}>
+      <View role="status" style={styles.foot}>
         {card && (
           <Card style={[styles.card, floating]}>
             <PinRow winery={card} style={styles.cardRow} />

@@ -1,11 +1,18 @@
 import { labelText, openingLabel, type Reader } from '@winery-guide/rules';
-import type { WineryPin } from '@/hooks/pins';
+import type { WinerySummary } from '@winery-guide/schemas';
+import { chosenInstant, tenseOf } from '@/hooks/narrowed';
+import type { OpenChoice } from '@/stores/choices';
 import type { Cluster } from '../clusters';
 import type { MapMarker } from '../types';
 
-export function wineryMarker(winery: WineryPin, now: number, reader: Reader): MapMarker {
+export function wineryMarker(
+  winery: WinerySummary,
+  when: OpenChoice,
+  now: number,
+  reader: Reader,
+): MapMarker {
   const { id, lat, lng, name } = winery;
-  const opening = openingLabel(winery, now, reader);
+  const opening = openingLabel(winery, chosenInstant(winery, when) ?? now, reader, tenseOf(when));
   return {
     id,
     lat,

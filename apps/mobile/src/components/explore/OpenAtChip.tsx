@@ -2,41 +2,28 @@ import { addDays, formatTime, localDate, localTime } from '@winery-guide/rules';
 import { useState, type ReactElement } from 'react';
 import { WhenPicker, nameDay, type When } from '@/components/form/WhenPicker';
 import { Action } from '@/components/ui/Action';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { chooseWhen, useChoices, type OpenChoice } from '@/stores/choices';
 import { useNow, useReader } from '@/stores/clock';
 
 const AFTERNOON = '14:00';
 
-export type OpenChoice = 'any' | 'now' | When;
-
-interface Props {
-  choice: OpenChoice;
-  /** The zone whose today the days are counted from. */
-  timezone: string | undefined;
-  onChange(choice: OpenChoice): void;
-}
-
-export function OpenFilter({ choice, timezone, onChange }: Props): ReactElement {
+/** Days are counted from today in the given zone, or else in the device's. */
+export function OpenAtChip({ timezone }: { timezone: string | undefined }): ReactElement {
   const reader = useReader();
   const now = useNow();
   const zone = timezone ?? reader.timezone;
   const today = localDate(zone, now);
   const nextAfternoon = { date: addDays(today, localTime(zone, now) < AFTERNOON ? 0 : 1), time: AFTERNOON };
-  const chosen = typeof choice === 'object' ? choice : undefined;
+  const chosen = useChoices(({ when }) => (typeof when === 'object' ? when : undefined));
   const [draft, setDraft] = useState<When>();
   const finish = (next: OpenChoice): void => {
     setDraft(undefined);
-    onChange(next);
+    chooseWhen(next);
   };
   return (
-    <ChipRow>
-      <Chip
-        label="Open now"
-        icon="clock-outline"
-        selected={choice === 'now'}
-        onPress={() => onChange(choice === 'now' ? 'any' : 'now')}
-      />
+    <>
       <Chip
         role="button"
         icon="calendar-clock-outline"
@@ -60,6 +47,6 @@ export function OpenFilter({ choice, timezone, onChange }: Props): ReactElement 
           <WhenPicker when={draft} today={today} timeLabel="Local time" onChange={setDraft} />
         </Sheet>
       )}
-    </ChipRow>
+    </>
   );
 }
