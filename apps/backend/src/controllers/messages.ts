@@ -15,6 +15,7 @@ import { found, invalid, tooMany } from '../refusal';
 import { flag, type Database, type MessageRow } from '../database/tables';
 import type { Services } from '../services';
 import { attachUpload } from './photos';
+import { mailStaffAboutMessage } from './reminders';
 import { getThread } from './threads';
 
 async function messagesIn(
@@ -95,14 +96,14 @@ async function checkHourlyLimit(db: Database, senderId: string): Promise<void> {
     throw tooMany(`You can send ${LIMITS.messagesPerHour} messages an hour. Try again later.`, waitMs);
 }
 
-export function sendMessage(
+export async function sendMessage(
   services: Services,
   caller: UserProfile,
   threadId: string,
   { body, photoId = null, clientId = null }: z.output<typeof messageInputSchema>,
 ): Promise<Message> {
-  return write(services, async ({ db }) => {
-    const thread = await getThread(db, caller, threadId);
+  const thread = await getThread(services.db, caller, threadId);
+  const message = await write(services, async ({ db }) => {
     const [first] = clientId ? await messagesIn(db, caller, thread, { senderId: caller.id, clientId }) : [];
     if (first) return first;
 
@@ -124,6 +125,8 @@ export function sendMessage(
       .execute();
     return (await messagesIn(db, caller, thread, { id }))[0]!;
   });
+  if (thread.side === 'visitor') mailStaffAboutMessage(services, thread.wineryId);
+  return message;
 }
 
 export function setMessageHidden(

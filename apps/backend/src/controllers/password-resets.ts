@@ -4,6 +4,7 @@ import { stamp } from '../database/write';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { replacePassword, userWithEmail } from './accounts';
+import { mailFromGuide } from './guide-mail';
 import { hashOf, newLink } from '../auth/links';
 
 const MAILED_LINK_HOURS = 1;
@@ -23,15 +24,14 @@ export async function issueReset(
     .insertInto('passwordResets')
     .values({ tokenHash: hashOf(issued.token), userId: user.id, expiresAt: issued.expiresAt })
     .execute();
-  const mailed = await services.mailer.send({
-    to: email,
-    subject: 'Choose a new Winery Guide password',
-    text: [
+  const mailed = await mailFromGuide(services, email, (guideName) => ({
+    subject: `Choose a new ${guideName} password`,
+    paragraphs: [
       `Open this link to choose a new password. It works once, within ${hours === 1 ? 'an hour' : `${hours} hours`}.`,
       issued.link,
       'If you did not ask for this, ignore this mail and your password stays as it is.',
-    ].join('\n\n'),
-  });
+    ],
+  }));
   return { ...issued, mailed };
 }
 
