@@ -11,9 +11,9 @@ const PO_BOX =
   /\b(?:(?:g?p\.? ?o\.?|post office) ?(?:box|b\b\.?|drawer)|box|private bag|postfach)[ #]*(?:no\.? ?)?(?:\d+[a-z]?|[a-z])\b/gi;
 const UNIT = /(?:\b(?:suite|ste|unit|bldg|building|apt)\b\.? ?#?|#) ?(?:\w*\d[\w-]*|[a-z])\b/gi;
 const LEADING_NUMBER = /^(\d+[a-z]?)(?: \d+[a-z]?)* (.+)$/;
-const TRAILING_NUMBER = /^(.+) (\d+[a-z]?)$/;
+const TRAILING_NUMBER = /^(.+?) (\d+(?: ?[a-z])?)(?: \d+[a-z]?)?$/;
 const ROUTE =
-  /^(?:[nsew] )?((?:(?:state|county|route|rte|hwy|new york|nys|u s|i|[a-z]{2}) ?){1,4})(\d{1,4}[a-z]?)(?: [nsew])?$/;
+  /^(?:[nsew] )?((?:(?:state|county|route|rte|hwy|new york|nys|u s|i|[a-z]{2})(?![a-z]) ?){1,4})(\d{1,4}[a-z]?)(?: [nsew])?$/;
 
 const SHORT_FORMS = new Map(
   `north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw, street st, saint st,
@@ -52,7 +52,9 @@ export function readStreet(address: string): Street {
   const leading = LEADING_NUMBER.exec(line);
   if (leading) return { number: leading[1]!, key: keyOf(leading[2]!) };
   const trailing = ROUTE.test(line) ? null : TRAILING_NUMBER.exec(line);
-  return trailing ? { number: trailing[2]!, key: trailing[1]! } : { number: '', key: keyOf(line) };
+  return trailing
+    ? { number: trailing[2]!.replace(' ', ''), key: trailing[1]! }
+    : { number: '', key: keyOf(line) };
 }
 
 /** Whether two addresses are surely not one door. People leave out "North" and "Road", and the number too. */
