@@ -6,8 +6,8 @@ import { cheapestOrder } from './order';
 import { isBreak, type DayOut } from './plan';
 import { restOfDay } from './rest-of-day';
 
-/** About three times the work of ordering eight stops exactly. */
-const MOST_STEPS = 300_000;
+/** About the work of trying every order of eight stops. */
+const MOST_STEPS = 100_000;
 
 /**
  * The day with the stops ahead in the order that keeps the most bookings, then fits the most stops, then

@@ -19,7 +19,9 @@ export type StopChange =
   | { kind: 'back'; id: string; winery: WinerySummary }
   | { kind: 'hours'; id: string; winery: WinerySummary; was: WineryDay; is: WineryDay };
 
-type WatchedDay = DayOut & { seen: SeenStops };
+export interface WatchedDay extends DayOut {
+  seen: SeenStops;
+}
 
 export function seeWineries(wineries: readonly WinerySummary[], date: string): SeenStops {
   return Object.fromEntries(

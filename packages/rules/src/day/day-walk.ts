@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time/calendar';
-import { doorOf, fits, meet, type Door, type Verdict } from './door';
+import { doorOf, fits, meet, type Door } from './door';
 import { doorToDoorMinutes, type Ground } from './ground';
 import { driveCost, type Walk } from './order';
 import type { DayStep, DayTiming } from './plan';
@@ -23,8 +23,7 @@ export interface DayWalk extends Walk<Walked> {
   doors: Door[];
 }
 
-function missCost({ bookedAt, spans }: Door, verdict: Verdict, startsAt: number): number {
-  if (fits(verdict)) return 0;
+function missCost({ bookedAt, spans }: Door, startsAt: number): number {
   if (bookedAt !== undefined) return COST.missedStop + ((startsAt - bookedAt) / MINUTE_MS) * COST.minuteLate;
   // A stop without hours fits in no order. Charging for it would only hide how good a part of an order is.
   return spans.length > 0 ? COST.missedStop : 0;
@@ -63,17 +62,31 @@ export function dayWalk(
     const clock = from.clock + pauses[from.taken]!;
     const timed = from.timed && leg.known;
     const { verdict, startsAt, endsAt } = meet(door, clock + leg.time, timed);
-    const cost = from.cost + missCost(door, verdict, startsAt);
+    const cost = from.cost + (fits(verdict) ? 0 : missCost(door, startsAt));
     const taken = from.taken + 1;
     if (verdict === 'closed') return { cost, at: from.at, clock, timed: from.timed, taken };
     const waiting = timed ? waitCost(door, (startsAt - clock - leg.time) / MINUTE_MS) : 0;
     return { cost: cost + leg.cost + waiting, at: stop, clock: endsAt, timed, taken };
   }
 
+  const shortestDrives = stops.map((_, stop) =>
+    Math.min(...legs.filter((_, from) => from !== stop).map((row) => row[stop]!.cost)),
+  );
+
+  function least({ clock, timed }: Walked, stop: number): number {
+    const { spans, bookedAt, stay, otherwise } = doors[stop]!;
+    if (bookedAt === undefined && spans.length === 0)
+      return otherwise === 'closed' ? 0 : shortestDrives[stop]!;
+    const lastChance = bookedAt ?? spans[spans.length - 1]!.closesAt - stay;
+    if (timed && clock <= lastChance) return shortestDrives[stop]!;
+    return missCost(doors[stop]!, Math.max(clock, lastChance));
+  }
+
   return {
     stops: stops.length,
     start: { cost: 0, at: stops.length, clock: outset.at, timed: true, taken: 0 },
     extend,
+    least,
     gap: (from, to) => legs[from]![to]!.cost,
     doors,
   };

@@ -1,6 +1,16 @@
+import type { WinerySummary } from '@winery-guide/schemas';
 import { instantAt } from '../time/zone-clock';
+import { seeAll, seeWineries, type WatchedDay } from './changes';
 import type { Ground } from './ground';
-import { USUAL_BREAK_MINUTES, breakId, isBreak, type DayOut, type DayStep } from './plan';
+import {
+  NOT_STARTED,
+  USUAL_BREAK_MINUTES,
+  breakId,
+  isBreak,
+  type DayOut,
+  type DayStep,
+  type DayTiming,
+} from './plan';
 import { standingOf } from './progress';
 import { replan, restOfDay } from './rest-of-day';
 import { threatsOf } from './threats';
@@ -9,21 +19,49 @@ const LUNCHTIME = '12:30';
 
 /** The day with these steps ahead, in this order, after those that are behind the visitor. */
 export function withStepsAhead<D extends DayOut>(day: D, ahead: DayStep[], ground: Ground, now: number): D {
-  const { done, leftId } = standingOf(day, ground);
-  const others = day.steps.filter((step) => !ahead.includes(step));
-  const visited = done
+  const { visited, leftId } = standingOf(day, ground);
+  const behind = visited
     .map(({ step }) => step)
     .sort((a, b) => Number(a.id === leftId) - Number(b.id === leftId));
-  // A break that ended by the clock still holds back the next arrival, but only if it followed the last visit.
-  const ended = others.filter((step) => isBreak(step) && !visited.includes(step));
+  const others = day.steps.filter((step) => !ahead.includes(step) && !behind.includes(step));
+  // A break that has ended since the last visit still holds back the next arrival.
   const reached = day.steps.findIndex(({ id }) => id === leftId);
-  const behind = [...visited, ...ended.filter((step) => day.steps.indexOf(step) > reached)];
-  const leftOut = others.filter((step) => !isBreak(step) && !visited.includes(step));
-  return replan(day, { steps: [...behind, ...ahead, ...leftOut] }, ground, now);
+  const ended = others.filter((step) => isBreak(step) && day.steps.indexOf(step) > reached);
+  const leftOut = others.filter((step) => !isBreak(step));
+  return replan(day, { steps: [...behind, ...ended, ...ahead, ...leftOut] }, ground, now);
 }
 
 function stepsAhead(day: DayOut, ground: Ground, now: number): DayStep[] {
   return restOfDay(day, ground, now).ahead.map(({ step }) => step);
+}
+
+export function withStops<D extends WatchedDay>(
+  day: D,
+  added: WinerySummary[],
+  ground: Ground,
+  now: number,
+): D {
+  const wineries = new Map([...ground.wineries, ...added.map((winery) => [winery.id, winery] as const)]);
+  const steps = [...day.steps, ...added.map(({ id }) => ({ id }))];
+  return {
+    ...replan(day, { steps }, { ...ground, wineries }, now),
+    seen: { ...day.seen, ...seeWineries(added, day.date) },
+  };
+}
+
+export function withoutStep<D extends DayOut>(day: D, id: string, ground: Ground, now: number): D {
+  const steps = day.steps.filter((step) => step.id !== id);
+  return replan(day, { steps, skipped: day.skipped.filter((other) => other !== id) }, ground, now);
+}
+
+export function withStepChanged<D extends DayOut>(day: D, changed: DayStep): D {
+  return { ...day, steps: day.steps.map((step) => (step.id === changed.id ? changed : step)) };
+}
+
+/** On another date a day begins afresh. */
+export function withTiming<D extends WatchedDay>(day: D, timing: DayTiming, ground: Ground): D {
+  const retimed = { ...day, ...timing };
+  return timing.date === day.date ? retimed : { ...retimed, ...NOT_STARTED, seen: seeAll(retimed, ground) };
 }
 
 /** Moves a step that is ahead one place earlier or later. */

@@ -60,3 +60,13 @@ export function doorToDoorMinutes(drive: Drive | undefined): number {
   const minutes = drive?.minutes == null ? 0 : minutesAtTheWheel(drive);
   return minutes > 0 ? minutes + PARKING_MINUTES : 0;
 }
+
+/** The way through places in turn, in runs that break off where a drive is not known. */
+export function routeLines({ line }: Ground, ids: readonly string[]): Point[][] {
+  const runs: Point[][] = [[]];
+  ids.slice(1).forEach((id, index) => {
+    const leg = line(ids[index]!, id);
+    runs.push(leg ? runs.pop()!.slice(0, -1).concat(leg) : []);
+  });
+  return runs.filter((run) => run.length > 0);
+}

@@ -1,1 +1,17 @@
+export * from './best-order';
+export * from './changes';
+export { SHORT_WAIT_MINUTES } from './day-walk';
+export { fits, type Verdict } from './door';
+export * from './draft';
+export * from './edits';
+export * from './ground';
+export * from './link';
+export { MOST_STOPS_ORDERED_EXACTLY } from './order';
+export * from './plan';
+export { toggleTick } from './progress';
+export * from './proposal';
+export * from './rest-of-day';
 export * from './shortest-order';
+export * from './threats';
+export type { Pause, Times, Visit } from './timeline';
+export * from './totals';

@@ -1,3 +1,4 @@
+import type { WinerySummary } from '@winery-guide/schemas';
 import { MINUTE_MS } from '../time/calendar';
 import type { Ground } from './ground';
 import { isBreak, phaseOf, type DayOut, type DayProgress, type DayStep } from './plan';
@@ -6,15 +7,9 @@ import { isBreak, phaseOf, type DayOut, type DayProgress, type DayStep } from '.
 const CATCHING_UP_MS = 3 * MINUTE_MS;
 const LONGEST_MISTAKE_MS = 30 * MINUTE_MS;
 
-export interface DoneStep {
-  step: DayStep;
-  /** A break may end without a tick. */
-  tickedAt?: number;
-}
-
 export interface Standing {
   /** In the order in which they were ticked. */
-  done: DoneStep[];
+  visited: { step: DayStep; winery: WinerySummary; tickedAt: number }[];
   /** In the order in which they will be reached. */
   ahead: DayStep[];
   skipped: DayStep[];
@@ -46,7 +41,7 @@ export function standingOf({ steps, ticks, skipped, date }: DayOut, ground: Grou
     .slice(0, reached + 1)
     .filter((step, at) => remaining.includes(step) && (!isBreak(step) || remaining.includes(known[at - 1]!)));
   return {
-    done: ticked,
+    visited: visited.map((visit) => ({ ...visit, winery: ground.wineries.get(visit.step.id)! })),
     ahead: [
       ...passed.filter(({ bookedAt }) => bookedAt),
       ...onward,

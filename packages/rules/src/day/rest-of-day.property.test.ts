@@ -57,7 +57,7 @@ function expectTruth(day, ground, now) {
     if (state === 'closed') expect(changesAt).toBeLessThan(at('23:59'));
   }
 
-  const shown = [...rest.done, ...rest.ahead].map(({ step }) => step).concat(rest.leftOut);
+  const shown = [...rest.visited, ...rest.ahead].map(({ step }) => step).concat(rest.leftOut);
   expect(stopIdsOf({ steps: shown }).sort()).toEqual([...ground.wineries.keys()]);
   expect(rest.ahead.filter(({ step }) => day.ticks[step.id] && !isBreak(step))).toEqual([]);
 

@@ -49,7 +49,7 @@ describe('a plan', () => {
 
   it('passes a closed stop by, with no fee, time or drive', () => {
     const ground = road(OPEN, OPEN, 'closed');
-    const totals = totalsOf(restOfDay(dayOf('A C B'), ground, EVE), ground);
+    const totals = totalsOf(restOfDay(dayOf('A C B'), ground, EVE));
     expect(totals).toMatchObject({
       fees: [{ cents: 2000, currency: 'USD' }],
       driveMinutes: 12,
@@ -60,7 +60,7 @@ describe('a plan', () => {
   it('takes the fee of the cheapest room that is open then', () => {
     const [day, evening] = [OPEN, '18:00-21:00'].map((hours) => winery('A', hours).rooms[0]);
     const ground = groundWith([winery('A', OPEN, { rooms: [day, { ...evening, feeCents: 500 }] })]);
-    expect(totalsOf(restOfDay(dayOf('A'), ground, EVE), ground).fees[0].cents).toBe(1000);
+    expect(totalsOf(restOfDay(dayOf('A'), ground, EVE)).fees[0].cents).toBe(1000);
   });
 
   it('starts with the drive from the visitor’s place', () => {

@@ -1,17 +1,18 @@
-import { START_ID } from '@winery-guide/schemas';
+import { START_ID, type WinerySummary } from '@winery-guide/schemas';
 import { MINUTE_MS } from '../time/calendar';
 import { instantAt } from '../time/zone-clock';
+import { fits } from './door';
 import { doorToDoorMinutes, type Ground } from './ground';
-import { isBreak, phaseOf, type DayOut, type DayPhase, type DayStep } from './plan';
-import { standingOf, type DoneStep } from './progress';
+import { phaseOf, type DayOut, type DayPhase } from './plan';
+import { standingOf, type Standing } from './progress';
 import { timeline, type Outset, type Pause, type Visit } from './timeline';
 
 export interface RestOfDay {
   phase: DayPhase;
-  done: DoneStep[];
+  visited: Standing['visited'];
   ahead: (Visit | Pause)[];
   /** Skipped or, once the day is over, never ticked. */
-  leftOut: DayStep[];
+  leftOut: WinerySummary[];
   /** The stop that the visitor is at or should drive to. It is never a closed one. */
   next: Visit | undefined;
   /** Where and when a new order could begin: after the step that the visitor is at. */
@@ -40,7 +41,7 @@ function withLeavingTimes(entries: (Visit | Pause)[]): (Visit | Pause)[] {
 export function restOfDay(day: DayOut, ground: Ground, at: number): RestOfDay {
   const now = toMinute(at);
   const phase = phaseOf(day.date, ground.timezone, now);
-  const { done, ahead: steps, skipped, leftAt, leftId } = standingOf(day, ground);
+  const { visited, ahead: steps, skipped, leftAt, leftId } = standingOf(day, ground);
   const placeId = leftId ?? (day.from && START_ID);
   const clock = toMinute(leftAt ?? instantAt(ground.timezone, day.date, day.start));
 
@@ -49,9 +50,11 @@ export function restOfDay(day: DayOut, ground: Ground, at: number): RestOfDay {
   const here = ahead.find(({ current }) => current);
   return {
     phase,
-    done,
+    visited,
     ahead,
-    leftOut: (phase === 'over' ? [...steps, ...skipped] : skipped).filter((step) => !isBreak(step)),
+    leftOut: (phase === 'over' ? [...steps, ...skipped] : skipped).flatMap(
+      ({ id }) => ground.wineries.get(id) ?? [],
+    ),
     next: visitsOf({ ahead }).find(({ verdict }) => verdict !== 'closed'),
     outset: { placeId: here?.winery?.id ?? placeId, at: here?.times?.endsAt ?? Math.max(clock, now) },
   };
@@ -59,6 +62,10 @@ export function restOfDay(day: DayOut, ground: Ground, at: number): RestOfDay {
 
 export function visitsOf({ ahead }: Pick<RestOfDay, 'ahead'>): Visit[] {
   return ahead.filter((entry) => entry.winery !== undefined);
+}
+
+export function fittingOf(rest: RestOfDay): number {
+  return visitsOf(rest).filter(({ verdict }) => fits(verdict)).length;
 }
 
 /** The drive to the next stop starts now, and not at the latest tick. */

@@ -15,6 +15,7 @@ export function shortestOrder(wineryIds: readonly string[], drives: Drives): str
       stops: wineryIds.length,
       start: { cost: 0 },
       extend: ({ cost, at }, stop) => ({ cost: at === undefined ? 0 : cost + gap(at, stop), at: stop }),
+      least: () => 0,
       gap,
     },
     MOST_STEPS,

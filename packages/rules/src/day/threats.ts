@@ -1,7 +1,7 @@
 import { fits } from './door';
 import type { Ground } from './ground';
 import type { DayOut } from './plan';
-import { replan, restOfDay, visitsOf, type RestOfDay } from './rest-of-day';
+import { fittingOf, replan, restOfDay, visitsOf, type RestOfDay } from './rest-of-day';
 import type { Visit } from './timeline';
 import { totalsOf } from './totals';
 
@@ -51,8 +51,7 @@ export function stopToSkip(day: DayOut, ground: Ground, now: number): Visit | un
     .flatMap((visit) => {
       const without = restOfDay(withSkipped(day, visit.step.id, ground, now), ground, now);
       if (!isLessTroubled(without, rest)) return [];
-      const fitting = visitsOf(without).filter(({ verdict }) => fits(verdict)).length;
-      return [{ visit, rank: [...troubleOf(without), -fitting, totalsOf(without, ground).driveMinutes] }];
+      return [{ visit, rank: [...troubleOf(without), -fittingOf(without), totalsOf(without).driveMinutes] }];
     });
   return options.sort((a, b) => compare(a.rank, b.rank))[0]?.visit;
 }

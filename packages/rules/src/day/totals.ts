@@ -1,7 +1,7 @@
 import type { WinerySummary } from '@winery-guide/schemas';
 import { lowestFee, type Money } from '../money';
 import { isOpenAt } from '../opening';
-import { minutesAtTheWheel, type Ground } from './ground';
+import { minutesAtTheWheel } from './ground';
 import { visitsOf, type RestOfDay } from './rest-of-day';
 
 export interface DayTotals {
@@ -29,15 +29,12 @@ function byCurrency(fees: Money[]): Money[] {
   return [...totals].map(([currency, cents]) => ({ cents, currency }));
 }
 
-export function totalsOf(rest: RestOfDay, { wineries }: Ground): DayTotals {
+export function totalsOf(rest: RestOfDay): DayTotals {
   const visits = visitsOf(rest);
   const legs = visits.flatMap(({ leg }) => leg ?? []);
   const drives = legs.flatMap(({ drive }) => (drive?.minutes == null ? [] : [drive]));
   const fees = [
-    ...rest.done.flatMap(({ step, tickedAt }) => {
-      const winery = wineries.get(step.id);
-      return winery ? [feeAt(winery, tickedAt)] : [];
-    }),
+    ...rest.visited.map(({ winery, tickedAt }) => feeAt(winery, tickedAt)),
     ...visits
       .filter(({ verdict }) => verdict !== 'closed' && verdict !== 'bookedClosed')
       .map(({ winery, times }) => feeAt(winery, times?.startsAt)),

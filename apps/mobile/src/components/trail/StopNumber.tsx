@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { useColors } from '@/lib/theme';
 
 export const DISC = 28;
@@ -20,6 +21,16 @@ export function StopNumber({ order, faded }: { order: number | string; faded?: b
       >
         {order}
       </Text>
+    </View>
+  );
+}
+
+/** Stands in a number's place, for what has no pin. */
+export function StopSign({ icon }: { icon: GlyphName }): ReactElement {
+  const { primaryContainer, onPrimaryContainer } = useColors();
+  return (
+    <View style={[styles.disc, { backgroundColor: primaryContainer, borderColor: primaryContainer }]}>
+      <Glyph name={icon} size={16} color={onPrimaryContainer} />
     </View>
   );
 }

@@ -1,37 +1,55 @@
-import { distanceKm, formatDistance, isOpenAt, pathKm } from '@winery-guide/rules';
-import type { Point, TrailListing } from '@winery-guide/schemas';
+import {
+  decodeLine,
+  describeOpenCounts,
+  distanceKm,
+  formatDistance,
+  formatDuration,
+  groupByOpening,
+} from '@winery-guide/rules';
+import type { Course, Point, TrailListing } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { Fact } from '@/components/ui/Words';
 import { useColors } from '@/lib/theme';
 import { counted, dotted } from '@/lib/wording';
-import { useNow, useReader } from '@/stores/clock';
+import { useNow, useReader, type DeviceReader } from '@/stores/clock';
 
 /** How far it is to a trail's nearest stop. */
 export function kmToTrail({ stops }: TrailListing, from: Point): number {
   return Math.min(...stops.map(({ winery }) => distanceKm(from, winery)));
 }
 
-export function TrailLength({ trail }: { trail: TrailListing }): ReactElement {
-  const wineries = trail.stops.map(({ winery }) => winery);
-  const length = formatDistance(
-    pathKm(wineries),
-    useReader(),
-    wineries.some(({ approximate }) => approximate),
+export function courseLines(trail: TrailListing): Point[][] {
+  return trail.course?.lines.filter(Boolean).map(decodeLine) ?? [];
+}
+
+function describeCourse({ km, minutes, kinds }: Course, reader: DeviceReader): string | undefined {
+  if (km === 0) return undefined;
+  const whole = kinds.every((kind) => kind === 'road' || kind === 'estimate');
+  if (!whole) return `over ${formatDistance(km, reader)}`;
+  return dotted(
+    formatDistance(km, reader, kinds.includes('estimate')),
+    `${formatDuration(Math.ceil(minutes))} drive`,
   );
+}
+
+export function TrailLength({ trail }: { trail: TrailListing }): ReactElement {
+  const reader = useReader();
+  const { course } = trail;
   return (
     <Fact icon="map-marker-path">
-      {dotted(counted(wineries.length, 'stop'), wineries.length > 1 && length)}
+      {dotted(counted(trail.stops.length, 'stop'), course && describeCourse(course, reader))}
     </Fact>
   );
 }
 
 export function OpenCount({ trail }: { trail: TrailListing }): ReactElement {
-  const now = useNow();
   const colors = useColors();
-  const open = trail.stops.filter(({ winery }) => isOpenAt(winery, now)).length;
+  const wineries = trail.stops.map(({ winery }) => winery);
+  const groups = groupByOpening(wineries, useNow());
+  const anyOpen = groups.open.length > 0;
   return (
-    <Fact icon={open > 0 ? 'check-circle' : 'clock-outline'} color={open > 0 ? colors.open : undefined}>
-      {`${open} of ${trail.stops.length} open now`}
+    <Fact icon={anyOpen ? 'check-circle' : 'clock-outline'} color={anyOpen ? colors.open : undefined}>
+      {describeOpenCounts(groups)}
     </Fact>
   );
 }

@@ -1,186 +1,111 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  labelText,
-  openingLabel,
-  suggestedChoices,
-  type PlanChoices,
-  type Reader,
-} from '@winery-guide/rules';
-import type { TrailListing } from '@winery-guide/schemas';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { groundOf, labelText, openingLabel, routeLines, type Reader } from '@winery-guide/rules';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import type { GuideMapHandle, MapMarker } from '@/components/map/types';
+import { DayCard } from '@/components/day/DayCard';
+import { PlanSheet } from '@/components/day/sheets/PlanSheet';
+import type { MapMarker } from '@/components/map/types';
 import { Action } from '@/components/ui/Action';
+import { ChipRow } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/Layout';
-import { Muted } from '@/components/ui/Words';
-import { useFollowedDevice } from '@/hooks/followed-device';
-import { hapticTick } from '@/lib/device/haptics';
+import { Muted, Name } from '@/components/ui/Words';
+import { OpeningLine } from '@/components/winery/OpeningLine';
+import { useMyDays } from '@/hooks/days';
+import type { ListedStop, ShownTrail } from '@/hooks/trails';
+import { openDirections } from '@/lib/device/directions';
 import { space } from '@/lib/theme';
 import { useNow, useReader } from '@/stores/clock';
-import { useOrigin } from '@/stores/place';
-import { UNTOUCHED, changeProgress, toggleTick, useProgress } from '@/stores/plans';
-import { ask } from '@/stores/question';
-import { itineraryOf, type ItineraryStop } from './itinerary';
-import { MapAndList } from './MapAndList';
-import { NextStopBar } from './NextStopBar';
-import { PlanCard } from './plan/PlanCard';
-import { PlanSheet } from './plan/PlanSheet';
-import { VERDICTS, describeVerdict } from './plan/VerdictLine';
-import { StopRow } from './StopRow';
-import { OpenCount, TrailLength } from './TrailFacts';
+import { FootBar, footBar } from './FootBar';
+import { LegLine } from './LegLine';
+import { RouteList } from './RouteList';
+import { RouteRow } from './RouteRow';
+import { StopNumber } from './StopNumber';
+import { StopFacts, WineryChips } from './StopParts';
+import { OpenCount, TrailLength, courseLines } from './TrailFacts';
 
-/** About 15 km across a phone: the stop and its neighbours. */
-const STOP_ZOOM = 10.5;
-
-function markerOf(
-  { winery, order, visit, ticked, leftOut }: ItineraryStop,
-  now: number,
-  reader: Reader,
-): MapMarker {
+function markerOf({ winery, order }: ListedStop, now: number, reader: Reader): MapMarker {
   const { id, lat, lng, name } = winery;
-  const live = openingLabel(winery, now, reader);
-  const [tone, status] = visit
-    ? [VERDICTS[visit.verdict].tone, describeVerdict(visit, reader)]
-    : [live.tone, labelText(live)];
-  const label = `Stop ${order}, ${name}, ${ticked ? 'visited' : status}`;
-  return { id, lat, lng, kind: 'stop', text: String(order), label, tone, done: ticked, muted: leftOut };
+  const opening = openingLabel(winery, now, reader);
+  const label = `Stop ${order}, ${name}, ${labelText(opening)}`;
+  return { id, lat, lng, kind: 'stop', text: String(order), label, tone: opening.tone };
 }
 
-async function startOver(trailId: string): Promise<void> {
-  const question = {
-    title: 'Start over?',
-    message: 'Your plan and ticks for this trail will be cleared.',
-    action: 'Clear',
-    destructive: true,
-  };
-  if (await ask(question)) changeProgress(trailId, UNTOUCHED);
-}
-
-export function TrailView({ trail }: { trail: TrailListing }): ReactElement {
+export function TrailView({ trail }: { trail: ShownTrail }): ReactElement {
   const now = useNow();
   const reader = useReader();
-  const origin = useOrigin();
-  // Someone who came by a shared link is not asked for their position.
-  useFollowedDevice(origin !== null);
-  const progress = useProgress(trail.id);
-  const map = useRef<GuideMapHandle>(null);
-  const list = useRef<FlashListRef<ItineraryStop>>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [planning, setPlanning] = useState(false);
+  const planned = useMyDays().coming.find(({ trailId }) => trailId === trail.id);
 
-  const wineries = useMemo(() => trail.stops.map(({ winery }) => winery), [trail]);
-  const itinerary = useMemo(() => itineraryOf(trail, progress, now), [trail, progress, now]);
-  const { stops, route, day } = itinerary;
-  const markers = useMemo(() => stops.map((stop) => markerOf(stop, now, reader)), [stops, now, reader]);
-  const { choices } = progress;
-  const underWay = stops.some(({ ticked }) => ticked);
-  const setChoices = (next: PlanChoices): void => changeProgress(trail.id, { choices: next });
+  const { rows, ground, lines } = useMemo(() => {
+    const wineries = trail.stops.map(({ winery }) => winery);
+    const ground = groundOf(wineries, [trail.drives]);
+    return {
+      rows: trail.stops.map((stop, index) => ({ ...stop, id: stop.wineryId, before: wineries[index - 1] })),
+      ground,
+      lines: trail.drives ? routeLines(ground, [...ground.wineries.keys()]) : courseLines(trail),
+    };
+  }, [trail]);
+  const markers = useMemo(() => rows.map((stop) => markerOf(stop, now, reader)), [rows, now, reader]);
+  const first = rows[0]?.winery;
 
-  function plan(): void {
-    // A new plan leaves out what was ticked on an earlier day, unless that is everything.
-    const unvisited = wineries.filter(({ id }) => progress.ticks[id] === undefined);
-    if (!day && unvisited.length === 0) changeProgress(trail.id, UNTOUCHED);
-    if (!day) setChoices(suggestedChoices(unvisited.length > 0 ? unvisited : wineries, now));
-    setPlanning(true);
-  }
-
-  function showRow(id: string | null): void {
-    setSelectedId(id);
-    const index = stops.findIndex(({ wineryId }) => wineryId === id);
-    // After the row that was open has closed, which moves those below it.
-    if (index >= 0) setTimeout(() => void list.current?.scrollToIndex({ index, animated: true }), 50);
-  }
-
-  function showPin({ winery }: ItineraryStop): void {
-    const again = winery.id === selectedId;
-    setSelectedId(again ? null : winery.id);
-    if (again) map.current?.fitTo(route);
-    else map.current?.moveTo(winery, STOP_ZOOM);
-  }
-
-  const header = (
-    <View style={styles.header}>
-      {day && choices ? (
-        <PlanCard
-          wineries={wineries}
-          choices={choices}
-          day={day}
-          underWay={underWay}
-          onChange={setChoices}
-          onEdit={plan}
-        />
-      ) : (
-        <>
-          <View style={[layout.wrap, styles.facts]}>
+  return (
+    <RouteList
+      mapLabel={`Map of ${trail.name}`}
+      markers={markers}
+      lines={lines}
+      rows={rows}
+      header={
+        <View style={styles.header}>
+          <View style={layout.tight}>
             <TrailLength trail={trail} />
             <OpenCount trail={trail} />
           </View>
           {trail.description !== '' && <Muted>{trail.description}</Muted>}
-          {underWay && (
-            <Action label="Plan the day" icon="calendar-clock-outline" emphasis="tonal" onPress={plan} />
-          )}
-        </>
+          {planned && <DayCard day={planned} />}
+        </View>
+      }
+      footer={<View style={styles.footer} />}
+      renderRow={({ winery, order, offeringNote, before }, place) => (
+        <RouteRow
+          {...place}
+          marker={<StopNumber order={order} />}
+          leg={before && trail.drives && <LegLine drive={ground.drive(before.id, winery.id)} />}
+          actions={
+            <ChipRow>
+              <WineryChips winery={winery} />
+            </ChipRow>
+          }
+        >
+          <Name>{winery.name}</Name>
+          <OpeningLine winery={winery} />
+          <StopFacts winery={winery} note={offeringNote} />
+        </RouteRow>
       )}
-    </View>
-  );
-
-  return (
-    <MapAndList
-      map={{
-        ref: map,
-        label: `Map of ${trail.name}`,
-        markers,
-        line: route,
-        fit: route,
-        selectedId,
-        onSelect: showRow,
-        here: origin && !origin.label ? origin : undefined,
-      }}
     >
-      <FlashList
-        ref={list}
-        data={stops}
-        keyExtractor={({ wineryId }) => wineryId}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <>
-            {index === route.length && (
-              <Text role="heading" aria-level={2} variant="titleMedium" style={styles.leftOut}>
-                Not in your plan
-              </Text>
-            )}
-            <StopRow
-              stop={item}
-              date={choices?.date}
-              selected={item.wineryId === selectedId}
-              onSelect={() => showPin(item)}
-              onTick={() => {
-                hapticTick();
-                toggleTick(trail.id, item.wineryId);
-              }}
-            />
-          </>
+      <FootBar>
+        <Action
+          label="Plan the day"
+          icon="calendar-clock-outline"
+          emphasis="filled"
+          style={footBar.action}
+          onPress={() => setPlanning(true)}
+        />
+        {first && (
+          <Action
+            label="Directions"
+            spokenAs={`Directions to ${first.name}`}
+            icon="directions"
+            emphasis="tonal"
+            style={footBar.action}
+            onPress={() => openDirections(first)}
+          />
         )}
-        ListFooterComponent={
-          <View style={layout.padded}>
-            {(day || underWay) && (
-              <Action label="Clear plan and ticks" emphasis="danger" onPress={() => startOver(trail.id)} />
-            )}
-          </View>
-        }
-      />
-      <NextStopBar itinerary={itinerary} onShow={showRow} onPlan={plan} />
-      {planning && choices && (
-        <PlanSheet trail={trail} choices={choices} onChange={setChoices} onClose={() => setPlanning(false)} />
-      )}
-    </MapAndList>
+      </FootBar>
+      {planning && <PlanSheet trail={trail} ground={ground} onClose={() => setPlanning(false)} />}
+    </RouteList>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
-  facts: { columnGap: space.lg },
-  leftOut: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
+  footer: { height: space.lg },
 });

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatDistance, localDate } from '@winery-guide/rules';
+import { formatDistance } from '@winery-guide/rules';
 import type { Point, TrailListing } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { nameDay } from '@/components/form/WhenPicker';
+import { MyDays } from '@/components/day/MyDays';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Card, layout } from '@/components/ui/Layout';
@@ -15,23 +15,19 @@ import { Fact, Muted, Name } from '@/components/ui/Words';
 import { useFollowedDevice } from '@/hooks/followed-device';
 import { usePullToRefresh } from '@/hooks/pull-to-refresh';
 import { useTrails } from '@/hooks/trails';
-import { space, useColors } from '@/lib/theme';
-import { useNow, useReader } from '@/stores/clock';
+import { space } from '@/lib/theme';
+import { useReader } from '@/stores/clock';
 import { useOrigin } from '@/stores/place';
-import { useProgress } from '@/stores/plans';
 import { OpenCount, TrailLength, kmToTrail } from './TrailFacts';
 import { TrailShape } from './TrailShape';
 
 function TrailCard({ trail, origin }: { trail: TrailListing; origin: Point | null }): ReactElement {
   const reader = useReader();
-  const colors = useColors();
-  const today = localDate(trail.stops[0]?.winery.timezone ?? reader.timezone, useNow());
-  const { choices } = useProgress(trail.id);
   return (
     <Tap role="link" onPress={() => router.push(`/trails/${trail.id}`)} style={styles.item}>
       <Card style={layout.stack}>
         <View style={styles.top}>
-          <TrailShape points={trail.stops.map(({ winery }) => winery)} />
+          <TrailShape trail={trail} />
           <View style={styles.facts}>
             <Name>{trail.name}</Name>
             <OpenCount trail={trail} />
@@ -42,14 +38,20 @@ function TrailCard({ trail, origin }: { trail: TrailListing; origin: Point | nul
           </View>
         </View>
         {trail.description !== '' && <Muted numberOfLines={2}>{trail.description}</Muted>}
-        {choices && choices.date >= today && (
-          <Fact
-            icon="calendar-check"
-            color={colors.primary}
-          >{`Your plan: ${nameDay(choices.date, today, reader)}`}</Fact>
-        )}
       </Card>
     </Tap>
+  );
+}
+
+function NoTrails(): ReactElement {
+  return (
+    <Blank
+      icon="map-marker-path"
+      title="No trails yet"
+      message="Until the first one is published, see what is near you."
+    >
+      <Action label="Explore wineries" emphasis="filled" onPress={() => router.navigate('/')} />
+    </Blank>
   );
 }
 
@@ -66,27 +68,22 @@ export function TrailsScreen(): ReactElement {
   );
   return (
     <Screen tab title="Trails">
-      <Loaded query={{ ...query, data: trails }} noun="list">
-        {(shown) =>
-          shown.length === 0 ? (
-            <Blank
-              icon="map-marker-path"
-              title="No trails yet"
-              message="Until the first one is published, see what is near you."
-            >
-              <Action label="Explore wineries" emphasis="filled" onPress={() => router.navigate('/')} />
-            </Blank>
-          ) : (
-            <FlashList
-              data={shown}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => <TrailCard trail={item} origin={origin} />}
-              maintainVisibleContentPosition={{ disabled: true }}
-              {...pull}
-            />
-          )
+      <FlashList
+        data={trails}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TrailCard trail={item} origin={origin} />}
+        // The visitor's days are on the device, and stand whatever becomes of the request for trails.
+        ListHeaderComponent={
+          <>
+            <MyDays />
+            <Loaded query={query} noun="list">
+              {({ length }) => length === 0 && <NoTrails />}
+            </Loaded>
+          </>
         }
-      </Loaded>
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...pull}
+      />
     </Screen>
   );
 }

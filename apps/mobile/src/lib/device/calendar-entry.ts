@@ -1,5 +1,9 @@
 import type { Winery, WineryEvent } from '@winery-guide/schemas';
 
+export type Occasion = Pick<
+  WineryEvent,
+  'id' | 'title' | 'startsAt' | 'endsAt' | 'timezone' | 'priceNote' | 'description'
+>;
 export type Venue = Pick<Winery, 'name' | 'address' | 'town' | 'postalCode'>;
 
 export interface CalendarEntry {
@@ -11,7 +15,7 @@ export interface CalendarEntry {
   notes: string;
 }
 
-export function calendarEntry(event: WineryEvent, { name, address, town, postalCode }: Venue): CalendarEntry {
+export function calendarEntry(event: Occasion, { name, address, town, postalCode }: Venue): CalendarEntry {
   return {
     title: event.title,
     startDate: new Date(event.startsAt),

@@ -1,4 +1,3 @@
-import type { WineryEvent } from '@winery-guide/schemas';
 import {
   getCalendars,
   getDefaultCalendarSync,
@@ -7,7 +6,7 @@ import {
 } from 'expo-calendar';
 import { Linking, Platform } from 'react-native';
 import { notify } from '../notices';
-import { calendarEntry, type Venue } from './calendar-entry';
+import { calendarEntry, type Occasion, type Venue } from './calendar-entry';
 
 /** Android has no default calendar, and lists read-only ones, such as holidays, among the rest. */
 async function writableCalendar(): Promise<ExpoCalendar> {
@@ -20,7 +19,7 @@ async function writableCalendar(): Promise<ExpoCalendar> {
 }
 
 /** Says what happened, and gives whether the event is now in the device's calendar. */
-export async function addToCalendar(event: WineryEvent, venue: Venue): Promise<boolean> {
+export async function addToCalendar(event: Occasion, venue: Venue): Promise<boolean> {
   const writeOnly = Platform.OS === 'ios';
   if (!(await requestCalendarPermissions(writeOnly)).granted) {
     notify('Calendar access is off, so the event was not added.', {

@@ -1,12 +1,11 @@
-import type { WineryEvent } from '@winery-guide/schemas';
 import { notify } from '../notices';
-import { calendarEntry, type Venue } from './calendar-entry';
+import { calendarEntry, type Occasion, type Venue } from './calendar-entry';
 
 /** The library escapes line feeds, but would let a bare carriage return end a line of the file. */
 const withLineFeeds = (text: string): string => text.replace(/\r\n?/g, '\n');
 
 /** A browser cannot reach the calendar, so it downloads a file, and never knows that the event was added. */
-export async function addToCalendar(event: WineryEvent, venue: Venue): Promise<boolean> {
+export async function addToCalendar(event: Occasion, venue: Venue): Promise<boolean> {
   const { title, startDate, endDate, location, notes } = calendarEntry(event, venue);
   const { createEvent } = await import('ics');
   const { value, error } = createEvent({

@@ -14,7 +14,16 @@ export function cheapestSequence<State extends { cost: number }>(
   let best: Ordering | undefined;
   let steps = 0;
 
+  function leastTotal(state: State): number {
+    let { cost } = state;
+    // Where there is a choice of stops, none has to be paid for.
+    if (length < walk.stops) return cost;
+    for (let stop = 0; stop < walk.stops; stop++) if (!taken[stop]) cost += walk.least(state, stop);
+    return cost;
+  }
+
   function branch(state: State): void {
+    if (leastTotal(state) >= (best?.cost ?? bound)) return;
     if (order.length === length) {
       best = { order: [...order], cost: state.cost };
       return;
@@ -22,11 +31,9 @@ export function cheapestSequence<State extends { cost: number }>(
     for (let stop = 0; stop < walk.stops && steps < MOST_STEPS; stop++) {
       if (taken[stop]) continue;
       steps++;
-      const further = walk.extend(state, stop);
-      if (further.cost >= (best?.cost ?? bound)) continue;
       taken[stop] = true;
       order.push(stop);
-      branch(further);
+      branch(walk.extend(state, stop));
       order.pop();
       taken[stop] = false;
     }

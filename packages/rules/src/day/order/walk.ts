@@ -3,6 +3,8 @@ export interface Walk<State extends { cost: number }> {
   stops: number;
   start: State;
   extend(from: State, stop: number): State;
+  /** The least that a stop can add to the cost, however much later it is taken. */
+  least(from: State, stop: number): number;
   /** The cost of the drive alone, for telling which stops are neighbours. */
   gap(from: number, to: number): number;
 }

@@ -1,0 +1,1 @@
+export { DayLinkScreen as default } from '@/components/day/DayLinkScreen';

@@ -1,0 +1,113 @@
+import { PARKING_MINUTES, routeLines } from '@winery-guide/rules';
+import { START_ID } from '@winery-guide/schemas';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RouteList, type RouteListHandle } from '@/components/trail/RouteList';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { layout } from '@/components/ui/Layout';
+import { Muted } from '@/components/ui/Words';
+import { deleteDay, type ShownDay } from '@/hooks/days';
+import { goBack } from '@/lib/navigation';
+import { space } from '@/lib/theme';
+import { useReader } from '@/stores/clock';
+import { ask } from '@/stores/question';
+import { DayBar } from './DayBar';
+import { Changes, Lateness } from './DayNotices';
+import { DayTools } from './DayTools';
+import { DayTotals } from './DayTotals';
+import { FitLine } from './FitLine';
+import { DayRow } from './rows/DayRow';
+import { markersOf, rowsOf } from './rows/rows';
+import { AddStopsSheet } from './sheets/AddStopsSheet';
+import { StopSheet } from './sheets/StopSheet';
+import { TimingSheet } from './sheets/TimingSheet';
+
+const MAP_SHARE = 0.28;
+
+function DeleteDay({ id }: { id: string }): ReactElement {
+  async function confirm(): Promise<void> {
+    const message = 'Its stops, times and ticks will be removed from this device.';
+    if (!(await ask({ title: 'Delete this day?', message, action: 'Delete', destructive: true }))) return;
+    goBack();
+    deleteDay(id);
+  }
+  return <Action label="Delete this day" emphasis="danger" onPress={confirm} />;
+}
+
+export function DayView({ shown }: { shown: ShownDay }): ReactElement {
+  const { day, ground, rest } = shown;
+  const reader = useReader();
+  const list = useRef<RouteListHandle>(null);
+  const [sheet, setSheet] = useState<'timing' | 'stops' | { stopId: string }>();
+  const close = (): void => setSheet(undefined);
+
+  const rows = useMemo(() => rowsOf(rest), [rest]);
+  const markers = useMemo(() => markersOf(rows, day.date, reader), [rows, day.date, reader]);
+  const route = [
+    ...(day.from ? [START_ID] : []),
+    ...rows.filter(({ number }) => number).map(({ id }) => id),
+  ].join();
+  const lines = useMemo(() => routeLines(ground, route.split(',')), [ground, route]);
+
+  return (
+    <>
+      {ground.wineries.size === 0 ? (
+        <Blank
+          icon="map-marker-plus-outline"
+          title="No stops yet"
+          message="Add wineries here, or from any winery’s own screen."
+        >
+          <Changes shown={shown} />
+          <Action label="Add stops" icon="plus" emphasis="filled" onPress={() => setSheet('stops')} />
+          <DeleteDay id={day.id} />
+        </Blank>
+      ) : (
+        <RouteList
+          ref={list}
+          mapLabel="Map of your day"
+          mapShare={MAP_SHARE}
+          markers={markers}
+          lines={lines}
+          rows={rows}
+          header={
+            <View style={styles.header}>
+              <Changes shown={shown} />
+              <Lateness shown={shown} />
+              {rest.next && <DayTotals rest={rest} ground={ground} />}
+              <FitLine rest={rest} />
+              {rest.phase !== 'over' && <DayTools shown={shown} onOpen={setSheet} />}
+            </View>
+          }
+          renderRow={(row, place) => (
+            <DayRow shown={shown} row={row} place={place} onEdit={() => setSheet({ stopId: row.id })} />
+          )}
+          footer={
+            <View style={styles.footer}>
+              {rest.next && (
+                <Muted variant="bodySmall" style={layout.centered}>
+                  {`Times allow ${PARKING_MINUTES} minutes to park, and nothing for traffic. On the day, tick off each stop as you leave it.`}
+                </Muted>
+              )}
+              <DeleteDay id={day.id} />
+            </View>
+          }
+        >
+          <DayBar
+            shown={shown}
+            onShow={(id) => list.current?.showRow(id)}
+            onPlanAgain={() => setSheet('timing')}
+          />
+        </RouteList>
+      )}
+      {sheet === 'timing' && <TimingSheet shown={shown} onClose={close} />}
+      {sheet === 'stops' && <AddStopsSheet shown={shown} onClose={close} />}
+      {typeof sheet === 'object' && <StopSheet shown={shown} id={sheet.stopId} onClose={close} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs, gap: space.sm },
+  footer: { padding: space.lg, gap: space.xs },
+});

@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  MINUTE_MS,
+  NOT_STARTED,
+  dayLink,
+  doorToDoorMinutes,
+  formatDate,
+  formatTime,
+  formatZonedTime,
+  instantAt,
+  isBreak,
+  localTime,
+  restOfDay,
+  type Reader,
+} from '@winery-guide/rules';
+import type { ReactElement } from 'react';
+import { IconAction } from '@/components/ui/Action';
+import type { ShownDay } from '@/hooks/days';
+import { addToCalendar } from '@/lib/device/calendar';
+import type { Occasion } from '@/lib/device/calendar-entry';
+import { serverUrl } from '@/lib/device/server-url';
+import { shareLink } from '@/lib/device/share';
+import { dotted } from '@/lib/wording';
+import { useReader } from '@/stores/clock';
+import { saveDay } from '@/stores/days';
+import { breakName } from './wording';
+
+function linkOf({ day, ground }: ShownDay): string {
+  const steps = day.steps.filter(
+    (step) => isBreak(step) || (ground.wineries.has(step.id) && !day.skipped.includes(step.id)),
+  );
+  // The link does not say where the visitor starts from, so its day begins at the first stop.
+  const { next } = restOfDay({ ...day, ...NOT_STARTED, steps }, ground, 0);
+  const setOut = instantAt(ground.timezone, day.date, day.start);
+  const start = localTime(ground.timezone, setOut + doorToDoorMinutes(next?.leg?.drive) * MINUTE_MS);
+  return dayLink({ ...day, start, steps });
+}
+
+const titleOf = ({ trail }: ShownDay): string => (trail ? `A day on ${trail.name}` : 'A day of wine tasting');
+
+export function shareDay(shown: ShownDay, reader: Reader): Promise<void> {
+  const link = linkOf(shown);
+  saveDay({ ...shown.day, link });
+  return shareLink(`${titleOf(shown)}, ${formatDate(shown.day.date, 'weekdayMonthDay', reader)}`, link);
+}
+
+/** One entry for the whole day, with its stops and its link in the notes. */
+function occasionOf(shown: ShownDay, reader: Reader): Occasion | undefined {
+  const { timezone } = shown.ground;
+  const entries = shown.rest.ahead.filter((entry) => !entry.winery || entry.verdict !== 'closed');
+  const times = entries.flatMap((entry) => entry.times ?? []);
+  if (!times[0]) return undefined;
+  const lines = entries.map((entry) =>
+    dotted(
+      entry.times && formatZonedTime(timezone, entry.times.startsAt, reader),
+      entry.winery?.name ?? breakName(entry, timezone),
+      entry.step.bookedAt && `booked at ${formatTime(entry.step.bookedAt, reader)}`,
+    ),
+  );
+  return {
+    id: shown.day.id,
+    title: titleOf(shown),
+    startsAt: new Date(Math.min(shown.rest.outset.at, times[0].arrivesAt)).toISOString(),
+    endsAt: new Date(times.at(-1)!.endsAt).toISOString(),
+    timezone,
+    description: `${lines.join('\n')}\n\n${serverUrl()}${linkOf(shown)}`,
+  };
+}
+
+export function CalendarButton({ shown }: { shown: ShownDay }): ReactElement | null {
+  const occasion = occasionOf(shown, useReader());
+  const venue = shown.rest.next?.winery;
+  const { data, variables, isPending, mutate } = useMutation({
+    mutationFn: (sent: Parameters<typeof addToCalendar>) => addToCalendar(...sent),
+  });
+  if (!occasion || !venue) return null;
+  const added = data === true && variables?.[0].description === occasion.description;
+  return (
+    <IconAction
+      icon={added ? 'calendar-check' : 'calendar-plus'}
+      label={added ? 'Added to calendar' : 'Add to calendar'}
+      disabled={added || isPending}
+      onPress={() => mutate([occasion, venue])}
+    />
+  );
+}

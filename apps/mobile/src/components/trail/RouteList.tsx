@@ -1,0 +1,109 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Point } from '@winery-guide/schemas';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { GuideMapHandle, MapMarker } from '@/components/map/types';
+import { useFollowedDevice } from '@/hooks/followed-device';
+import { useOrigin } from '@/stores/place';
+import { MapAndList } from './MapAndList';
+import type { RowPlace } from './RouteRow';
+
+/** About 15 km across a phone: the stop and its neighbours. */
+const STOP_ZOOM = 10.5;
+
+export interface RouteListHandle {
+  showRow(id: string): void;
+}
+
+interface Props<Row> {
+  mapLabel: string;
+  mapShare?: number;
+  markers: MapMarker[];
+  lines: Point[][];
+  /** A row's id is its marker's, if it has one. Rows that stand `apart` are not on the route. */
+  rows: Row[];
+  renderRow(row: Row, place: RowPlace): ReactElement;
+  header: ReactElement;
+  footer?: ReactElement;
+  ref?: Ref<RouteListHandle>;
+  /** Stays in view under the list. */
+  children: ReactNode;
+}
+
+/** The corners of a box around points: a road may go well beyond its stops, as round a lake. */
+function cornersOf(points: Point[]): Point[] {
+  const corner = (pick: typeof Math.min): Point =>
+    points.reduce((a, b) => ({ lat: pick(a.lat, b.lat), lng: pick(a.lng, b.lng) }));
+  return [corner(Math.min), corner(Math.max)];
+}
+
+/** A route's map and list, which follow each other: a pin brings its row into view, and a row moves the map. */
+export function RouteList<Row extends { id: string; apart?: boolean }>({
+  mapLabel,
+  mapShare,
+  markers,
+  lines,
+  rows,
+  renderRow,
+  header,
+  footer,
+  ref,
+  children,
+}: Props<Row>): ReactElement {
+  const origin = useOrigin();
+  // Someone who came by a shared link is not asked for their position.
+  useFollowedDevice(origin !== null);
+  const map = useRef<GuideMapHandle>(null);
+  const list = useRef<FlashListRef<Row>>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const fit = [...markers, ...lines.flatMap(cornersOf)];
+
+  function showRow(id: string | null): void {
+    setSelectedId(id);
+    const index = rows.findIndex((row) => row.id === id);
+    // After the row that was open has closed, which moves those below it.
+    if (index >= 0) setTimeout(() => void list.current?.scrollToIndex({ index, animated: true }), 50);
+  }
+  useImperativeHandle(ref, () => ({ showRow }));
+
+  function showPin(id: string): void {
+    const again = id === selectedId;
+    const marker = markers.find((each) => each.id === id);
+    setSelectedId(again ? null : id);
+    if (again) map.current?.fitTo(fit);
+    else if (marker) map.current?.moveTo(marker, STOP_ZOOM);
+  }
+
+  const onRoute = (index: number): boolean => rows[index] !== undefined && !rows[index].apart;
+  return (
+    <MapAndList
+      share={mapShare}
+      map={{
+        ref: map,
+        label: mapLabel,
+        markers,
+        lines,
+        fit,
+        selectedId,
+        onSelect: showRow,
+        here: origin && !origin.label ? origin : undefined,
+      }}
+    >
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={({ item, index }) =>
+          renderRow(item, {
+            joined: [onRoute(index) && onRoute(index - 1), onRoute(index) && onRoute(index + 1)],
+            selected: item.id === selectedId,
+            onSelect: () => showPin(item.id),
+          })
+        }
+      />
+      {children}
+    </MapAndList>
+  );
+}
