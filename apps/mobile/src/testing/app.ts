@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 import { queryClient } from '@/lib/query-client';
 import { inTurn } from '@/lib/stored-pages';
 import { useChoices } from '@/stores/choices';
@@ -60,6 +61,14 @@ export async function launch(path = '/', { fresh = false, as = undefined } = {})
   await pass();
   await pass();
   return app;
+}
+
+/** Brings the app back to the front. */
+export async function returnToApp() {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener('active')));
+  await pass();
+  await pass();
 }
 
 export async function setNetwork(connected: boolean) {

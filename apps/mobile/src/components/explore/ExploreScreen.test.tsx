@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { WATKINS_GLEN, everyDay, publishWinery } from '@winery-guide/client/testing';
-import { AppState, RefreshControl } from 'react-native';
-import { launch, pass, press, setNetwork, type } from '@/testing/app';
+import { RefreshControl } from 'react-native';
+import { launch, pass, press, returnToApp, setNetwork, type } from '@/testing/app';
 import { device } from '@/testing/device';
 import { listedNames } from '@/testing/long-list';
 import { guide, signInAdmin } from '@/testing/stand-in';
@@ -39,9 +39,7 @@ test('labels are worked out again on return to the app', async () => {
   await publish({ name: 'Day Cellars', rooms: open('10:00', '17:00') });
   await launch();
   jest.setSystemTime(new Date('2027-06-05T17:30:00-04:00'));
-  await act(async () =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  await returnToApp();
   expect(row('Day')).toHaveTextContent(/Opens at 10 AM tomorrow/);
 });
 

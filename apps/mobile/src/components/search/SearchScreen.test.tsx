@@ -16,10 +16,10 @@ const event = (day) => ({
   endsAt: `${day}T23:00:00Z`,
   timezone: 'America/New_York',
 });
-let ids;
+let admin, ids;
 
 beforeEach(async () => {
-  const admin = await signInAdmin();
+  admin = await signInAdmin();
   const plans = [
     { name: 'Alder Cellars', ...open, food, wines: [wine('Dry Riesling')], events: [event('2027-07-01')] },
     {
@@ -74,6 +74,13 @@ test('search forgives typos and accents, and names the wine that matched', async
   await search('zinfandel');
   await press('Clear the search');
   expect(screen.getByText('Find a new favourite')).toBeOnTheScreen();
+});
+
+test('only tags that the guide has are offered', async () => {
+  await admin.api.wineries.remove(ids[2]);
+  await openSearch();
+  expect(screen.getByRole('button', { name: 'local favourite' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'hidden gem' })).toBeNull();
 });
 
 test('a keystroke is answered from the device without indexing it again, and the server is asked once', async () => {

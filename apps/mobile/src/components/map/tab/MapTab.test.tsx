@@ -37,6 +37,24 @@ test('a pin opens a card with today’s hours, which leads to the winery', async
   expect(app.getSegments()).toContain('(map)');
 });
 
+test('after midnight, the card of a winery that is still open does not say closed', async () => {
+  jest.setSystemTime(new Date('2027-06-06T00:30:00-04:00'));
+  const hours = everyDay('18:00', '02:00').map((hours) => (hours.day === 6 ? hours : { day: hours.day }));
+  await publish({ name: 'Night Owl', rooms: [{ name: 'Bar', hours }] });
+  await openMap();
+  await pressPin(/^Night Owl, Open now/);
+  expect(screen.getByText(/^Today: Until 2\sAM$/)).toBeOnTheScreen();
+});
+
+test('a card goes when the place changes', async () => {
+  await publish({ name: 'Heron Bend' }, { name: 'Far West', ...NAPA });
+  await openMap();
+  await pressPin(/^Heron Bend/);
+  expect(screen.getByRole('link', { name: /Heron Bend/ })).toBeOnTheScreen();
+  await act(async () => choosePlace({ ...NAPA, label: 'Napa' }));
+  expect(screen.queryByRole('link', { name: /Heron Bend/ })).toBeNull();
+});
+
 test('a pin turns from open to closed on the minute', async () => {
   await publish({ name: 'Heron Bend', rooms: until('14:01') });
   await openMap();
