@@ -43,7 +43,7 @@ async function open(page: Page, { path }: Screen) {
 async function learnOnlyOn(page: Page, screen: Screen, sign: Locator) {
   await page.context().setOffline(false);
   await page.route('**/api/**', (route) =>
-    screen.asks.test(route.request().url()) ? route.continue() : route.abort(),
+    screen.asks.test(route.request().url()) ? route.continue() : route.fulfill({ status: 500 }),
   );
   await open(page, screen);
   await expect(sign).toBeVisible();

@@ -3,15 +3,16 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState, Platform } from 'react-native';
 import { runClock, stopClock } from '@/stores/clock';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
+import { useDays } from '@/stores/days';
 import { useHolidays } from '@/stores/holidays';
 import { restoreWineries, useTurns } from '@/stores/known-wineries';
 import { usePlace } from '@/stores/place';
-import { usePlans } from '@/stores/plans';
 import { resumeSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { api } from '@/stores/api';
 import { queryClient } from '@/lib/query-client';
 import { carryCacheOver } from './carried-cache';
+import { loadDays } from './carried-plans';
 import { followHolidays } from './holidays';
 
 const PROBE_EVERY_MS = 5000;
@@ -19,11 +20,11 @@ const PROBE_EVERY_MS = 5000;
 export async function loadDeviceState(): Promise<void> {
   const [restored] = await Promise.all([
     restoreWineries(),
-    ...[useSettings, usePlace, usePlans, useHolidays, useTurns].map((store) => store.persist.rehydrate()),
+    ...[useSettings, usePlace, useDays, useHolidays, useTurns].map((store) => store.persist.rehydrate()),
   ]);
   // An unreadable cache must not keep the person from their session.
   if (!restored) await carryCacheOver().catch(() => undefined);
-  await resumeSession();
+  await Promise.allSettled([resumeSession(), loadDays()]);
 }
 
 function watchConnectivity(): () => void {

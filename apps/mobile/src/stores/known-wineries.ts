@@ -13,6 +13,7 @@ import {
 } from '@/lib/knowledge';
 import { inTurn } from '@/lib/stored-pages';
 import { worthKeeping } from '@/lib/worth-keeping';
+import { dayWineryIds } from './days';
 import { useFavouriteStore } from './favourites';
 import { persistedStore } from './persisted';
 import { usePlace } from './place';
@@ -65,7 +66,7 @@ export function absorb(heard: Knowledge): void {
 
 export function saveWineries(): Promise<void> {
   return inTurn(async () => {
-    const held = new Set(useFavouriteStore.getState().ids);
+    const held = new Set([...(useFavouriteStore.getState().ids ?? []), ...dayWineryIds()]);
     const kept = worthKeeping(useKnowledge.getState(), {
       room: ROOM,
       held,

@@ -6,12 +6,12 @@ import { queryClient } from '@/lib/query-client';
 import { inTurn } from '@/lib/stored-pages';
 import { useChoices } from '@/stores/choices';
 import { useConnectivity } from '@/stores/connectivity';
+import { useDays } from '@/stores/days';
 import { useDrafts } from '@/stores/drafts';
 import { useFavouriteStore } from '@/stores/favourites';
 import { useHolidays } from '@/stores/holidays';
 import { useKnowledge, useTurns } from '@/stores/known-wineries';
 import { usePlace } from '@/stores/place';
-import { usePlans } from '@/stores/plans';
 import { useQuestion } from '@/stores/question';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -21,12 +21,12 @@ import { guide } from './stand-in';
 const STORES = [
   useChoices,
   useConnectivity,
+  useDays,
   useDrafts,
   useFavouriteStore,
   useHolidays,
   useKnowledge,
   usePlace,
-  usePlans,
   useQuestion,
   useSession,
   useSettings,

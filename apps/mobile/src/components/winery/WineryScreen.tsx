@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { AddToDay } from '@/components/day/AddToDay';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { Action, IconAction } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
@@ -57,6 +58,7 @@ function Introduction({ winery }: { winery: ShownWinery }): ReactElement {
             onPress={() => openOutside(website, 'No browser could be opened.')}
           />
         ) : null}
+        <AddToDay winery={winery} style={styles.action} />
         <MessageButton wineryId={winery.id} style={styles.action} />
       </View>
       {description !== '' && <Text variant="bodyLarge">{description}</Text>}
