@@ -1,60 +1,72 @@
-import { MONTH_NAMES, monthNumberOf, addDays, covers, dayOfDate, type DateRange } from '@winery-guide/rules';
-import { calendarDate } from '@winery-guide/schemas';
-import { quoted } from '../quoted';
-import { UnreadableHours } from './unreadable';
+import { MONTH_NAMES, monthNumberOf } from '@winery-guide/rules';
+import { yearlyDaySchema, type YearlyDay } from '@winery-guide/schemas';
+import { HOLIDAY_NAME, holidayNamed } from './holiday-names';
+import { anyOf, TO } from './patterns';
+import { OSM_NTH_WEEKDAYS, readNthWeekdays } from './weekdays';
 
-// Ranges here come round every year, and run from MM-DD to MM-DD.
+/** Part of every year, both ends included. */
+export interface YearlyRange {
+  from: YearlyDay;
+  to: YearlyDay;
+}
 
-const SHORT_MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
-const OSM_MONTHS = SHORT_MONTHS.map((name) => name.charAt(0).toUpperCase() + name.slice(1));
+const SHORT_MONTHS = ['sept', ...MONTH_NAMES.map((name) => name.slice(0, 3))];
 const LAST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
-const LEAP_YEAR = 2000;
 
-const MONTH = String.raw`(${MONTH_NAMES.join('|')}|${SHORT_MONTHS.join('|')}|sept)(?![a-z])\.?`;
+export const MONTH = String.raw`(?:${anyOf(MONTH_NAMES.join(', '))}|${anyOf(SHORT_MONTHS.join(', '))}\.?)`;
 // Not the hour of "Oct 10:00" or "Oct 10am".
-const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th)?(?!\d|[:.h]\d| ?[ap](?:\.? ?m)?\b)`;
-export const DATES_PATTERN = `${MONTH} ?${DAY}(?:-(?:${MONTH} ?)?${DAY})?|${MONTH}(?:-${MONTH})?`;
+export const DAY_NUMBER = String.raw`\d{1,2}(?:st|nd|rd|th)?(?![\da-z]|[:.]\d| ?(?:[ap](?:\.? ?m)?|noon)\b)`;
+// Nor that of "Oct 10-5".
+export const LONE_DAY_NUMBER = String.raw`${DAY_NUMBER}(?!${TO}(?:\d|noon|midnight))`;
 
-function monthOf(name: string): number {
-  return monthNumberOf(name)! - 1;
+export const ONE_DAY = `(?:${HOLIDAY_NAME}|${MONTH} ${OSM_NTH_WEEKDAYS}|${MONTH} ?${LONE_DAY_NUMBER}|${DAY_NUMBER} (?:of )?${MONTH})`;
+export const RANGE_END = `(?:(?:memorial|labou?r|columbus|victoria) day weekend|${ONE_DAY}|${MONTH})`;
+
+const twoDigits = (number: number): string => String(number).padStart(2, '0');
+
+export function dateIn(month: number, day: number): YearlyDay | undefined {
+  const exists = day >= 1 && day <= (LAST_DAYS[month - 1] ?? 0);
+  return exists ? { kind: 'date', date: `${twoDigits(month)}-${twoDigits(day)}` } : undefined;
 }
 
-function monthDay(month: number, day: number | string | undefined): string {
-  return `${String(month + 1).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+export function wholeMonths(first: number, last: number): YearlyRange {
+  return { from: dateIn(first, 1)!, to: dateIn(last, LAST_DAYS[last - 1]!)! };
 }
 
-/** From a match of DATES_PATTERN. */
-export function readDates(match: RegExpExecArray): DateRange {
-  const [typed, month, day, lastMonth = month, lastDay = day, whole = '', lastWhole = whole] = match;
-  if (!month || !lastMonth) {
-    const last = monthOf(lastWhole);
-    return { from: monthDay(monthOf(whole), 1), to: monthDay(last, LAST_DAYS[last]) };
-  }
-  const [from, to] = [monthDay(monthOf(month), day), monthDay(monthOf(lastMonth), lastDay)];
-  const real = [from, to].every((date) => calendarDate.safeParse(`${LEAP_YEAR}-${date}`).success);
-  if (!real || (to < from && !match[3])) throw new UnreadableHours(`${quoted(typed)} is not a date`);
-  return { from, to };
+/** The months that are surely meant by a season with no dates. */
+export const UNDATED = { summer: wholeMonths(6, 8), winter: wholeMonths(12, 2) };
+
+export function monthIn(text: string): number {
+  return (
+    text
+      .split(/[^a-z]+/)
+      .map(monthNumberOf)
+      .find(Boolean) ?? 0
+  );
 }
 
-export function writeDates({ from, to }: DateRange): string {
-  const write = (date: string): string => `${OSM_MONTHS[Number(date.slice(0, 2)) - 1]} ${date.slice(3)}`;
-  return from === to ? write(from) : `${write(from)}-${write(to)}`;
+/** From a match of ONE_DAY. */
+export function readDay(text: string, country: string): YearlyDay | undefined {
+  if (!/\d/.test(text)) return holidayNamed(text, country);
+  if (!text.includes('[')) return dateIn(monthIn(text), Number(/\d+/.exec(text)));
+  const [only, another] = readNthWeekdays(text);
+  return another
+    ? undefined
+    : yearlyDaySchema.safeParse({ kind: 'weekday', month: monthIn(text), ...only }).data;
 }
 
-export function rangesOverlap(a: DateRange, b: DateRange): boolean {
-  return covers(a, b.from) || covers(b, a.from);
+function readEnd(text: string, end: keyof YearlyRange, country: string): YearlyDay | undefined {
+  const month = monthNumberOf(text.replace('.', ''));
+  if (month) return wholeMonths(month, month)[end];
+  const day = readDay(text.replace(/ weekend$/, ''), country);
+  // A Monday holiday's weekend starts on the Saturday.
+  return day && end === 'from' && text.endsWith(' weekend')
+    ? { ...day, name: `${day.name} weekend`, offset: -2 }
+    : day;
 }
 
-function shift(date: string, days: number): string {
-  return addDays(`${LEAP_YEAR}-${date}`, days).slice(5);
-}
-
-/** The year, cut wherever one of the ranges starts or ends. */
-export function cutYear(ranges: DateRange[]): DateRange[] {
-  const starts = [...new Set(['01-01', ...ranges.flatMap(({ from, to }) => [from, shift(to, 1)])])].sort();
-  return starts.map((from, index) => ({ from, to: shift(starts[index + 1] ?? '01-01', -1) }));
-}
-
-export function daysIn({ from, to }: DateRange): number {
-  return dayOfDate(`${LEAP_YEAR}-${to}`) - dayOfDate(`${LEAP_YEAR}-${from}`) + 1;
+/** From two matches of RANGE_END. */
+export function readRange(first: string, last: string, country: string): YearlyRange | undefined {
+  const [from, to] = [readEnd(first, 'from', country), readEnd(last, 'to', country)];
+  return from && to && { from, to };
 }

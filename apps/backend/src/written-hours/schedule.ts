@@ -1,72 +1,79 @@
-import { looksLikeSlip } from '@winery-guide/rules';
-import { scheduleSchema, type DayHours, type Schedule, type Season } from '@winery-guide/schemas';
-import { daysIn } from './dates';
-import type { DayFindings, YearFindings } from './library';
-import { clockTime, type Span } from './span';
-import { UnreadableHours } from './unreadable';
+import { scheduleSchema, type DayHours, type MovingSeason, type Schedule } from '@winery-guide/schemas';
+import type { Clause, Verdict } from './clauses';
+import { UNDATED } from './dates';
+import { hoursOf } from './day-hours';
+import type { Dialect } from './dialect';
+import { holidaysOf, monthlyDaysOf } from './special-days';
+import { refuse } from './unreadable';
+import { cutYear, lengthOf } from './year';
 
-/** In order, with those that touch or repeat made one. */
-function tidy(spans: Span[]): Span[] {
-  const tidied: Span[] = [];
-  for (const { start, end } of [...spans].sort((a, b) => a.start - b.start)) {
-    const last = tidied.at(-1);
-    if (!last || start > last.end) tidied.push({ start, end });
-    else if (start === last.end) last.end = end;
-    else if (start !== last.start || end !== last.end) throw new UnreadableHours('a day is given twice');
-  }
-  return tidied;
-}
+type Part = MovingSeason & { key: string };
 
-function dayHoursOf(found: DayFindings, day: number, spans: Span[]): DayHours {
-  const byAppointment =
-    found.open.length === 0 && (found.byAppointment.length > 0 || found.anyTimeByAppointment);
-  const slots = byAppointment ? found.byAppointment : found.open;
-  const [first, second, third] = tidy(slots.flatMap((slot) => spans[slot] ?? []));
-  if (third) throw new UnreadableHours('a day has more than one break');
-  const hours: DayHours = {
-    day,
-    ...(first && { open: clockTime(first.start), close: clockTime((second ?? first).end) }),
-    ...(first && second && { breakStart: clockTime(first.end), breakEnd: clockTime(second.start) }),
-    ...(byAppointment && { byAppointment }),
-  };
-  if (looksLikeSlip(hours))
-    throw new UnreadableHours(`${hours.open}-${hours.close} looks like an am/pm slip`);
-  return hours;
-}
+const receivesVisitors = ({ open, byAppointment }: Omit<DayHours, 'day'>): boolean =>
+  Boolean(open ?? byAppointment);
+const moves = ({ from, to }: MovingSeason): boolean => from.kind !== 'date' || to.kind !== 'date';
 
-/** Neighbouring parts of the year with the same week become one season, also across New Year. */
-function seasonsOf(parts: (Season & { key: string })[]): (Season & { key: string })[] {
-  const seasons: typeof parts = [];
+/** Neighbouring parts of the year with the same week become one, also across New Year. */
+function joinNeighbours(parts: Part[]): Part[] {
+  const joined: Part[] = [];
   for (const part of parts) {
-    const last = seasons.at(-1);
+    const last = joined.at(-1);
     if (last?.key === part.key) last.to = part.to;
-    else seasons.push({ ...part });
+    else joined.push({ ...part });
   }
-  const [first, ...rest] = seasons;
+  const [first, ...rest] = joined;
   const last = rest.at(-1);
-  if (!first || last?.key !== first.key) return seasons;
+  if (!first || last?.key !== first.key) return joined;
   last.to = first.to;
   return rest;
 }
 
-export function scheduleOf(year: YearFindings, spans: Span[]): Schedule {
-  const parts = year.map(({ from, to, week }) => {
-    const hours = week.map((found, day) => dayHoursOf(found, day, spans));
-    return { from, to, hours, key: JSON.stringify(hours) };
-  });
-  // The usual week is the one, closed ones aside, that holds for most of the year.
-  const daysOfYear = (key: string): number =>
-    parts.reduce((days, part) => days + (part.key === key ? daysIn(part) : 0), 0);
-  const [usual] = parts
-    .filter(({ hours }) => hours.some(({ open, byAppointment }) => open ?? byAppointment))
-    .sort((a, b) => daysOfYear(b.key) - daysOfYear(a.key));
-  if (!usual) throw new UnreadableHours('they never open');
-
-  const seasons = seasonsOf(parts).flatMap(({ key, ...season }) => (key === usual.key ? [] : season));
-  const { data, error } = scheduleSchema.safeParse({
+/** The usual week is the one, closed ones aside, that holds for most of the year. The others are seasons. */
+function weekAndSeasons(
+  year: MovingSeason[],
+  opensMonthly: boolean,
+): Pick<Schedule, 'hours' | 'seasons' | 'movingSeasons'> {
+  if (year.length === 1) return { hours: year[0]!.hours };
+  const parts = joinNeighbours(year.map((part) => ({ ...part, key: JSON.stringify(part.hours) })));
+  const weightOf = ({ key, hours }: Part): number =>
+    hours.some(receivesVisitors)
+      ? parts.reduce((days, part) => days + (part.key === key ? lengthOf(part) : 0), 0)
+      : 0;
+  // A closed season would beat the monthly days in it, which a closed week does not.
+  const closed = opensMonthly ? parts.find(({ hours }) => !hours.some(receivesVisitors)) : undefined;
+  const usual = closed ?? parts.reduce((best, part) => (weightOf(part) > weightOf(best) ? part : best));
+  const others = parts.filter(({ key }) => key !== usual.key);
+  return {
     hours: usual.hours,
-    ...(seasons.length > 0 && { seasons }),
-  });
-  if (error) throw new UnreadableHours(`a room cannot hold them (${error.issues[0]?.message})`);
-  return data;
+    seasons: others.flatMap(({ from, to, hours }) =>
+      from.kind === 'date' && to.kind === 'date' ? { from: from.date, to: to.date, hours } : [],
+    ),
+    movingSeasons: others.filter(moves),
+  };
+}
+
+/** `unsaid` holds on the days of which no clause speaks. */
+export function scheduleOf(clauses: Clause[], dialect: Dialect, unsaid: Verdict, country: string): Schedule {
+  const weekly = clauses.filter(({ on }) => on.kind === 'week');
+  const parts = cutYear(
+    weekly.flatMap(({ season }) => (season?.names.length ? Object.values(UNDATED) : (season?.ranges ?? []))),
+  );
+  const weeks = parts.map((part) => dialect.weekIn(part, weekly));
+  const year = parts.map((part, index) => ({
+    ...part,
+    hours: weeks[index]!.map((verdict, day) => ({ day, ...hoursOf(verdict ?? unsaid) })),
+  }));
+  const monthlyDays = monthlyDaysOf(clauses, weeks, dialect);
+  if (![...year.flatMap(({ hours }) => hours), ...monthlyDays].some(receivesVisitors))
+    refuse('they never open');
+
+  const lists = {
+    ...weekAndSeasons(year, monthlyDays.some(receivesVisitors)),
+    monthlyDays,
+    holidays: holidaysOf(clauses, country),
+  };
+  const { data, error } = scheduleSchema.safeParse(
+    Object.fromEntries(Object.entries(lists).filter(([, list]) => list?.length)),
+  );
+  return data ?? refuse(`a room cannot hold them (${error.issues[0]?.message})`);
 }

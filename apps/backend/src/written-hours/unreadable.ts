@@ -1,2 +1,6 @@
-/** Hours that we would have to guess at. The message says why, to whoever keeps the spreadsheet. */
+/** Hours that we would have to guess at. The message says why, to whoever wrote them. */
 export class UnreadableHours extends Error {}
+
+export function refuse(reason: string): never {
+  throw new UnreadableHours(reason);
+}
