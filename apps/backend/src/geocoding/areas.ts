@@ -82,8 +82,17 @@ export function liesIn(place: Area, { country, region }: Area): boolean {
   return place.country === country && (region === undefined || place.region === region);
 }
 
-/** "Hector, NY", "Hector, NY 14841", "Tanunda, SA, Australia" or "Beaune, France". */
-export function labelOf({ name, country, region, zip }: Locality): string {
-  if (country === 'US') return zip ? `${name}, ${region} ${zip}` : `${name}, ${region}`;
-  return [name, abbreviations.get(country + region), englishNames.of(country)].filter(Boolean).join(', ');
+/** "Hector, NY", "Hector, NY 14841", "Tanunda, SA, Australia" or "21200 Beaune, France". */
+export function labelOf({
+  name,
+  country,
+  region,
+  zip,
+}: Pick<Locality, 'name' | 'country' | 'region' | 'zip'>): string {
+  const spaced = (...words: (string | undefined)[]): string => words.filter(Boolean).join(' ');
+  const parts =
+    country === 'US'
+      ? [name, spaced(region, zip)]
+      : [spaced(zip, name), abbreviations.get(country + region), country && englishNames.of(country)];
+  return parts.filter(Boolean).join(', ');
 }

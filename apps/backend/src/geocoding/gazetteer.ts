@@ -1,14 +1,15 @@
-import { distanceKm, foldText } from '@winery-guide/rules';
+import { inSameArea, placeKey } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { LRUCache } from 'lru-cache';
+import { Districts } from './districts';
 import type { GeoNamesRecord, Locality } from './geonames';
+import { greatest } from './greatest';
 import { IntegerList, TextIndex, TextList } from './packed';
 import { timezoneAt } from './timezone';
 
-/** A town and a ZIP code, or a town and a door, can be this far apart and still belong together. */
-export const SAME_AREA_KM = 60;
+export { SAME_AREA_KM } from '@winery-guide/rules';
 
 const TOWNS_ALONG_A_BORDER = 20;
 const RECENT_NAMES = 500;
@@ -17,17 +18,10 @@ const KNOWN_ABROAD_POPULATION = 100_000;
 // A name in another language counts for less than a town's own.
 const OTHER_NAME_DISCOUNT = 5;
 const LATIN_NAME = /^\p{Lu}[\p{Script=Latin} .'-]*\p{Ll}$/u;
-const SHORT_WORDS = /\b(?:st|ste|mt|ft)\b/g;
-const LONG_WORDS: Record<string, string> = { st: 'saint', ste: 'sainte', mt: 'mount', ft: 'fort' };
-
-/** Without spaces, since the sources and people disagree on "La Fayette" and "Mc Minnville". */
-function keyOf(name: string): string {
-  return foldText(name)
-    .replace(SHORT_WORDS, (word) => LONG_WORDS[word] ?? word)
-    .replaceAll(' ', '');
-}
+const LARGEST_OF_A_BEGINNING = 8;
 
 export class Gazetteer {
+  readonly districts = new Districts();
   private readonly names = new TextList();
   /** Country, region and ZIP code, as in "USNY,14841". */
   private readonly codes = new TextList();
@@ -40,7 +34,7 @@ export class Gazetteer {
   private readonly byZip = new TextIndex();
   private readonly recent = new LRUCache<string, Locality[]>({
     max: RECENT_NAMES,
-    memoMethod: (name) => this.withKey(keyOf(name)),
+    memoMethod: (name) => this.withKey(placeKey(name)),
   });
   private points: KDBush | undefined;
 
@@ -54,13 +48,13 @@ export class Gazetteer {
     if (record.minor) this.minor.add(row);
     if (record.zip) this.byZip.add(record.zip, row);
 
-    const key = keyOf(record.name);
-    const asciiKey = record.asciiName === record.name ? key : keyOf(record.asciiName);
+    const key = placeKey(record.name);
+    const asciiKey = record.asciiName === record.name ? key : placeKey(record.asciiName);
     this.byName.add(key, row);
     if (asciiKey !== key) this.byName.add(asciiKey, row);
     if (record.population < KNOWN_ABROAD_POPULATION) return;
     const otherNames = record.otherNames.split(',').filter((name) => LATIN_NAME.test(name));
-    for (const other of new Set(otherNames.map(keyOf))) {
+    for (const other of new Set(otherNames.map(placeKey))) {
       if (other !== key && other !== asciiKey) this.byOtherName.add(other, row);
     }
   }
@@ -70,19 +64,27 @@ export class Gazetteer {
     return this.recent.memo(name);
   }
 
-  private withKey(key: string): Locality[] {
+  withKey(key: string): Locality[] {
     if (!key) return [];
     const towns = this.byOtherName.get(key).map((row) => this.at(row));
     for (const town of towns) town.population /= OTHER_NAME_DISCOUNT;
     for (const row of this.byName.get(key)) {
       const town = this.at(row);
-      const repeats = (other: Locality): boolean =>
-        other.region === town.region && distanceKm(other, town) < SAME_AREA_KM;
-      if (town.zip && towns.some(repeats)) continue;
+      if (town.zip && towns.some((other) => other.region === town.region && inSameArea(other, town)))
+        continue;
       town.zip = undefined;
       towns.push(town);
     }
     return towns;
+  }
+
+  /** The largest few towns whose keys begin like this, and the largest few of those that are `favoured`. */
+  beginningWith(beginning: string, favoured: (point: Point) => boolean): Locality[] {
+    const rows = this.byName.beginningWith(beginning);
+    const largest = (some: number[]): number[] =>
+      greatest(some, LARGEST_OF_A_BEGINNING, (row) => this.populations.get(row));
+    const chosen = new Set([...largest(rows.filter((row) => favoured(this.pointAt(row)))), ...largest(rows)]);
+    return [...chosen].map((row) => ({ ...this.at(row), zip: undefined }));
   }
 
   zip(code: string): Locality | undefined {
@@ -106,21 +108,27 @@ export class Gazetteer {
   private indexPoints(): KDBush {
     const points = new KDBush(this.lats.length, 16, Float32Array);
     for (let row = 0; row < this.lats.length; row++) {
-      points.add(this.lngs.get(row) / UNITS_A_DEGREE, this.lats.get(row) / UNITS_A_DEGREE);
+      const { lat, lng } = this.pointAt(row);
+      points.add(lng, lat);
     }
     return points.finish();
   }
 
+  private pointAt(row: number): Point {
+    return { lat: this.lats.get(row) / UNITS_A_DEGREE, lng: this.lngs.get(row) / UNITS_A_DEGREE };
+  }
+
   private at(row: number): Locality {
     const codes = this.codes.get(row);
+    const { lat, lng } = this.pointAt(row);
     const comma = codes.indexOf(',');
     return {
       name: this.names.get(row),
       country: codes.slice(0, 2),
       region: codes.slice(2, comma),
       zip: codes.slice(comma + 1) || undefined,
-      lat: this.lats.get(row) / UNITS_A_DEGREE,
-      lng: this.lngs.get(row) / UNITS_A_DEGREE,
+      lat,
+      lng,
       population: this.populations.get(row),
       minor: this.minor.has(row),
     };

@@ -1,3 +1,5 @@
-export { openGeocoder, type Geocoder, type GeocoderOptions } from './geocoder';
-export type { Address, NearestWineryKm } from './locate';
+export { openGeocoder, type Geocoder } from './geocoder';
+export { placeAt } from './labels';
+export { loadGazetteer } from './load';
+export { locateAddress, type Address, type NearestWineryKm } from './locate';
 export { timezoneAt } from './timezone';

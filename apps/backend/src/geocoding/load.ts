@@ -1,38 +1,22 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DISTRICTS_FILE } from './district';
 import { Gazetteer } from './gazetteer';
 import { readGeoNames } from './geonames';
+import { inTurns } from './in-turns';
+import { rowsOf } from './tsv';
 
-const RECORDS_A_TURN = 1000;
+let loading: Promise<Gazetteer> | undefined;
 
-// One gazetteer a process, read when first needed. Both functions advance the same reading.
-let reading: { gazetteer: Gazetteer; records: ReturnType<typeof readGeoNames> } | undefined;
+async function readGazetteer(): Promise<Gazetteer> {
+  const gazetteer = new Gazetteer();
+  await inTurns(readGeoNames(), (record) => gazetteer.add(record));
+  await inTurns(rowsOf(DISTRICTS_FILE), (row) => gazetteer.districts.add(row));
+  return gazetteer;
+}
 
-/** Reads a few more records, and gives the gazetteer once it is whole. */
-function advance(): Gazetteer | undefined {
-  const { gazetteer, records } = (reading ??= { gazetteer: new Gazetteer(), records: readGeoNames() });
-  try {
-    for (let count = 0; count < RECORDS_A_TURN; count++) {
-      const record = records.next();
-      if (record.done) return gazetteer;
-      gazetteer.add(record.value);
-    }
-    return undefined;
-  } catch (error) {
-    // Start afresh next time rather than answer from half a gazetteer.
-    reading = undefined;
+/** One gazetteer a process, read when first needed, and again next time if that fails. */
+export function loadGazetteer(): Promise<Gazetteer> {
+  return (loading ??= readGazetteer().catch((error: unknown) => {
+    loading = undefined;
     throw error;
-  }
-}
-
-/** Lets other requests run while it loads. */
-export async function loadGazetteer(): Promise<Gazetteer> {
-  let gazetteer;
-  while (!(gazetteer = advance())) await nextTurn();
-  return gazetteer;
-}
-
-export function loadGazetteerNow(): Gazetteer {
-  let gazetteer;
-  while (!gazetteer) gazetteer = advance();
-  return gazetteer;
+  }));
 }

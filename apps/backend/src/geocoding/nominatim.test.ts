@@ -3,8 +3,6 @@ import { createServer } from 'node:http';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { openGeocoder } from '.';
 
-await openGeocoder().ready();
-
 const ADDRESS = { address: '12 Lake Road', town: 'Hector', postalCode: '14841' };
 // In the shape of the jsonv2 replies that Nominatim's manual documents.
 const HOUSE = {
@@ -53,7 +51,7 @@ it('puts the pin on the house', async () => {
 
 it('keeps a pin on the street approximate', async () => {
   const { geocoder } = await withNominatim(json([{ ...HOUSE, place_rank: 26 }]));
-  expect(await geocoder.findAddress(ADDRESS)).toMatchObject({ lat: 42.5123, precision: 'town' });
+  expect(await geocoder.findAddress(ADDRESS)).toMatchObject({ lat: 42.5123, precision: 'street' });
 });
 
 it('is asked about a town only when the gazetteer lacks it', async () => {

@@ -4,6 +4,7 @@ import * as z from 'zod';
 export type FoundAddress = Place & { town?: string };
 
 const HOUSE_RANK = 30;
+const STREET_RANK = 26;
 // Below this come counties, states and countries, whose middle is no place to put a pin.
 const CITY_RANK = 13;
 const REST_AFTER_FAILURE_MS = 30_000;
@@ -29,8 +30,7 @@ function placeOf({
     lat,
     lng: lon,
     label: display_name,
-    // A street without the house is no door either, so its pin stays approximate.
-    precision: place_rank === HOUSE_RANK ? 'address' : 'town',
+    precision: place_rank === HOUSE_RANK ? 'address' : place_rank >= STREET_RANK ? 'street' : 'town',
     town: address?.village ?? address?.town ?? address?.city ?? address?.hamlet,
   };
 }

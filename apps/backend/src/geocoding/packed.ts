@@ -41,10 +41,17 @@ export class TextList {
   get(index: number): string {
     return this.bytes.toString('utf8', this.ends.get(index - 1), this.ends.get(index));
   }
+
+  startsWith(index: number, beginning: Buffer): boolean {
+    const start = this.ends.get(index - 1);
+    const fits = start + beginning.length <= this.ends.get(index);
+    return fits && beginning.every((byte, at) => this.bytes[start + at] === byte);
+  }
 }
 
 const BUCKETS = 2 ** 18;
 const NO_ENTRY = -1;
+const SHORTEST_BEGINNING = 3;
 
 /** FNV-1a. */
 function bucketOf(key: string): number {
@@ -53,27 +60,52 @@ function bucketOf(key: string): number {
   return (hash >>> 0) % BUCKETS;
 }
 
-/** Maps a key to every integer added under it, in the order added. */
-export class TextIndex {
+/** Numbers entries as they come, and links those whose texts hash alike. */
+class Chains {
   private readonly lastInBucket = new Int32Array(BUCKETS).fill(NO_ENTRY);
   private readonly previous = new IntegerList();
+
+  add(text: string): void {
+    const bucket = bucketOf(text);
+    this.previous.push(this.lastInBucket[bucket] ?? NO_ENTRY);
+    this.lastInBucket[bucket] = this.previous.length - 1;
+  }
+
+  /** Every entry of this text, and a few of others. */
+  entries(text: string): number[] {
+    const found: number[] = [];
+    let entry = this.lastInBucket[bucketOf(text)] ?? NO_ENTRY;
+    for (; entry !== NO_ENTRY; entry = this.previous.get(entry)) found.push(entry);
+    return found.reverse();
+  }
+}
+
+/** Maps a key to every integer added under it, in the order added. */
+export class TextIndex {
+  private readonly byKey = new Chains();
+  private readonly byBeginning = new Chains();
   private readonly keys = new TextList();
   private readonly values = new IntegerList();
 
   add(key: string, value: number): void {
-    const bucket = bucketOf(key);
-    this.previous.push(this.lastInBucket[bucket] ?? NO_ENTRY);
-    this.lastInBucket[bucket] = this.values.length;
+    this.byKey.add(key);
+    this.byBeginning.add(key.slice(0, SHORTEST_BEGINNING));
     this.keys.push(key);
     this.values.push(value);
   }
 
   get(key: string): number[] {
-    const found: number[] = [];
-    let entry = this.lastInBucket[bucketOf(key)] ?? NO_ENTRY;
-    for (; entry !== NO_ENTRY; entry = this.previous.get(entry)) {
-      if (this.keys.get(entry) === key) found.push(this.values.get(entry));
-    }
-    return found.reverse();
+    const entries = this.byKey.entries(key).filter((entry) => this.keys.get(entry) === key);
+    return entries.map((entry) => this.values.get(entry));
+  }
+
+  /** Finds nothing for one or two letters. */
+  beginningWith(beginning: string): number[] {
+    if (beginning.length < SHORTEST_BEGINNING) return [];
+    const bytes = Buffer.from(beginning);
+    return this.byBeginning
+      .entries(beginning.slice(0, SHORTEST_BEGINNING))
+      .filter((entry) => this.keys.startsWith(entry, bytes))
+      .map((entry) => this.values.get(entry));
   }
 }

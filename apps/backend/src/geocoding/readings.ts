@@ -7,6 +7,8 @@ export interface Reading {
   towns: string[];
   area?: Area;
   postalCode?: string;
+  /** What follows the town, and may name a district around it: "Dundee, Yates County". */
+  within?: string;
 }
 
 /** The words between two commas. */
@@ -27,6 +29,13 @@ function narrower(area: Area, within: Area | undefined): boolean {
 
 function* townReadings(parts: Part[], known: Omit<Reading, 'towns'>): Generator<Reading> {
   const last = parts.at(-1) ?? [];
+  const [town, within] = parts.slice(-2).map((part) => part.join(' '));
+  if (town && within && !/\d/.test(town + within)) {
+    // "Zell (Mosel)" is one name.
+    yield { ...known, towns: [`${town} ${within}`] };
+    yield { ...known, towns: [town], within };
+  }
+
   const qualified = Boolean(known.area ?? known.postalCode);
   // With a state or postal code to check against, the town may be followed by its county.
   const towns = (qualified ? parts : parts.slice(-1)).map((part) => part.join(' '));

@@ -1,5 +1,12 @@
-import { geocodeResultSchema, nearestTownSchema, pointSchema, requiredText } from '@winery-guide/schemas';
-import * as z from 'zod';
+import {
+  geocodeQuerySchema,
+  geocodeResultSchema,
+  nearestTownSchema,
+  pageOf,
+  placeSuggestionSchema,
+  pointSchema,
+  suggestionQuerySchema,
+} from '@winery-guide/schemas';
 import { found } from '../refusal';
 import type { Routes } from './route';
 
@@ -7,13 +14,24 @@ export const placeRoutes: Routes = (route, { catalog, geocoder }) => {
   route(
     'POST /geocode',
     {
-      summary: 'Find a town, postal code or address',
+      summary: 'Find a town, postal code, wine region, county, state, lake or address',
       access: 'anyone',
       limited: true,
-      query: z.object({ q: requiredText(350) }),
+      query: geocodeQuerySchema,
       returns: geocodeResultSchema,
     },
-    async ({ query }) => found(await geocoder.findPlace(query.q, catalog.published.nearestWineryKm), 'Place'),
+    async ({ query }) => found(await geocoder.findPlace(query.q), 'Place'),
+  );
+
+  route(
+    'GET /places',
+    {
+      summary: 'Suggest places for what is typed so far, or the guide’s main towns',
+      access: 'anyone',
+      query: suggestionQuerySchema,
+      returns: pageOf(placeSuggestionSchema),
+    },
+    async ({ query }) => ({ items: await geocoder.suggest(query.q) }),
   );
 
   route(

@@ -1,13 +1,8 @@
-import { foldText } from '../fold';
+import { wordsOf } from '../search';
 
-const SHORT_WORDS = /\b(?:st|ste|sta|mt|ft)\b/g;
-const LONG_WORDS: Record<string, string> = {
-  st: 'saint',
-  ste: 'sainte',
-  sta: 'santa',
-  mt: 'mount',
-  ft: 'fort',
-};
+const LONG_WORDS = new Map(
+  Object.entries({ st: 'saint', ste: 'sainte', sta: 'santa', mt: 'mount', ft: 'fort' }),
+);
 /** A shorter name is one letter away from too many others. */
 const FORGIVABLE = /^\D{5,30}$/;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
@@ -23,17 +18,16 @@ export interface Fitting<T> {
 interface Spelling {
   key: string;
   laterWordStarts: number[];
+  undoubled: string;
 }
 
-function wordsOf(name: string): string[] {
-  return foldText(name)
-    .replace(SHORT_WORDS, (word) => LONG_WORDS[word] ?? word)
-    .split(' ');
+function fullWordsOf(name: string): string[] {
+  return wordsOf(name).map((word) => LONG_WORDS.get(word) ?? word);
 }
 
 /** Without spaces, since sources and people disagree on "La Fayette" and "Mc Minnville". */
 export function placeKey(name: string): string {
-  return wordsOf(name).join('');
+  return fullWordsOf(name).join('');
 }
 
 /** Every text that is one wrong, missing, extra or swapped character away. */
@@ -51,34 +45,45 @@ export function oneSlipFrom(key: string, characters: string): string[] {
 }
 
 /** The keys of the names that may have been meant instead. */
-export function keysMistypedAs(typed: string): string[] {
-  const key = placeKey(typed);
+export function keysMistypedAs(key: string): string[] {
   return FORGIVABLE.test(key) ? oneSlipFrom(key, LETTERS) : [];
 }
 
-function spellingOf(name: string): Spelling {
-  const words = wordsOf(name);
-  const laterWordStarts = words.slice(1).map((_, index) => words.slice(0, index + 1).join('').length);
-  return { key: words.join(''), laterWordStarts };
+/** Few people know which letters of Willamette come twice. */
+function withoutDoubles(key: string): string {
+  return key.replace(/(\D)\1/g, '$1');
 }
 
-function fitTo(typed: string): (spelling: Spelling) => number {
+function spellingOf(name: string): Spelling {
+  const words = fullWordsOf(name);
+  const laterWordStarts = words.slice(1).map((_, index) => words.slice(0, index + 1).join('').length);
+  const key = words.join('');
+  return { key, laterWordStarts, undoubled: withoutDoubles(key) };
+}
+
+function fitAsTyped(typed: string): (spelling: Spelling) => number | undefined {
   const whole = placeKey(typed);
   // "St" may be on its way to Stanley.
-  const begun = foldText(typed).replaceAll(' ', '');
-  const slips = new Set(keysMistypedAs(typed));
-  const slipLengths = slips.size > 0 ? [whole.length - 1, whole.length, whole.length + 1] : [];
+  const begun = wordsOf(typed).join('');
   return ({ key, laterWordStarts }) => {
     if (key === whole) return FIT.exact;
     if (key.startsWith(whole) && laterWordStarts.includes(whole.length)) return FIT.firstWords;
     if (key.startsWith(whole) || key.startsWith(begun)) return FIT.beginning;
-    if (laterWordStarts.some((start) => key.startsWith(whole, start))) return FIT.laterWords;
-    if (slips.has(key)) return FIT.slip;
-    return slipLengths.some((length) => slips.has(key.slice(0, length))) ? FIT.slipInBeginning : Infinity;
+    return laterWordStarts.some((start) => key.startsWith(whole, start)) ? FIT.laterWords : undefined;
   };
 }
 
-/** Finds places by what someone has typed so far, forgiving a slip. */
+function fitWithSlip(typed: string): (spelling: Spelling) => number | undefined {
+  const key = withoutDoubles(placeKey(typed));
+  const meant = new Set([key, ...keysMistypedAs(key)]);
+  const ends = [key.length - 1, key.length, key.length + 1];
+  return ({ undoubled }) => {
+    if (meant.has(undoubled)) return FIT.slip;
+    return ends.some((end) => meant.has(undoubled.slice(0, end))) ? FIT.slipInBeginning : undefined;
+  };
+}
+
+/** Finds places by what someone has typed so far. */
 export class PlaceNames<T> {
   private readonly spellings: (Spelling & { place: T })[] = [];
 
@@ -86,17 +91,22 @@ export class PlaceNames<T> {
     for (const name of new Set(names)) this.spellings.push({ ...spellingOf(name), place });
   }
 
-  /** In the order added. Slips count only when nothing fits as typed. */
+  asTyped(typed: string): Fitting<T>[] {
+    return placeKey(typed) ? this.fitting(fitAsTyped(typed)) : [];
+  }
+
+  /** Forgives a slip when nothing fits as typed. */
   find(typed: string): Fitting<T>[] {
-    if (!placeKey(typed)) return [];
-    const fitOf = fitTo(typed);
+    const found = this.asTyped(typed);
+    return found.length > 0 || !placeKey(typed) ? found : this.fitting(fitWithSlip(typed));
+  }
+
+  private fitting(fitOf: (spelling: Spelling) => number | undefined): Fitting<T>[] {
     const fits = new Map<T, number>();
     for (const spelling of this.spellings) {
       const fit = fitOf(spelling);
-      if (fit < Infinity) fits.set(spelling.place, Math.min(fit, fits.get(spelling.place) ?? fit));
+      if (fit !== undefined) fits.set(spelling.place, Math.min(fit, fits.get(spelling.place) ?? fit));
     }
-    const found = [...fits].map(([place, fit]) => ({ place, fit }));
-    const asTyped = found.filter(({ fit }) => fit < FIT.slip);
-    return asTyped.length > 0 ? asTyped : found;
+    return [...fits].map(([place, fit]) => ({ place, fit }));
   }
 }

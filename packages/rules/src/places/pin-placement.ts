@@ -17,7 +17,7 @@ export interface PinFault {
   message: string;
 }
 
-export interface PossibleTown extends Place {
+export interface PossibleTown extends Point {
   /** No state, country or postal code bears it out. */
   byNameAlone?: boolean;
 }
@@ -25,40 +25,52 @@ export interface PossibleTown extends Place {
 interface Surroundings<Town> {
   /** Where the address may be, likeliest first. */
   towns: Town[];
+  labelOf(town: Town): string;
   nearestWineryKm(point: Point): number;
 }
 
 /** The pin itself, a refusal, or the town in which to look for the address, if any is known. */
 export type PinDecision<Town> = { pin: WineryPin } | { fault: PinFault } | { town: Town | undefined };
 
-function atCoordinates(point: Point, towns: Place[]): PinDecision<never> {
+/** The coordinates that a request moves the pin to. Sending the stored ones back moves nothing. */
+export function newCoordinates(
+  { lat, lng }: Pick<PinRequest, 'lat' | 'lng'>,
+  stored?: Point,
+): Point | undefined {
+  return lat == null || lng == null || (lat === stored?.lat && lng === stored.lng) ? undefined : { lat, lng };
+}
+
+function atCoordinates(point: Point, towns: Point[]): PinDecision<never> {
   const meant = meantPoint(point, kmFromNearest(towns));
   if (!meant) return { pin: { ...point, approximate: false } };
   const message = `That is far from the winery’s town. Did you mean ${writePoint(meant)}? If not, correct the town.`;
   return { fault: { field: 'lat', message } };
 }
 
-function inTown<Town extends PossibleTown>({
-  towns,
-  nearestWineryKm,
-}: Surroundings<Town>): PinDecision<Town> {
-  const ask = (message: string): PinDecision<never> => ({ fault: { field: 'town', message } });
+/** Those with wineries in reach, and those that the address speaks for more than for any of them. */
+function likelyTowns<Town extends PossibleTown>({ towns, nearestWineryKm }: Surroundings<Town>): Town[] {
   const inReach = towns.filter((town) => nearestWineryKm(town) <= LIMITS.nearbyKm);
-  const [town, ...others] = inReach.length > 0 ? inReach : towns;
+  const borneOutInReach = inReach.filter((town) => !town.byNameAlone);
+  if (borneOutInReach.length > 0) return borneOutInReach;
+  const likely = towns.filter((town) => !town.byNameAlone || inReach.includes(town));
+  return likely.length > 0 ? likely : towns;
+}
+
+function inTown<Town extends PossibleTown>(surroundings: Surroundings<Town>): PinDecision<Town> {
+  const { labelOf, nearestWineryKm } = surroundings;
+  const ask = (question: string): PinDecision<never> => ({
+    fault: { field: 'town', message: `${question} Add the state or country, or place the pin.` },
+  });
+  const [town, ...others] = likelyTowns(surroundings);
   if (!town) return { town };
 
   const rivals = others.filter((other) => !inSameArea(town, other));
   if (rivals.length > 0) {
-    const labels = [town, ...rivals].slice(0, MOST_TOWNS_NAMED).map(({ label }) => label);
-    return ask(`Which one: ${labels.join(' or ')}? Add the state or country, or place the pin.`);
+    return ask(`Is that ${[town, ...rivals].slice(0, MOST_TOWNS_NAMED).map(labelOf).join(' or ')}?`);
   }
   const km = nearestWineryKm(town);
-  if (town.byNameAlone && Number.isFinite(km) && km > FAR_FROM_THE_REST_KM) {
-    return ask(
-      `Is that ${town.label}? It is far from the other wineries. Add the state or country, or place the pin.`,
-    );
-  }
-  return { town };
+  const stray = town.byNameAlone && Number.isFinite(km) && km > FAR_FROM_THE_REST_KM;
+  return stray ? ask(`Is that ${labelOf(town)}, far from the other wineries?`) : { town };
 }
 
 /** Where a saved profile's pin goes. One that someone placed moves only to new coordinates. */
@@ -67,16 +79,15 @@ export function decidePin<Town extends PossibleTown>(
   stored: (WineryPin & Address) | undefined,
   surroundings: Surroundings<Town>,
 ): PinDecision<Town> {
-  const { lat, lng } = request;
-  if (lat != null && lng != null && (lat !== stored?.lat || lng !== stored.lng)) {
-    return atCoordinates({ lat, lng }, surroundings.towns);
-  }
+  const placed = newCoordinates(request, stored);
+  if (placed) return atCoordinates(placed, surroundings.towns);
   if (!stored) return inTown(surroundings);
   if (!stored.approximate || ADDRESS_FIELDS.every((field) => request[field] === stored[field])) {
     return { pin: { lat: stored.lat, lng: stored.lng, approximate: stored.approximate } };
   }
-  const town = surroundings.towns.find((possible) => inSameArea(possible, stored));
-  return town ? { town } : inTown(surroundings);
+  // A town that was settled once is not asked about again.
+  const settled = surroundings.towns.some((town) => inSameArea(town, stored));
+  return inTown(settled ? { ...surroundings, nearestWineryKm: kmFromNearest([stored]) } : surroundings);
 }
 
 export function pinAtPlace({ lat, lng, precision }: Place): WineryPin {

@@ -34,6 +34,7 @@ export function suggesterOf(places: readonly PlaceSuggestion[]): (typed: string)
     if (typed.trim() === '') return mainTowns(places);
     const found = names.find(typed);
     return (found.length > 0 ? found : names.find(typed.replace(STATE_AT_END, '')))
+      .filter(({ place }) => place.kind !== 'postalCode' || /\d/.test(typed))
       .sort((a, b) => a.fit - b.fit || mostWineriesFirst(a.place, b.place))
       .slice(0, MOST_SUGGESTIONS)
       .map(({ place }) => place);

@@ -3,6 +3,7 @@ import {
   geocodeResultSchema,
   nearestTownSchema,
   pinSetSchema,
+  placeSuggestionSchema,
   wineryListingSchema,
   type WineryQuery,
 } from '@winery-guide/schemas';
@@ -113,6 +114,23 @@ export function finding(it: It): void {
       ...LONG_ISLAND,
       distanceKm: expect.closeTo(distanceKm(lisbon, LONG_ISLAND), 0),
     });
+  });
+
+  it('suggests the guide’s main towns, and those that fit what is typed', async ({ guest, admin }) => {
+    await fillGuide(admin);
+    const suggested = (typed: string) => itemsOf(placeSuggestionSchema, guest.places.suggest(typed));
+    const watkinsGlen = { label: expect.stringMatching(/^Watkins Glen/), kind: 'town', wineries: 2 };
+    const cutchogue = { label: expect.stringMatching(/^Cutchogue/), kind: 'town', wineries: 1 };
+    expect((await suggested('')).slice(0, 2)).toMatchObject([watkinsGlen, cutchogue]);
+    expect((await suggested('wat'))[0]).toMatchObject(watkinsGlen);
+    expect((await suggested('Cutchoug'))[0]).toMatchObject(cutchogue);
+    expect(await suggested('Xqzzv')).toEqual([]);
+    await refused(guest.places.suggest('x'.repeat(101)), 422, 'q');
+  });
+
+  it('refuses a pin that has lost its minus sign', async ({ admin }) => {
+    const refusal = await refused(draftWinery(admin, { lat: 42.38, lng: 76.87 }), 422, 'lat');
+    expect(refusal.message).toContain('Did you mean 42.38000, -76.87000?');
   });
 
   it('geocodes a town, or says that it was not found', async ({ guest }) => {
