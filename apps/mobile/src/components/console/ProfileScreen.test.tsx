@@ -26,6 +26,20 @@ test('acceptance 3, publish a winery: staff create it by address, and a visitor 
   expect(await screen.findByText('Heron Bend')).toBeOnTheScreen();
 });
 
+test('a town with namesakes is asked about, and one tap says which', async () => {
+  guide.addPlace('Geneva', { lat: 46.2, lng: 6.15, label: 'Geneva, Switzerland', precision: 'town' });
+  guide.addPlace('Geneva', { lat: 42.87, lng: -76.98, label: 'Geneva, NY', precision: 'town' });
+  const { admin, staff } = await openConsole({}, '');
+  await launch('/manage/new', { as: staff });
+  await fill({ Name: 'Heron Bend', Town: 'Geneva' });
+  await press('Save as draft');
+  expect(screen.getByText(/^Is that Geneva, Switzerland or Geneva, NY\?/)).toBeOnTheScreen();
+  await press('Geneva, NY');
+  await press('Save as draft');
+  const { items } = await admin.wineries.managed({ q: 'Heron Bend' });
+  expect(await admin.wineries.get(items[0].id)).toMatchObject({ lat: 42.87, approximate: true });
+});
+
 test('other edits leave the pin approximate, and the photos as they are', async () => {
   const { admin, staff, winery, stored } = await openConsole(BY_TOWN, '');
   const photoIds = [(await admin.photos.upload(TINY_JPEG)).id];
@@ -51,6 +65,26 @@ test('pasted coordinates place the pin, and say how far it moved', async () => {
   expect(screen.getByText(/Placed by you, 2.8 mi from where it was/)).toBeOnTheScreen();
   await press('Save');
   expect(await stored()).toMatchObject({ lat: 42.45, lng: -77.22, approximate: false });
+});
+
+test('a pin pasted without its minus sign is questioned, and mended with a tap', async () => {
+  const { stored } = await openConsole(BY_TOWN, '/profile');
+  await fill({ Coordinates: '42.45, 77.22' });
+  await press('Save');
+  expect(screen.getByText(/^Move the pin 6,3\d\d mi\?/)).toBeOnTheScreen();
+  await press('Check it');
+  expect((await stored()).lng).toBe(-77.22);
+  await press('Use 42.45000, -77.22000');
+  await press('Save');
+  expect(await stored()).toMatchObject({ lat: 42.45, lng: -77.22, approximate: false });
+});
+
+test('a position that is good to only 5 km is not taken for the door', async () => {
+  await openConsole(BY_TOWN, '/profile');
+  device.accuracyMetres = 5000;
+  await press('Use my position');
+  expect(screen.getByText(/only to within 3.1 mi, so the pin was not moved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('');
 });
 
 test('the device’s position places the pin, or says why it cannot', async () => {

@@ -2,11 +2,13 @@ import { wineryInputSchema } from '@winery-guide/schemas';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { RecordForm } from '@/components/form/RecordForm';
-import { Screen } from '@/components/ui/Screen';
-import { createWinery, written } from '@/hooks/console';
-import { api } from '@/stores/api';
 import { profileFields } from '@/components/form/fields/profile-fields';
+import { RecordForm } from '@/components/form/RecordForm';
+import { confirmPin } from '@/components/pin/confirm-pin';
+import { Screen } from '@/components/ui/Screen';
+import { written } from '@/hooks/console';
+import { createWinery, loadWinery, updateWinery } from '@/hooks/managed-wineries';
+import { useReader } from '@/stores/clock';
 import { EditForm } from './EditForm';
 import { WineryFrame } from './WineryFrame';
 
@@ -26,6 +28,7 @@ export function NewWineryScreen(): ReactElement {
 }
 
 export function ProfileScreen(): ReactElement {
+  const reader = useReader();
   return (
     <WineryFrame holdsForm title="Profile and pin">
       {(winery) => (
@@ -33,8 +36,9 @@ export function ProfileScreen(): ReactElement {
           fields={profileFields}
           schema={wineryInputSchema}
           record={winery}
-          loadLatest={() => api().wineries.get(winery.id)}
-          save={(input) => api().wineries.update(winery.id, input)}
+          confirm={(input) => confirmPin(input, winery, reader)}
+          loadLatest={() => loadWinery(winery.id)}
+          save={(input) => updateWinery(winery.id, input)}
         />
       )}
     </WineryFrame>

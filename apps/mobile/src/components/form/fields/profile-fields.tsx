@@ -1,15 +1,16 @@
-import { readPoint } from '@winery-guide/rules';
+import { readPoint, type WineryPin } from '@winery-guide/rules';
 import { SUGGESTED_TAGS } from '@winery-guide/schemas';
-import { PinEditor, type SavedPin } from '@/components/console/PinEditor';
+import { PinEditor } from '@/components/pin/PinEditor';
 import type { Field } from './field';
 import { textField } from './text-fields';
+import { townField } from './town-field';
 import { listField, optionalField } from './value-fields';
 
 /** Gives coordinates only when the pin was placed in this edit, so other edits never move it. */
-const pinField: Field<{ saved?: SavedPin; typed: string }> = {
+const pinField: Field<{ saved?: WineryPin; typed: string }> = {
   name: 'pin',
   keys: ['lat', 'lng'],
-  toDraft: ({ lat, lng, approximate = false }: Partial<SavedPin>) => ({
+  toDraft: ({ lat, lng, approximate = false }: Partial<WineryPin>) => ({
     saved: lat === undefined || lng === undefined ? undefined : { lat, lng, approximate },
     typed: '',
   }),
@@ -27,7 +28,7 @@ const pinField: Field<{ saved?: SavedPin; typed: string }> = {
 export const profileFields: Field[] = [
   textField('name', 'Name'),
   textField('address', 'Street address'),
-  textField('town', 'Town'),
+  townField,
   textField('postalCode', 'Postal code', { autoCapitalize: 'characters', autoCorrect: false }),
   optionalField('phone', 'Phone', { inputMode: 'tel' }),
   optionalField('website', 'Website', { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false }),
