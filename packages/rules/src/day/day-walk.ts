@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../time/calendar';
 import { doorOf, fits, meet, type Door } from './door';
-import { doorToDoorMinutes, type Ground } from './ground';
+import type { Ground } from './ground';
+import { doorToDoorMinutes } from './legs';
 import { driveCost, type Walk } from './order';
 import type { DayStep, DayTiming } from './plan';
 import type { Outset } from './timeline';

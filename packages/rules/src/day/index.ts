@@ -5,6 +5,7 @@ export { fits, type Verdict } from './door';
 export * from './draft';
 export * from './edits';
 export * from './ground';
+export * from './legs';
 export * from './link';
 export { MOST_STOPS_ORDERED_EXACTLY } from './order';
 export * from './plan';

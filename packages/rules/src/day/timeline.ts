@@ -3,7 +3,8 @@ import type { Drive } from '../drives';
 import { MINUTE_MS } from '../time/calendar';
 import { instantAt } from '../time/zone-clock';
 import { doorOf, meet, type Meeting, type Verdict } from './door';
-import { doorToDoorMinutes, type Ground } from './ground';
+import type { Ground } from './ground';
+import { doorToDoorMinutes } from './legs';
 import type { DayOut, DayStep } from './plan';
 
 /** With no tick, a visit is taken to go on for this much longer than planned. */

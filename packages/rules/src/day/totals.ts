@@ -1,7 +1,7 @@
 import type { WinerySummary } from '@winery-guide/schemas';
 import { lowestFee, type Money } from '../money';
 import { isOpenAt } from '../opening';
-import { minutesAtTheWheel } from './ground';
+import { minutesAtTheWheel } from './legs';
 import { visitsOf, type RestOfDay } from './rest-of-day';
 
 export interface DayTotals {
