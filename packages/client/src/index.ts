@@ -1,3 +1,4 @@
+export * from './all-pages';
 export * from './api-client';
 export * from './api-error';
 export * from './http-client';

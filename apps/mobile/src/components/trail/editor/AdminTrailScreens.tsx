@@ -11,6 +11,7 @@ import { useManagedTrails, useTrailToEdit } from '@/hooks/managed-trails';
 import { useColors } from '@/lib/theme';
 import { counted, dotted } from '@/lib/wording';
 import { DeferredEditor } from './DeferredEditor';
+import { UNSEEN_TRAIL } from './stop-drafts';
 
 export function AdminTrailsScreen(): ReactElement {
   const colors = useColors();
@@ -34,6 +35,11 @@ export function AdminTrailsScreen(): ReactElement {
                     <Muted>
                       {dotted(status === 'draft' ? 'Draft' : 'Published', counted(stops.length, 'stop'))}
                     </Muted>
+                    {status === 'published' && unseen === stops.length && (
+                      <Fact icon="eye-off-outline" color={colors.caution}>
+                        {UNSEEN_TRAIL}
+                      </Fact>
+                    )}
                     {unseen > 0 && (
                       <Fact
                         icon="eye-off-outline"

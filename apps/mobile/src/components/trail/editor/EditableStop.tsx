@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Sortable from 'react-native-sortables';
@@ -15,6 +15,8 @@ import { isVisible, type StopDraft } from './stop-drafts';
 interface Props {
   stop: StopDraft;
   number: string;
+  /** The drive that leads here. */
+  leg: ReactNode;
   open: boolean;
   error: string | undefined;
   onToggle(): void;
@@ -30,6 +32,7 @@ const nothing = (): void => undefined;
 export function EditableStop({
   stop,
   number,
+  leg,
   open,
   error,
   onToggle,
@@ -48,6 +51,7 @@ export function EditableStop({
           <StopNumber order={number} faded={!isVisible(stop)} />
           <View style={layout.fill}>
             <Text variant="titleMedium">{name}</Text>
+            {leg}
             {!expanded && <Muted numberOfLines={1}>{offeringNote || 'Add a note, or move it'}</Muted>}
           </View>
         </Tap>

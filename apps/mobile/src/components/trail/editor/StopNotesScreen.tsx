@@ -8,8 +8,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { goBack } from '@/lib/navigation';
 import { Muted } from '@/components/ui/Words';
 import { written } from '@/hooks/console';
-import { useManagedTrails } from '@/hooks/managed-trails';
-import { api } from '@/stores/api';
+import { saveStopNote, useManagedTrails } from '@/hooks/managed-trails';
 import { textField } from '@/components/form/fields/text-fields';
 import { notify } from '@/lib/notices';
 
@@ -23,7 +22,7 @@ function NotesForm({ wineryId, trails: latest }: { wineryId: string; trails: Tra
   const saveChanged = (typed: Record<string, string>): Promise<unknown> =>
     Promise.all(
       Object.entries(typed).flatMap(([trailId, note]) =>
-        note === notes[trailId] ? [] : api().trails.setStopNote(trailId, wineryId, note),
+        note === notes[trailId] ? [] : saveStopNote(trailId, wineryId, note),
       ),
     );
   return (

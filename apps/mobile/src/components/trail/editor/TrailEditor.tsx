@@ -1,6 +1,7 @@
+import { legsOf, routeLines } from '@winery-guide/rules';
 import { trailInputSchema, type Trail } from '@winery-guide/schemas';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -8,11 +9,12 @@ import { EditForm } from '@/components/console/EditForm';
 import { WriteAction, deletion } from '@/components/console/WriteAction';
 import type { MapMarker } from '@/components/map/types';
 import { layout } from '@/components/ui/Layout';
-import { api } from '@/stores/api';
+import { Muted } from '@/components/ui/Words';
 import { choiceField } from '@/components/form/fields/choice-field';
 import { textField } from '@/components/form/fields/text-fields';
+import { deleteTrail, loadTrailToEdit, saveTrail, useDrivesToEdit } from '@/hooks/managed-trails';
 import { MapAndList } from '../MapAndList';
-import { isVisible, numberOf, type StopDraft } from './stop-drafts';
+import { isVisible, numberOf, UNSEEN_TRAIL, type StopDraft } from './stop-drafts';
 import { stopsField } from './stops-field';
 
 const NEW_TRAIL: Partial<Trail> = { status: 'draft' };
@@ -22,12 +24,22 @@ export default function TrailEditor({ trail }: { trail?: Trail }): ReactElement 
   const scrollRef = useAnimatedRef<ScrollView>();
   const [stops, setStops] = useState<StopDraft[]>([]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { trails } = api();
+  const shown = useMemo(() => stops.filter(isVisible), [stops]);
+  const { drives, finding } = useDrivesToEdit(shown, trail?.drives);
+  const legs = useMemo(() => legsOf(shown, [drives]), [shown, drives]);
+  const lines = useMemo(
+    () =>
+      routeLines(
+        legs,
+        shown.map(({ id }) => id),
+      ),
+    [legs, shown],
+  );
 
   const fields = [
     textField('name', 'Name'),
     textField('description', 'Description', { multiline: true }),
-    stopsField({ scrollRef, selectedId, onSelect: setSelectedId, onStops: setStops }),
+    stopsField({ scrollRef, selectedId, drives, legs, finding, onSelect: setSelectedId, onStops: setStops }),
     choiceField('status', 'Save as', { draft: 'Draft', published: 'Published' }),
   ];
   const markers = stops.map((stop): MapMarker => {
@@ -43,7 +55,7 @@ export default function TrailEditor({ trail }: { trail?: Trail }): ReactElement 
         map={{
           label: 'Map of the trail',
           markers,
-          lines: [stops.filter(isVisible)],
+          lines,
           fit: stops,
           selectedId,
           onSelect: setSelectedId,
@@ -54,8 +66,11 @@ export default function TrailEditor({ trail }: { trail?: Trail }): ReactElement 
           schema={trailInputSchema}
           record={trail ?? NEW_TRAIL}
           scrollRef={scrollRef}
-          loadLatest={async () => (trail ? trails.get(trail.id) : NEW_TRAIL)}
-          save={(input) => (trail ? trails.update(trail.id, input) : trails.create(input))}
+          loadLatest={async () => (trail ? loadTrailToEdit(trail.id) : NEW_TRAIL)}
+          save={(input) => saveTrail(trail?.id, input)}
+          preview={({ status }) =>
+            status === 'published' && shown.length === 0 && <Muted>{UNSEEN_TRAIL}</Muted>
+          }
           footer={(release) =>
             trail && (
               <WriteAction
@@ -64,7 +79,7 @@ export default function TrailEditor({ trail }: { trail?: Trail }): ReactElement 
                 emphasis="danger"
                 question={deletion(trail.name, 'Its notes go with it. The wineries stay in the guide.')}
                 write={() =>
-                  trails.remove(trail.id).then(() => release(() => router.dismissTo('/admin/trails')))
+                  deleteTrail(trail.id).then(() => release(() => router.dismissTo('/admin/trails')))
                 }
               />
             )

@@ -1,15 +1,20 @@
-import type { Winery } from '@winery-guide/schemas';
+import type { WinerySummary } from '@winery-guide/schemas';
 
-export interface StopDraft extends Pick<Winery, 'id' | 'name' | 'town' | 'lat' | 'lng' | 'status'> {
+export interface StopDraft extends Pick<
+  WinerySummary,
+  'id' | 'name' | 'town' | 'lat' | 'lng' | 'approximate' | 'status'
+> {
   offeringNote: string;
 }
 
 export function draftStop(
-  { id, name, town, lat, lng, status }: Omit<StopDraft, 'offeringNote'>,
+  { id, name, town, lat, lng, approximate, status }: Omit<StopDraft, 'offeringNote'>,
   offeringNote = '',
 ): StopDraft {
-  return { id, name, town, lat, lng, status, offeringNote };
+  return { id, name, town, lat, lng, approximate, status, offeringNote };
 }
+
+export const UNSEEN_TRAIL = 'Visitors cannot see this trail until it has a published stop.';
 
 export const isVisible = ({ status }: StopDraft): boolean => status === 'published';
 

@@ -1,4 +1,5 @@
-import type { Trail } from '@winery-guide/schemas';
+import type { Legs } from '@winery-guide/rules';
+import type { Drives, Trail } from '@winery-guide/schemas';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -9,14 +10,20 @@ import { layout } from '@/components/ui/Layout';
 import { Muted, Problem } from '@/components/ui/Words';
 import type { Field, FieldState } from '@/components/form/fields/field';
 import { space } from '@/lib/theme';
+import { LegLine } from '../LegLine';
 import { EditableStop } from './EditableStop';
-import { draftStop, moved, numberOf, type StopDraft } from './stop-drafts';
+import { ShortestOrder } from './ShortestOrder';
+import { draftStop, isVisible, moved, numberOf, type StopDraft } from './stop-drafts';
 import { StopFinder } from './StopFinder';
 
 /** What the field shares with the map beside the form. */
 interface Surroundings {
   scrollRef: AnimatedRef<ScrollView>;
   selectedId: string | null;
+  drives: Drives | undefined;
+  legs: Legs;
+  /** Whether drives are being asked for. */
+  finding: boolean;
   onSelect(id: string | null): void;
   onStops(stops: StopDraft[]): void;
 }
@@ -27,11 +34,27 @@ function StopsEditor({
   onChange,
   scrollRef,
   selectedId,
+  drives,
+  legs,
+  finding,
   onSelect,
   onStops,
 }: FieldState<StopDraft[]> & Surroundings): ReactElement {
-  const [finding, setFinding] = useState(false);
+  const [adding, setAdding] = useState(false);
   useEffect(() => onStops(stops), [stops, onStops]);
+  const shown = stops.filter(isVisible);
+  function legTo(stop: StopDraft): ReactElement | undefined {
+    const before = shown[shown.indexOf(stop) - 1];
+    return (
+      before && (
+        <LegLine
+          drive={legs.drive(before.id, stop.id)}
+          finding={finding}
+          remark={`from stop ${numberOf(before, stops)}`}
+        />
+      )
+    );
+  }
   return (
     <View style={layout.stack}>
       <Text role="heading" aria-level={2} variant="titleMedium">
@@ -55,6 +78,7 @@ function StopsEditor({
           <EditableStop
             stop={stop}
             number={numberOf(stop, stops)}
+            leg={legTo(stop)}
             open={stop.id === selectedId}
             error={faults[`stops.${index}.offeringNote`] ?? faults[`stops.${index}.wineryId`]}
             onToggle={() => onSelect(stop.id === selectedId ? null : stop.id)}
@@ -68,12 +92,13 @@ function StopsEditor({
         )}
       />
       <Problem>{faults.stops}</Problem>
-      <Action label="Add stops" icon="plus" emphasis="tonal" onPress={() => setFinding(true)} />
-      {finding && (
+      <Action label="Add stops" icon="plus" emphasis="tonal" onPress={() => setAdding(true)} />
+      <ShortestOrder {...{ stops, drives, legs, onChange }} />
+      {adding && (
         <StopFinder
           stops={stops}
           onAdd={(stop) => onChange([...stops, stop])}
-          onClose={() => setFinding(false)}
+          onClose={() => setAdding(false)}
         />
       )}
     </View>
