@@ -1,5 +1,4 @@
 import {
-  minutesOf,
   minutesUntil,
   scheduleSchema,
   type DateChange,
@@ -22,14 +21,15 @@ const ownHours = ({ dateHours }: Schedule, date: string): Hours | undefined => {
   return own && planOf(own).hours;
 };
 
+const DAYBREAK = '06:00';
+
 /** A day's hours, ended at a time; undefined if they end by then anyway. */
 function endedAt(hours: Hours, time: string): Hours | undefined {
   const { open, close, breakStart, breakEnd } = hours;
   if (!open || !close) return undefined;
   const elapsed = (until: string): number => minutesUntil(open, until);
-  if (time === open) return {};
   // Outside the hours, a time in the night follows the closing, and a later one comes before the opening.
-  if (elapsed(time) >= elapsed(close)) return time < open && minutesOf(time) >= 6 * 60 ? {} : undefined;
+  if (elapsed(time) >= elapsed(close)) return time >= DAYBREAK && time <= open ? {} : undefined;
   if (breakEnd && elapsed(time) > elapsed(breakEnd)) return planOf({ ...hours, close: time }).hours;
   const end = breakStart && elapsed(time) > elapsed(breakStart) ? breakStart : time;
   return planOf({ ...hours, close: end, breakStart: null, breakEnd: null }).hours;

@@ -54,12 +54,21 @@ function nameRule(day: YearlyDay, reader: Reader): string {
   }
 }
 
+function nameShifted(name: string, offset: number): string {
+  const days = Math.abs(offset) === 1 ? 'Day' : `${Math.abs(offset)} days`;
+  return offset === 0 ? name : `${days} ${offset < 0 ? 'before' : 'after'} ${name}`;
+}
+
 /** Its own name, or else its rule in words: "Memorial Day", "Nov 1", "2 days before Easter". */
 export function nameYearlyDay(day: YearlyDay, reader: Reader): string {
-  const { name, offset } = day;
-  if (name || !offset) return name ?? nameRule(day, reader);
-  const days = Math.abs(offset) === 1 ? 'Day' : `${Math.abs(offset)} days`;
-  return `${days} ${offset < 0 ? 'before' : 'after'} ${nameRule(day, reader)}`;
+  return day.name ?? nameShifted(nameRule(day, reader), day.offset ?? 0);
+}
+
+/** A day so many days after another, named to match: "Day after Labor Day". */
+export function shiftedDay(day: YearlyDay, days: number): YearlyDay {
+  return days === 0
+    ? day
+    : { ...day, offset: (day.offset ?? 0) + days, name: day.name && nameShifted(day.name, days) };
 }
 
 /** "Nov 1 – Mar 31", "Memorial Day – Labor Day". */

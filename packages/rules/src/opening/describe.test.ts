@@ -35,6 +35,15 @@ describe('a winery’s day', () => {
     ).toBe('12 PM – 4 PM');
   });
 
+  it('leads with last night’s hours while they still run', () => {
+    const wednesdays = roomOpen(null, null);
+    wednesdays.hours[3] = { day: 3, open: '18:00', close: '02:00' };
+    const at = (time, rooms) =>
+      describeDay({ timezone: NEW_YORK, rooms }, Date.parse(`2027-01-07T${time}-05:00`), AMERICAN);
+    expect([at('01:00', [wednesdays]), at('02:00', [wednesdays])]).toEqual(['Until 2 AM', 'Closed']);
+    expect(at('01:00', [daytime, wednesdays])).toBe('Until 2 AM; 10 AM – 5 PM');
+  });
+
   it('tells no hours from closed', () => {
     expect([day([]), day([roomOpen(null, null)])]).toEqual(['Hours not listed', 'Hours not listed']);
   });

@@ -99,7 +99,8 @@ export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening
 
   if (open) return { state: 'open', changesAt };
   const opensToday = changesAt !== null && changesAt + offset < (today + 1) * DAY_MS;
-  let state: OpeningState = 'closed';
+  // Hours for single dates say nothing of the time after the last of them.
+  let state: OpeningState = changesAt === null && !timetable.hasLastingHours ? 'unknown' : 'closed';
   for (const room of timetable.rooms) {
     const { byAppointment, inDoubt } = planOn(room, today).hours;
     if (byAppointment && !opensToday) return { state: 'appointment', changesAt };

@@ -55,6 +55,6 @@ export function daysOfSeason(season: AnySeason): SeasonDays {
   return isMoving(season) ? movingDays(season) : fixedDays(season);
 }
 
-export function allSeasons({ seasons, movingSeasons }: Schedule): AnySeason[] {
+export function allSeasons({ seasons, movingSeasons }: Partial<Schedule>): AnySeason[] {
   return [...(seasons ?? []), ...(movingSeasons ?? [])];
 }

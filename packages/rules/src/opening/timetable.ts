@@ -24,6 +24,8 @@ export interface RoomTimetable {
 export interface Timetable {
   rooms: RoomTimetable[];
   hasHours: boolean;
+  /** Other than for single dates. */
+  hasLastingHours: boolean;
   hasDoubt: boolean;
   /** After this day, every week is the same. */
   lastIrregularDay: number;
@@ -74,6 +76,7 @@ function compile(schedules: readonly Schedule[]): Timetable {
   return {
     rooms,
     hasHours: rooms.some(roomHasHours),
+    hasLastingHours: rooms.some((room) => roomHasHours({ ...room, dates: undefined })),
     hasDoubt: rooms.some((room) => anyPlan(room, (plan) => plan === IN_DOUBT)),
     lastIrregularDay: rooms.some(({ seasons, monthly, holidays }) => seasons ?? monthly ?? holidays)
       ? Infinity

@@ -1,4 +1,4 @@
-import { MINUTES_A_DAY, minutesOf } from '@winery-guide/schemas';
+import { MINUTES_A_DAY, minutesOf, minutesUntil } from '@winery-guide/schemas';
 import { readTime } from '../typed-input';
 import { timeOfMinutes } from './calendar';
 
@@ -57,7 +57,7 @@ export function readTimeRange(fromText: string, toText: string): TimeRange[] {
   const startsIn = (start: number, first: number, last: number): boolean =>
     from.clock !== 'unsaid' || (start >= first * HOUR && start <= last * HOUR);
   const possible = readings.filter(
-    ([start, end]) => startsIn(start, 6, 24) && end <= MINUTES_A_DAY + 4 * HOUR,
+    ([start, end]) => startsIn(start, 6, 24) && end <= MINUTES_A_DAY + 4 * HOUR && end - start <= 17 * HOUR,
   );
   const usual = possible.filter(
     ([start, end]) => startsIn(start, 7, 21) && (to.clock !== 'unsaid' || end <= MINUTES_A_DAY),
@@ -66,4 +66,11 @@ export function readTimeRange(fromText: string, toText: string): TimeRange[] {
     open: timeOfMinutes(start),
     close: timeOfMinutes(end),
   }));
+}
+
+/** A time as HH:mm. With no am or pm, it is the first time after `after` that a clock's dial reads so. */
+export function readTimeAfter(after: string, text: string): string | undefined {
+  const typed = readTyped(text);
+  const times = typed && (typed.clock === 'unsaid' ? bothHalves(typed) : [typed.minutes]).map(timeOfMinutes);
+  return times?.sort((a, b) => minutesUntil(after, a) - minutesUntil(after, b))[0];
 }

@@ -1,5 +1,5 @@
 import { LAST, type YearlyDay } from '@winery-guide/schemas';
-import { DAY_MS, dateOfDay, dayOfDate, partsOfDay, weekdayOf } from './calendar';
+import { DAY_MS, addDays, dateOfDay, dayOfDate, partsOfDay, weekdayOf } from './calendar';
 
 /** A date past its month's end runs on into the next. */
 const dayOf = (year: number, month: number, date: number): number => Date.UTC(year, month - 1, date) / DAY_MS;
@@ -72,6 +72,12 @@ const YEARS_BETWEEN_LEAP_DAYS = 8;
 
 /** The first date, from `from` on, on which a yearly day falls. */
 export function nextDateOf(rule: YearlyDay, from: string): string | undefined {
+  if (rule.kind === 'listed') {
+    return rule.dates
+      .map((date) => addDays(date, rule.offset ?? 0))
+      .sort()
+      .find((date) => date >= from);
+  }
   const first = dayOfDate(from);
   const { year } = partsOfDay(first);
   for (let ahead = -1; ahead <= YEARS_BETWEEN_LEAP_DAYS; ahead++) {

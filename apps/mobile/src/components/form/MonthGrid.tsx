@@ -42,4 +42,9 @@ export default function MonthGrid({ date, earliest, onChange }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ month: { height: 410, borderRadius: RADIUS, overflow: 'hidden' } });
+// The library's heading and day names, and then the six weeks that some months touch.
+const MONTH_HEIGHT = 112 + 6 * 52;
+
+const styles = StyleSheet.create({
+  month: { height: MONTH_HEIGHT, borderRadius: RADIUS, overflow: 'hidden' },
+});

@@ -1,15 +1,12 @@
-import { formatTime, readTime, timeOfMinutes, type Reader } from '@winery-guide/rules';
-import { minutesOf } from '@winery-guide/schemas';
+import { formatTime, readTime, readTimeRange, type Reader, type TimeRange } from '@winery-guide/rules';
+import type { Hours } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { StyleSheet } from 'react-native';
 import { space } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
 import { TextBox } from './TextBox';
 
 export const UNREAD_TIME = 'Enter a time, such as 5pm or 17:00';
-const EARLY_MORNING = '06:59';
-const HALF_A_DAY_MINUTES = 12 * 60;
 
 /** A time for editing: as the reader writes it, where that can be read back. */
 export function writeTime(time: string | null | undefined, reader: Reader): string {
@@ -18,56 +15,43 @@ export function writeTime(time: string | null | undefined, reader: Reader): stri
   return readTime(written) === time ? written : time;
 }
 
-/** 17:00 for a bare "5", when the morning would come too early and the afternoon would not. */
-function afternoonReading(typed: string, after = EARLY_MORNING): string | undefined {
-  const time = readTime(typed);
-  if (!time || !/^[1-9][\d:.]*$/.test(typed.trim()) || time > after || time >= '12:00') return undefined;
-  const afternoon = timeOfMinutes(minutesOf(time) + HALF_A_DAY_MINUTES);
-  return afternoon > after ? afternoon : undefined;
+/** A range for editing, written so that it reads back as itself: a 24-hour clock's 10:00 to 11:00 would not. */
+export function writeRange({ open, close }: Hours, reader: Reader): TimeRange {
+  const write = (as: Reader): TimeRange => ({ open: writeTime(open, as), close: writeTime(close, as) });
+  const own = write(reader);
+  const [reading, other] = readTimeRange(own.open, own.close);
+  const readsBack = !other && reading?.open === open && reading?.close === close;
+  return readsBack ? own : write({ ...reader, locale: 'en-US', uses24HourClock: false });
 }
 
 interface Props {
   label: string;
   value: string;
   error?: string;
-  /** The time that this one is expected to follow. */
-  after?: string;
+  /** As HH:mm. Whether a bare "5" is the afternoon depends on the times around it. */
+  readAs: string | undefined;
   example: string;
   onChange(typed: string): void;
-  onSubmit?(): void;
 }
 
 /** A typed time, shown back as it was understood. It shares a row with its neighbour where there is room. */
-export function TimeBox({ label, value, error, after, example, onChange, onSubmit }: Props): ReactElement {
+export function TimeBox({ label, value, error, readAs, example, onChange }: Props): ReactElement {
   const reader = useReader();
-  const time = readTime(value);
-  const understood = time && formatTime(time, reader);
-  const afternoon = afternoonReading(value, after);
+  const understood = readAs && formatTime(readAs, reader);
   return (
-    <View style={styles.box}>
-      <TextBox
-        label={label}
-        value={value}
-        error={error}
-        hint={understood && understood !== value ? `Read as ${understood}` : undefined}
-        placeholder={`e.g. ${formatTime(example, reader)}`}
-        maxLength={20}
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-      />
-      {afternoon && (
-        <ChipRow>
-          <Chip
-            role="button"
-            label={`Use ${formatTime(afternoon, reader)}`}
-            onPress={() => onChange(writeTime(afternoon, reader))}
-          />
-        </ChipRow>
-      )}
-    </View>
+    <TextBox
+      label={label}
+      value={value}
+      error={error}
+      hint={understood && understood !== value ? `Read as ${understood}` : undefined}
+      placeholder={`e.g. ${formatTime(example, reader)}`}
+      maxLength={20}
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      style={styles.box}
+      onChangeText={onChange}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { dateRanges, formatDate } from '@winery-guide/rules';
+import { dateRanges, formatDate, spanOf } from '@winery-guide/rules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,7 +7,6 @@ import { Glyph } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
 import { useReader } from '@/stores/clock';
 import { ClosureSheet } from './ClosureSheet';
-import { spanOf } from './describe-week';
 
 interface Props {
   dates: string[];

@@ -1,18 +1,27 @@
-import { addDays, dayOfDate, readDate } from '@winery-guide/rules';
+import {
+  addDays,
+  closureLooksReversed,
+  dayOfDate,
+  formatDate,
+  readDate,
+  type DateRange,
+  type Reader,
+} from '@winery-guide/rules';
 import { LIMITS } from '@winery-guide/schemas';
 import { useState, type ReactElement } from 'react';
 import { DayBox } from '@/components/form/DayBox';
 import { Action } from '@/components/ui/Action';
 import { Sheet } from '@/components/ui/Sheet';
+import { Problem } from '@/components/ui/Words';
+import { useReader } from '@/stores/clock';
 
-type Range = { from: string; to: string };
 const TOO_MANY = `A room can have at most ${LIMITS.closedDatesPerRoom} closed dates. For a long closure, add a season.`;
 
 function withRange(
   dates: string[],
-  typed: Range,
+  typed: DateRange,
   today: string,
-): { dates?: string[]; faults?: Partial<Range> } {
+): { dates?: string[]; range?: DateRange; faults?: Partial<DateRange> } {
   const first = readDate(typed.from, today);
   if (!first.date) return { faults: { from: first.problem } };
   const last = readDate(typed.to.trim() || first.date, first.date);
@@ -23,7 +32,13 @@ function withRange(
   const start = first.date < today ? today : first.date;
   const length = Math.min(dayOfDate(last.date) - dayOfDate(start), LIMITS.closedDatesPerRoom) + 1;
   const all = new Set([...dates, ...Array.from({ length }, (_, ahead) => addDays(start, ahead))]);
-  return all.size > LIMITS.closedDatesPerRoom ? { faults: { to: TOO_MANY } } : { dates: [...all].sort() };
+  if (all.size > LIMITS.closedDatesPerRoom) return { faults: { to: TOO_MANY } };
+  return { dates: [...all].sort(), range: { from: start, to: last.date } };
+}
+
+function rollsOverQuestion({ from, to }: DateRange, reader: Reader): string {
+  const days = dayOfDate(to) - dayOfDate(from) + 1;
+  return `This runs into the next year: ${days} days, until ${formatDate(to, 'full', reader)}. Is that right?`;
 }
 
 interface Props {
@@ -35,14 +50,18 @@ interface Props {
 
 /** Adds a day or a range. Closing it keeps what was typed, so a stray tap loses nothing. */
 export function ClosureSheet({ dates, today, onDone }: Props): ReactElement {
+  const reader = useReader();
   const [typed, setTyped] = useState({ from: '', to: '' });
   const [refused, setRefused] = useState(false);
   const read = withRange(dates, typed, today);
   const faults = refused ? read.faults : undefined;
+  const question =
+    read.range && closureLooksReversed(read.range) ? rollsOverQuestion(read.range, reader) : undefined;
+  const asking = refused && question !== undefined;
 
   function finish(): void {
     if (typed.from === '' && typed.to === '') onDone(dates);
-    else if (read.dates) onDone(read.dates);
+    else if (read.dates && !question) onDone(read.dates);
     else setRefused(true);
   }
 
@@ -52,8 +71,19 @@ export function ClosureSheet({ dates, today, onDone }: Props): ReactElement {
       onClose={finish}
       footer={
         <>
-          {faults && <Action label="Discard these dates" emphasis="danger" onPress={() => onDone(dates)} />}
-          <Action label="Done" emphasis="filled" onPress={finish} />
+          {asking && <Problem>{question}</Problem>}
+          {(faults || asking) && (
+            <Action label="Discard these dates" emphasis="danger" onPress={() => onDone(dates)} />
+          )}
+          {asking ? (
+            <Action
+              label="Yes, close for that long"
+              emphasis="filled"
+              onPress={() => onDone(read.dates ?? dates)}
+            />
+          ) : (
+            <Action label="Done" emphasis="filled" onPress={finish} />
+          )}
         </>
       }
     >

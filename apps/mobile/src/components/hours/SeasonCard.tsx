@@ -1,26 +1,25 @@
-import type { DayHours } from '@winery-guide/schemas';
+import { spanOf } from '@winery-guide/rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { DayBox } from '@/components/form/DayBox';
 import { IconAction } from '@/components/ui/Action';
 import { Card, layout } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
 import { space } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
-import { describeWeek, spanOf } from './describe-week';
+import { describeWeek } from './describe-week';
+import type { SeasonDraft } from './season-draft';
+import { SeasonEnd } from './SeasonEnd';
 import { WeekEditor } from './WeekEditor';
 
-export interface SeasonDraft {
-  /** Tells seasons apart while others are added and removed. */
-  key: number;
-  from: string;
-  to: string;
-  hours: DayHours[];
-}
+const ENDS = [
+  ['from', 'First day', 'A date, or a holiday’s name.'],
+  ['to', 'Last day', 'Leave empty for one day.'],
+] as const;
 
 interface Props {
   season: SeasonDraft;
+  wineryId: string;
   today: string;
   faults: { from?: string; to?: string };
   onChange(season: SeasonDraft): void;
@@ -28,12 +27,12 @@ interface Props {
 }
 
 /** A season in a few lines, which opens to be edited. A new one, or one with a fault, opens by itself. */
-export function SeasonCard({ season, today, faults, onChange, onRemove }: Props): ReactElement {
+export function SeasonCard({ season, wineryId, today, faults, onChange, onRemove }: Props): ReactElement {
   const reader = useReader();
   const { from, to, hours } = season;
-  const [editing, setEditing] = useState(from === '');
+  const [editing, setEditing] = useState(from.typed === '');
   if (!editing && (faults.from || faults.to)) setEditing(true);
-  const name = from ? spanOf(from, to || from) : 'New season';
+  const name = from.typed ? spanOf(from.typed, to.typed || from.typed) : 'New season';
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.header}>
@@ -49,23 +48,18 @@ export function SeasonCard({ season, today, faults, onChange, onRemove }: Props)
       </View>
       {editing ? (
         <View style={layout.stack}>
-          <DayBox
-            yearly
-            label="First day"
-            from={today}
-            value={from}
-            error={faults.from}
-            onChange={(typed) => onChange({ ...season, from: typed })}
-          />
-          <DayBox
-            yearly
-            label="Last day"
-            hint="Leave empty for one day, such as a holiday."
-            from={today}
-            value={to}
-            error={faults.to}
-            onChange={(typed) => onChange({ ...season, to: typed })}
-          />
+          {ENDS.map(([end, label, hint]) => (
+            <SeasonEnd
+              key={end}
+              label={label}
+              hint={hint}
+              wineryId={wineryId}
+              today={today}
+              end={season[end]}
+              error={faults[end]}
+              onChange={(draft) => onChange({ ...season, [end]: draft })}
+            />
+          ))}
           <WeekEditor
             label="Hours in this season"
             week={hours}

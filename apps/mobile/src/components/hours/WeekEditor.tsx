@@ -6,11 +6,12 @@ import { Text } from 'react-native-paper';
 import { Glyph } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
 import { Tap } from '@/components/ui/Tap';
-import { RADIUS, space, useColors } from '@/lib/theme';
+import { useColors } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
 import { DaySheet } from './DaySheet';
 import { MONDAY_FIRST, dayOf, hasNoHours } from './describe-week';
 import { HoursText } from './HoursText';
+import { dayList } from './SpecialDays';
 
 interface Props {
   label: string;
@@ -24,12 +25,12 @@ export function WeekEditor({ label, week, onChange }: Props): ReactElement {
   const { surface, outlineVariant: borderColor, primary } = useColors();
   const [editing, setEditing] = useState<number>();
   return (
-    <View role="group" aria-label={label} style={[styles.week, { backgroundColor: surface, borderColor }]}>
+    <View role="group" aria-label={label} style={[dayList.frame, { backgroundColor: surface, borderColor }]}>
       {MONDAY_FIRST.map((day, index) => (
         <Tap
           key={day}
           role="button"
-          style={[layout.inline, styles.day, index > 0 && styles.ruled, { borderColor }]}
+          style={[layout.inline, dayList.day, index > 0 && dayList.ruled, { borderColor }]}
           onPress={() => setEditing(day)}
         >
           <Text variant="labelLarge" style={styles.name}>
@@ -41,8 +42,8 @@ export function WeekEditor({ label, week, onChange }: Props): ReactElement {
       ))}
       {editing !== undefined && (
         <DaySheet
-          hours={dayOf(week, editing)}
-          startOpen={hasNoHours(week)}
+          day={editing}
+          hours={hasNoHours(week) ? undefined : dayOf(week, editing)}
           onDone={(days) => {
             setEditing(undefined);
             onChange(week.map((old) => days.find(({ day }) => day === old.day) ?? old));
@@ -53,9 +54,4 @@ export function WeekEditor({ label, week, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  week: { borderWidth: 1, borderRadius: RADIUS },
-  day: { paddingHorizontal: space.md, paddingVertical: space.xs },
-  ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  name: { minWidth: 40 },
-});
+const styles = StyleSheet.create({ name: { minWidth: 40 } });

@@ -1,37 +1,59 @@
 import {
+  allSeasons,
+  daysOfSeason,
   describeHours,
-  formatMonthDay,
+  formatDate,
   formatWeekday,
   looksLikeSlip,
+  nameMonthlyDay,
+  nameSeason,
+  nameYearlyDay,
+  seasonLooksReversed,
   type Reader,
 } from '@winery-guide/rules';
-import type { DayHours, Schedule } from '@winery-guide/schemas';
+import type { DayHours, Hours, Schedule } from '@winery-guide/schemas';
 import { ask } from '@/stores/question';
-import { MONDAY_FIRST, dayOf, spanOf } from './describe-week';
+import { MONDAY_FIRST, dayOf, grouped } from './describe-week';
+
+export const MAY_BE_A_SLIP = 'AM and PM may be mixed up. Visitors would see you as open at night.';
 
 /** A line for each set of doubtful hours: "Mon, Tue: 11 AM – 5 AM". */
-function slipsIn(week: DayHours[], reader: Reader): string[] {
-  const daysByHours = new Map<string, string[]>();
-  for (const hours of MONDAY_FIRST.map((day) => dayOf(week, day)).filter(looksLikeSlip)) {
-    const text = describeHours(hours, reader);
-    daysByHours.set(text, [...(daysByHours.get(text) ?? []), formatWeekday(hours.day, 'weekday', reader)]);
-  }
-  return [...daysByHours].map(
-    ([text, days]) => `${days.length === 7 ? 'Every day' : days.join(', ')}: ${text}`,
-  );
+function slipsInWeek(week: DayHours[], reader: Reader): string[] {
+  const slips = MONDAY_FIRST.map((day) => dayOf(week, day)).filter(looksLikeSlip);
+  return grouped(slips, (hours) => describeHours(hours, reader)).map(([hours, days]) => {
+    const names = days.map(({ day }) => formatWeekday(day, 'weekday', reader));
+    return `${days.length === 7 ? 'Every day' : names.join(', ')}: ${hours}`;
+  });
 }
 
-/** Asks before hours that are usually an am/pm slip are saved. */
-export async function confirmHours({ hours, seasons }: Schedule, reader: Reader): Promise<boolean> {
-  const slips = slipsIn(hours, reader);
-  for (const { from, to, hours: week } of seasons ?? []) {
-    const season = spanOf(formatMonthDay(from, reader), formatMonthDay(to, reader));
-    slips.push(...slipsIn(week, reader).map((slip) => `${season}, ${slip}`));
-  }
-  if (slips.length === 0) return true;
+function slipsIn(room: Schedule, reader: Reader): string[] {
+  const among = <T extends Hours>(days: T[] | null | undefined, nameOf: (day: T) => string): string[] =>
+    (days ?? []).filter(looksLikeSlip).map((day) => `${nameOf(day)}: ${describeHours(day, reader)}`);
+  return [
+    ...slipsInWeek(room.hours, reader),
+    ...allSeasons(room).flatMap((season) =>
+      slipsInWeek(season.hours, reader).map((slip) => `${nameSeason(season, reader)}, ${slip}`),
+    ),
+    ...among(room.holidays, ({ on }) => nameYearlyDay(on, reader)),
+    ...among(room.monthlyDays, (day) => nameMonthlyDay(day, reader)),
+    ...among(room.dateHours, ({ date }) => formatDate(date, 'full', reader)),
+  ];
+}
+
+/** Asks before hours that are usually an am/pm slip, or a season that may be back to front, are saved. */
+export async function confirmHours(room: Schedule, reader: Reader): Promise<boolean> {
+  const slips = slipsIn(room, reader);
+  const doubts = allSeasons(room)
+    .filter(seasonLooksReversed)
+    .map(
+      (season) =>
+        `${nameSeason(season, reader)} runs into the next year, for about ${Math.round(daysOfSeason(season).length / 30.5)} months. Its first and last days may be the wrong way round.`,
+    );
+  if (slips.length > 0) doubts.unshift(slips.join('\n'), MAY_BE_A_SLIP);
+  if (doubts.length === 0) return true;
   return ask({
     title: 'Are these hours right?',
-    message: `${slips.join('\n')}\n\nAM and PM may be mixed up. Visitors would see you as open at night.`,
+    message: doubts.join('\n\n'),
     action: 'Save anyway',
     dismissal: 'Change them',
   });

@@ -4,7 +4,10 @@ import { counted } from '@/lib/wording';
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
-export { spanOf };
+/** Items by a key, in the order in which each key first comes. */
+export function grouped<T>(items: T[], keyOf: (item: T) => string): [key: string, items: T[]][] {
+  return [...new Set(items.map(keyOf))].map((key) => [key, items.filter((item) => keyOf(item) === key)]);
+}
 
 export function dayOf(week: DayHours[], day: number): DayHours {
   return week.find((entry) => entry.day === day) ?? { day };

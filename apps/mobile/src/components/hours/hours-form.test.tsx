@@ -62,23 +62,56 @@ test('a day can have a break, be by appointment, last all day or be closed', asy
   ]);
 });
 
-test('a bare 5 is shown back as 5 AM, with 5 PM one tap away', async () => {
+test('12 to 4 is the afternoon, with its break, and 8 to 10 is asked about', async () => {
   const { stored } = await openRecord('rooms', BARN);
   await openDay('Sun');
-  await fill({ Opens: '11', Closes: '5' });
-  expect(screen.getByText('Read as 5 AM')).toBeOnTheScreen();
-  expect(screen.getByText('11 AM – 5 AM the next day')).toBeOnTheScreen();
-  await press('Use 5 PM');
+  await press('With a break', 'checkbox');
+  await fill({ Opens: '12', Closes: '4', 'Break starts': '1', 'Break ends': '2' });
+  expect(screen.getByText('Read as 4 PM')).toBeOnTheScreen();
+  await press('Done');
+  await openDay('Mon');
+  await fill({ Opens: '8', Closes: '10' });
+  await press('Done');
+  await press('8 PM – 10 PM', 'radio');
   await press('Done');
   await press('Save');
-  expect((await stored()).hours[0]).toEqual({ day: 0, open: '11:00', close: '17:00' });
+  expect((await stored()).hours.slice(0, 2)).toEqual([
+    { day: 0, open: '12:00', close: '16:00', breakStart: '13:00', breakEnd: '14:00' },
+    { day: 1, open: '20:00', close: '22:00' },
+  ]);
+});
+
+test('stored hours read back as themselves on a 24-hour clock', async () => {
+  device.locale = 'en-GB';
+  const hours = BARN.hours.with(0, { day: 0, open: '10:00', close: '11:00' });
+  const { stored } = await openRecord('rooms', { ...BARN, hours });
+  await openDay('Sun');
+  await press('Every day', 'checkbox');
+  await press('Done');
+  await press('Save');
+  expect((await stored()).hours).toEqual(everyDay('10:00', '11:00'));
+});
+
+test('closed dates and a season that roll far into next year are asked about', async () => {
+  const { stored } = await openRecord('rooms', BARN);
+  await press('Add closed dates');
+  await fill({ 'First closed day': 'March 10', 'Last closed day': 'Feb 5' });
+  await press('Done');
+  expect(screen.getByText(/next year: 333 days, until February 5, 2029/)).toBeOnTheScreen();
+  await press('Yes, close for that long');
+  await press('Add a season');
+  await fill({ 'First day': 'March 10', 'Last day': 'Feb 5' });
+  await press('Save');
+  expect(screen.getByText(/Mar 10 – Feb 5 runs into the next year, for about 11 months/)).toBeOnTheScreen();
+  await press('Save anyway');
+  expect((await stored()).closedDates).toHaveLength(333);
 });
 
 test('hours that look like a slip are asked about, in a season too', async () => {
   const seasons = [{ from: '11-01', to: '03-31', hours: everyDay('01:00', '05:00') }];
   const { stored } = await openRecord('rooms', { ...BARN, seasons });
   await openDay('Sun');
-  await fill({ Closes: '5' });
+  await fill({ Closes: '05:00' });
   await press('Done');
   await press('Save');
   expect(screen.getByText(/Sun: 10 AM – 5 AM\sNov 1 – Mar 31, Every day: 1 AM – 5 AM/)).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { openingLabel, type OpeningTone, type Tense, type WineryHours } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { GlyphName } from '@/components/ui/Glyph';
-import { Fact } from '@/components/ui/Words';
+import { Fact, Muted } from '@/components/ui/Words';
 import { fonts, toneColor, useColors } from '@/lib/theme';
 import { useNow, useReader } from '@/stores/clock';
 
@@ -18,10 +18,10 @@ const ICONS: Record<OpeningTone, GlyphName> = {
 export function OpeningLine({ winery, at }: { winery: WineryHours; at?: number }): ReactElement {
   const now = useNow();
   const tense: Tense = at === undefined ? 'now' : 'then';
-  const { tone, headline, detail } = openingLabel(winery, at ?? now, useReader(), tense);
-  const color = toneColor(tone, useColors());
-  return (
-    <Fact icon={ICONS[tone]} color={color}>
+  const { tone, headline, detail, note } = openingLabel(winery, at ?? now, useReader(), tense);
+  const colors = useColors();
+  const label = (
+    <Fact icon={ICONS[tone]} color={toneColor(tone, colors)}>
       {detail ? (
         <>
           <Text style={fonts.labelLarge}>{headline}</Text>
@@ -32,4 +32,16 @@ export function OpeningLine({ winery, at }: { winery: WineryHours; at?: number }
       )}
     </Fact>
   );
+  if (!note) return label;
+  return (
+    <View style={styles.noted}>
+      {label}
+      <Muted numberOfLines={2} style={[styles.note, tone !== 'unknown' && { color: colors.caution }]}>
+        {note}
+      </Muted>
+    </View>
+  );
 }
+
+// The note starts under the label's words, past its icon.
+const styles = StyleSheet.create({ noted: { flexShrink: 1 }, note: { paddingLeft: 22 } });

@@ -1,9 +1,17 @@
-import { instantAt, localDate, localTime, readDate, readTime, type Reader } from '@winery-guide/rules';
+import {
+  instantAt,
+  localDate,
+  localTime,
+  readDate,
+  readTime,
+  readTimeRange,
+  type Reader,
+} from '@winery-guide/rules';
 import { timeZoneName, type WineryEvent } from '@winery-guide/schemas';
 import { View } from 'react-native';
 import { DayBox, writeDate } from '@/components/form/DayBox';
 import { TextBox } from '@/components/form/TextBox';
-import { TimeBox, UNREAD_TIME, boxRow, writeTime } from '@/components/form/TimeBox';
+import { TimeBox, UNREAD_TIME, boxRow, writeRange } from '@/components/form/TimeBox';
 import type { Field } from './field';
 
 type Times = Partial<Pick<WineryEvent, 'startsAt' | 'endsAt' | 'timezone'>>;
@@ -12,6 +20,12 @@ type Draft = Record<'startsAtDate' | 'startsAtTime' | 'endsAtDate' | 'endsAtTime
 function wallClock(instant: string | undefined, zone: string): { date?: string; time?: string } {
   if (!instant) return {};
   return { date: localDate(zone, Date.parse(instant)), time: localTime(zone, Date.parse(instant)) };
+}
+
+/** Times with no am or pm are read together, as opening hours are. Where that leaves a doubt, there are none. */
+function timesOf({ startsAtTime, endsAtTime }: Draft): Partial<Record<'startsAt' | 'endsAt', string>> {
+  const [range, other] = readTimeRange(startsAtTime, endsAtTime);
+  return other ? {} : { startsAt: range?.open, endsAt: range?.close };
 }
 
 /** An event's start and end, on the clock of its own zone whatever the device's. */
@@ -23,23 +37,26 @@ export function eventTimeField(wineryZone: string, today: string, reader: Reader
 
     toDraft({ startsAt, endsAt, timezone = wineryZone }: Times) {
       const [start, end] = [wallClock(startsAt, timezone), wallClock(endsAt, timezone)];
+      const times = writeRange({ open: start.time, close: end.time }, reader);
       return {
         startsAtDate: start.date ? writeDate(start.date, reader) : '',
-        startsAtTime: writeTime(start.time, reader),
+        startsAtTime: times.open,
         // Left empty, the end follows the start to another date.
         endsAtDate: end.date && end.date !== start.date ? writeDate(end.date, reader) : '',
-        endsAtTime: writeTime(end.time, reader),
+        endsAtTime: times.close,
         timezone,
       };
     },
 
     toRecord(draft, report, _drafts, opened: Times) {
       const zone = timeZoneName.safeParse(draft.timezone).data;
+      const couldBeEither = readTimeRange(draft.startsAtTime, draft.endsAtTime).length > 1;
       function read(key: 'startsAt' | 'endsAt', typedDate: string, from: string): string | undefined {
         const { date, problem } = readDate(typedDate, from);
-        const time = readTime(draft[`${key}Time`]);
+        const time = timesOf(draft)[key];
         if (problem) report(`${key}.date`, problem);
-        if (!time) report(`${key}.time`, UNREAD_TIME);
+        if (!readTime(draft[`${key}Time`])) report(`${key}.time`, UNREAD_TIME);
+        if (couldBeEither) report(`${key}.time`, 'Add am or pm');
         if (!date || !time || !zone) return undefined;
         // A stored instant may have seconds, or lie in the second of two hours that read the same.
         const stored = wallClock(opened[key], zone);
@@ -69,13 +86,14 @@ export function eventTimeField(wineryZone: string, today: string, reader: Reader
             <TimeBox
               label="Starts"
               example="18:00"
+              readAs={timesOf(draft).startsAt}
               error={faults['startsAt.time']}
               {...bound('startsAtTime')}
             />
             <TimeBox
               label="Ends"
               example="21:00"
-              after={readTime(draft.startsAtTime)}
+              readAs={timesOf(draft).endsAt}
               error={faults['endsAt.time'] ?? order}
               {...bound('endsAtTime')}
             />

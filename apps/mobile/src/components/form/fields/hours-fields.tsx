@@ -1,16 +1,19 @@
-import { readMonthDay, type Reader } from '@winery-guide/rules';
-import { LIMITS, type DayHours, type Schedule, type Season, type Winery } from '@winery-guide/schemas';
+import { isStillInForce, type Reader } from '@winery-guide/rules';
+import type { Schedule } from '@winery-guide/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { writeMonthDay } from '@/components/form/DayBox';
 import { ClosedDates } from '@/components/hours/ClosedDates';
-import { stillInForce } from '@/components/hours/closures';
-import { SeasonCard, type SeasonDraft } from '@/components/hours/SeasonCard';
+import { DatedHours } from '@/components/hours/DatedHours';
+import { Holidays } from '@/components/hours/Holidays';
+import { MonthlyDays } from '@/components/hours/MonthlyDays';
+import { PasteHours } from '@/components/hours/PasteHours';
+import { withPasted } from '@/components/hours/pasted';
+import { draftsOfSeasons, readSeasons, type SeasonDraft } from '@/components/hours/season-draft';
+import { Seasons } from '@/components/hours/Seasons';
 import { WeekEditor } from '@/components/hours/WeekEditor';
-import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Heading, Muted, Problem } from '@/components/ui/Words';
-import type { Drafts, Field, Report } from './field';
+import type { Drafts, Field, FieldState } from './field';
 
 const NO_HOURS = Array.from({ length: 7 }, (_, day) => ({ day }));
 
@@ -26,97 +29,132 @@ function Part({ title, hint, children }: { title: string; hint: string; children
   );
 }
 
-export const weekField: Field<DayHours[]> = {
-  name: 'hours',
-  toDraft: ({ hours = NO_HOURS }: Partial<Schedule>) => hours,
-  toRecord: (hours) => ({ hours }),
-  render: ({ draft, error, onChange }) => (
-    <Part title="Usual hours" hint="Set one day, and copy it to others.">
-      <WeekEditor label="Usual hours" week={draft} onChange={onChange} />
-      <Problem>{error}</Problem>
-    </Part>
-  ),
-};
+type List<Name extends keyof Schedule> = NonNullable<Schedule[Name]>;
 
-export function closedDatesField(today: string): Field<string[]> {
+/** A list of the schedule that is edited as it is stored. It is sent even when empty, or the server would keep the old one. */
+function listField<Name extends keyof Schedule>(
+  name: Name,
+  [title, hint]: [string, string],
+  toDraft: (stored: Partial<Schedule>) => List<Name>,
+  editor: (state: FieldState<List<Name>>) => ReactNode,
+): Field<List<Name>> {
   return {
-    name: 'closedDates',
-    toDraft: ({ closedDates = [] }: Partial<Schedule>) => stillInForce(closedDates, today),
-    toRecord: (closedDates) => ({ closedDates }),
-    render: ({ draft, error, onChange }) => (
-      <Part title="Closed dates" hint="For one time only, such as a private party.">
-        <ClosedDates dates={draft} today={today} onChange={onChange} />
-        <Problem>{error}</Problem>
+    name,
+    toDraft,
+    toRecord: (list) => ({ [name]: list }),
+    render: (state) => (
+      <Part title={title} hint={hint}>
+        {editor(state)}
+        <Problem>{state.error}</Problem>
       </Part>
     ),
   };
 }
 
-/** The seasons whose days can be read. */
-function readSeasons(drafts: SeasonDraft[], report?: Report): Season[] {
-  return drafts.flatMap(({ from: first, to: last, hours }, index) => {
-    const [from, to] = [readMonthDay(first), readMonthDay(last.trim() || first)];
-    if (from.problem) report?.(`seasons.${index}.from`, from.problem);
-    if (to.problem && last.trim()) report?.(`seasons.${index}.to`, to.problem);
-    return from.date && to.date ? [{ from: from.date, to: to.date, hours }] : [];
-  });
-}
-
-export function seasonsField(today: string, reader: Reader): Field<SeasonDraft[]> {
+function seasonsField(wineryId: string, today: string, reader: Reader): Field<SeasonDraft[]> {
   return {
     name: 'seasons',
-    toDraft: ({ seasons }: Partial<Schedule>) =>
-      (seasons ?? []).map(({ from, to, hours }, key) => ({
-        key,
-        from: writeMonthDay(from, reader),
-        to: to === from ? '' : writeMonthDay(to, reader),
-        hours,
-      })),
-    toRecord: (draft, report) => (draft.length > 0 ? { seasons: readSeasons(draft, report) } : {}),
-    render({ draft, drafts, faults, onChange }) {
-      const fresh = {
-        key: (draft.at(-1)?.key ?? 0) + 1,
-        from: '',
-        to: '',
-        hours: drafts.hours as DayHours[],
-      };
-      return (
-        <Part
-          title="Seasons and holidays"
-          hint="Other hours that come round every year. Where two overlap, the shorter wins."
-        >
-          {draft.map((season, index) => (
-            <SeasonCard
-              key={season.key}
-              season={season}
-              today={today}
-              faults={{ from: faults[`seasons.${index}.from`], to: faults[`seasons.${index}.to`] }}
-              onChange={(changed) => onChange(draft.map((other) => (other === season ? changed : other)))}
-              onRemove={() => onChange(draft.filter((other) => other !== season))}
-            />
-          ))}
-          {draft.length < LIMITS.seasonsPerRoom ? (
-            <Action
-              label="Add a season"
-              icon="plus"
-              emphasis="tonal"
-              onPress={() => onChange([...draft, fresh])}
-            />
-          ) : (
-            <Muted>{`A room can have at most ${LIMITS.seasonsPerRoom} seasons.`}</Muted>
-          )}
-        </Part>
-      );
-    },
+    keys: ['seasons', 'movingSeasons'],
+    toDraft: (stored) => draftsOfSeasons(stored, reader),
+    toRecord: (draft, report) => readSeasons(draft, report),
+    render: ({ draft, drafts, faults, onChange }) => (
+      <Part
+        title="Seasons"
+        hint="Other hours that come round every year. Where two overlap, the shorter wins."
+      >
+        <Seasons
+          wineryId={wineryId}
+          today={today}
+          seasons={draft}
+          usualHours={scheduleOf(drafts).hours}
+          faults={faults}
+          onChange={onChange}
+        />
+        <Problem>{faults.seasons ?? faults.movingSeasons}</Problem>
+      </Part>
+    ),
   };
 }
 
-/** The schedule that a room's form holds so far. */
-export function scheduleOf({ hours, closedDates, seasons }: Drafts): Schedule {
-  return { hours, closedDates, seasons: readSeasons(seasons as SeasonDraft[]) } as Schedule;
+/** All of a room's form that says when it is open. */
+export function hoursFields(wineryId: string, today: string, reader: Reader): Field[] {
+  const pasteField: Field<null> = {
+    name: 'pasted',
+    toDraft: () => null,
+    toRecord: () => ({}),
+    render: ({ drafts, fill }) => (
+      <PasteHours
+        wineryId={wineryId}
+        today={today}
+        onUse={(read) =>
+          fill(withPasted({ ...scheduleOf(drafts), hoursNote: drafts.hoursNote as string }, read))
+        }
+      />
+    ),
+  };
+  return [
+    pasteField,
+    listField(
+      'hours',
+      ['Usual hours', 'Set one day, and copy it to others.'],
+      ({ hours = NO_HOURS }) => hours,
+      ({ draft, onChange }) => <WeekEditor label="Usual hours" week={draft} onChange={onChange} />,
+    ),
+    seasonsField(wineryId, today, reader),
+    listField(
+      'holidays',
+      [
+        'Holidays',
+        'Right every year. On a public holiday that is not here, visitors read “hours may differ”.',
+      ],
+      ({ holidays }) => holidays ?? [],
+      ({ draft, onChange }) => (
+        <Holidays wineryId={wineryId} today={today} days={draft} onChange={onChange} />
+      ),
+    ),
+    listField(
+      'monthlyDays',
+      ['Days of the month', 'Such as the second Saturday of each month.'],
+      ({ monthlyDays }) => monthlyDays ?? [],
+      ({ draft, onChange }) => <MonthlyDays days={draft} onChange={onChange} />,
+    ),
+    listField(
+      'closedDates',
+      ['Closed dates', 'For one time only, such as a private party.'],
+      ({ closedDates = [] }) => closedDates.filter((date) => isStillInForce(date, today)),
+      ({ draft, onChange }) => <ClosedDates dates={draft} today={today} onChange={onChange} />,
+    ),
+    listField(
+      'dateHours',
+      ['Dates with other hours', 'For one time only, such as a late night at harvest.'],
+      ({ dateHours }) => dateHours?.filter(({ date }) => isStillInForce(date, today)) ?? [],
+      ({ draft, drafts, onChange }) => (
+        <DatedHours
+          days={draft}
+          today={today}
+          closedDates={scheduleOf(drafts).closedDates}
+          onChange={onChange}
+        />
+      ),
+    ),
+  ];
 }
 
-/** All of a room's form that says when it is open. */
-export function hoursFields({ today, reader }: { winery: Winery; today: string; reader: Reader }): Field[] {
-  return [weekField, closedDatesField(today), seasonsField(today, reader)];
+/** The schedule that a room's form holds so far. */
+export function scheduleOf({
+  seasons,
+  hours,
+  holidays,
+  monthlyDays,
+  closedDates,
+  dateHours,
+}: Drafts): Schedule {
+  return {
+    hours,
+    holidays,
+    monthlyDays,
+    closedDates,
+    dateHours,
+    ...readSeasons(seasons as SeasonDraft[]),
+  } as Schedule;
 }

@@ -4,13 +4,14 @@ import {
   formatMoney,
   isUpcoming,
   readDate,
+  spanOf,
   unhidden,
   type Reader,
 } from '@winery-guide/rules';
 import type { Section, SectionRecord, WineryDetail } from '@winery-guide/schemas';
 import type { ReactNode } from 'react';
 import { confirmHours } from '@/components/hours/confirm-hours';
-import { describeWeek, hasNoHours, spanOf } from '@/components/hours/describe-week';
+import { summarizeHours } from '@/components/hours/describe-week';
 import { HoursPreview } from '@/components/hours/HoursPreview';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { describeEventTime, describeWine, wineKindNames } from '@/components/winery/describe';
@@ -18,7 +19,7 @@ import { counted, dotted } from '@/lib/wording';
 import { choiceField } from './choice-field';
 import { eventTimeField } from './event-time-field';
 import type { Drafts, Field } from './field';
-import { closedDatesField, scheduleOf, seasonsField, weekField } from './hours-fields';
+import { hoursFields, scheduleOf } from './hours-fields';
 import { textField } from './text-fields';
 import { dateField, listField, moneyField, numberField, optionalField } from './value-fields';
 
@@ -60,18 +61,14 @@ export const sectionGuides: { [S in Section]: SectionGuide<S> } = {
     noun: 'tasting room',
     icon: 'clock-outline',
     invitation: 'Its hours tell visitors when you are open.',
-    summary: ({ hours, seasons }, { reader }) =>
-      (hasNoHours(hours) ? 'No usual hours' : describeWeek(hours, reader)) +
-      (seasons?.length ? `\n${counted(seasons.length, 'season')} with other hours` : ''),
+    summary: (room, { reader }) => summarizeHours(room, reader),
     blank: ({ winery }) => ({
       name: winery.rooms.length === 0 ? 'Tasting room' : '',
       currency: currencyOf(winery),
     }),
-    fields: ({ today, reader }) => [
+    fields: ({ winery, today, reader }) => [
       name,
-      weekField,
-      closedDatesField(today),
-      seasonsField(today, reader),
+      ...hoursFields(winery.id, today, reader),
       optionalField('hoursNote', 'Note on the hours', {
         hint: 'Such as “Last pour 30 minutes before closing”.',
       }),
