@@ -1,5 +1,5 @@
 import { isLoopback } from '@winery-guide/rules';
-import { UNNAMED_GUIDE, type Guide } from '@winery-guide/schemas';
+import type { Guide } from '@winery-guide/schemas';
 import { createTransport } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import type { Log } from './log';
@@ -16,7 +16,7 @@ export interface Mail {
 export interface Mailer {
   available: boolean;
   /** Whether the mail server took it. Never throws. */
-  send(mail: Mail, sender?: Guide): Promise<boolean>;
+  send(mail: Mail, sender: Guide): Promise<boolean>;
 }
 
 export function openMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: Log): Mailer {
@@ -39,7 +39,7 @@ export function openMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: L
 
   return {
     available: true,
-    send: (mail, { name, contactEmail } = UNNAMED_GUIDE) =>
+    send: (mail, { name, contactEmail }) =>
       transport
         .sendMail({
           ...mail,

@@ -8,5 +8,3 @@ export const guideSchema = z.object({
 });
 export type Guide = z.output<typeof guideSchema>;
 export type GuideInput = z.input<typeof guideSchema>;
-
-export const UNNAMED_GUIDE: Guide = { name: 'Winery Guide', contactEmail: null };

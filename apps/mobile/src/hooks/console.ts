@@ -9,8 +9,6 @@ import type { Page } from '@winery-guide/schemas';
 import { PERSONAL, queryClient } from '@/lib/query-client';
 import { useOnline } from '@/stores/connectivity';
 
-export { createWinery } from './managed-wineries';
-
 // Drafts and hidden records are in these, so none of them is stored on the device.
 export const CONSOLE = [PERSONAL, 'console'];
 

@@ -1,6 +1,6 @@
 /** What only a browser page needs; a phone does none of it. */
 export const page = {
-  setTitle: (() => undefined) as (title: string, guideName?: string) => void,
+  setTitle: (() => undefined) as (title: string, guideName: string) => void,
   /** The name that the server wrote into the page, known before any call is answered. */
   guideName: (): string | undefined => undefined,
   keepForOffline: (): void => undefined,

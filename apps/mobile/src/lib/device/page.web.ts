@@ -3,7 +3,7 @@ const backListeners = new Set<(event: Event) => void>();
 window.addEventListener('popstate', (event) => backListeners.forEach((listener) => listener(event)));
 
 export const page = {
-  setTitle(title: string, guideName = 'Winery Guide'): void {
+  setTitle(title: string, guideName: string): void {
     document.title = `${title} · ${guideName}`;
   },
 
