@@ -19,5 +19,6 @@ export * from './reminders';
 export * from './report';
 export * from './sections';
 export * from './trail';
+export * from './unnamed-guide';
 export * from './winery';
 export * from './yearly-day';
