@@ -1,4 +1,4 @@
-import polyline from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import { execFileSync } from 'node:child_process';
 import { OUTLINE_DECIMALS } from '../../src/geocoding/district';
 

@@ -1,4 +1,4 @@
-import polyline from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import { placeKey } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
 import Flatbush from 'flatbush';
