@@ -5,7 +5,7 @@ import { runClock, stopClock } from '@/stores/clock';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
 import { useDays } from '@/stores/days';
 import { useHolidays } from '@/stores/holidays';
-import { restoreWineries, useTurns } from '@/stores/known-wineries';
+import { restoreWineries } from '@/stores/known-wineries';
 import { usePlace } from '@/stores/place';
 import { resumeSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -20,7 +20,7 @@ const PROBE_EVERY_MS = 5000;
 export async function loadDeviceState(): Promise<void> {
   const [restored] = await Promise.all([
     restoreWineries(),
-    ...[useSettings, usePlace, useDays, useHolidays, useTurns].map((store) => store.persist.rehydrate()),
+    ...[useSettings, usePlace, useDays, useHolidays].map((store) => store.persist.rehydrate()),
   ]);
   // An unreadable cache must not keep the person from their session.
   if (!restored) await carryCacheOver().catch(() => undefined);

@@ -89,7 +89,10 @@ export function learn(stamp: Stamp, answer: Answer): void {
 
 /** Takes in what is stored. False if nothing is. */
 export async function restoreWineries(): Promise<boolean> {
-  const stored = await cacheShelf.read<Stored>(WINERIES_KEY).catch(() => undefined);
+  const [stored] = await Promise.all([
+    cacheShelf.read<Stored>(WINERIES_KEY).catch(() => undefined),
+    useTurns.persist.rehydrate(),
+  ]);
   if (stored) absorb((saved = { ...stored, sightings: new Map(stored.sightings) }));
   return stored !== undefined;
 }

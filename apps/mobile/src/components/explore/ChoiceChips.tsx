@@ -17,6 +17,8 @@ interface Props {
 /** One line that scrolls under a thumb. In a wide window, where there may be only a mouse, it wraps. */
 export function ChoiceChips({ wineries }: Props): ReactElement {
   const choices = useChoices();
+  // Never ticked above wineries that are not known to be open.
+  const openNow = choices.when === 'now' && choices.state === 'open';
   const wraps = useWindowDimensions().width >= READABLE_WIDTH;
   const common = useMemo(() => commonestTags(wineries ?? []).slice(0, MOST_TAGS), [wineries]);
   // A tag that was chosen somewhere else stays in sight, so that it can be taken off.
@@ -31,8 +33,8 @@ export function ChoiceChips({ wineries }: Props): ReactElement {
       <Chip
         label="Open now"
         icon="clock-outline"
-        selected={choices.when === 'now'}
-        onPress={() => chooseWhen(choices.when === 'now' ? 'any' : 'now')}
+        selected={openNow}
+        onPress={() => chooseWhen(openNow ? 'any' : 'now')}
       />
       <OpenAtChip timezone={wineries?.[0]?.timezone} />
       {tags.map((tag) => (

@@ -9,11 +9,12 @@ function explain({ when, state }: Choices, groups: ByOpening<unknown>): Componen
   if (state !== 'open' || Object.values(groups).every(({ length }) => length === 0)) {
     return { icon: 'tag-outline', title: 'No wineries match', message: 'Try fewer filters.' };
   }
-  if (groups.appointment.length + groups.unknown.length > 0) {
+  const maybe = groups.appointment.length + groups.unknown.length;
+  if (maybe > 0) {
     return {
       icon: 'phone-outline',
       title: 'Worth a call',
-      message: `None is listed as open ${tenseOf(when)}, but those above may welcome you. Tap to see them.`,
+      message: `None is listed as open ${tenseOf(when)}, but ${maybe} may welcome you if you ask.`,
     };
   }
   return {

@@ -4,9 +4,16 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { toggleState, useChoices } from '@/stores/choices';
 
 const STATES = ['appointment', 'unknown'] as const;
+const NAMES = { appointment: 'By appointment', unknown: 'Hours not listed' };
+
+interface Props {
+  groups: ByOpening<unknown>;
+  /** For the Map, where a count would be of the whole guide and not of what is in view. */
+  uncounted?: boolean;
+}
 
 /** While a time is chosen, keeps one tap away the wineries that are not known to be closed then. */
-export function WorthACall({ groups }: { groups: ByOpening<unknown> }): ReactElement | null {
+export function WorthACall({ groups, uncounted }: Props): ReactElement | null {
   const { when, state: chosen } = useChoices();
   if (when === 'any') return null;
   return (
@@ -14,7 +21,7 @@ export function WorthACall({ groups }: { groups: ByOpening<unknown> }): ReactEle
       {STATES.filter((state) => groups[state].length > 0 || state === chosen).map((state) => (
         <Chip
           key={state}
-          label={describeOpenCount(state, groups[state].length)}
+          label={uncounted ? NAMES[state] : describeOpenCount(state, groups[state].length)}
           selected={state === chosen}
           onPress={() => toggleState(state)}
         />

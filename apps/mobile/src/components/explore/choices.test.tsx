@@ -50,6 +50,7 @@ test('each state is counted apart, and those that need a call are one tap away w
   expect([listedNames(), calls()]).toEqual([['Booked'], ['Call 607-555-0101']]);
   await press('1 with no hours listed', 'checkbox');
   expect(listedNames()).toEqual(['Silent']);
+  expect(screen.getByRole('checkbox', { name: 'Open now' })).not.toBeChecked();
   await press('1 with no hours listed', 'checkbox');
   expect(listedNames()).toEqual(['Day']);
 });
@@ -87,6 +88,6 @@ test('the Map follows the chosen tag and time', async () => {
   expect(screen.queryByLabelText(/^(Day|Late|Silent),/)).toBeNull();
   fireEvent.press(screen.getByLabelText(/^Night, Open then · Closes at 11\sPM$/));
   expect(await screen.findByText(/^Tomorrow: 6\sPM – 11\sPM$/)).toBeOnTheScreen();
-  await press('1 with no hours listed', 'checkbox');
+  await press('Hours not listed', 'checkbox');
   expect(screen.getByLabelText('Silent, Hours not listed')).toBeOnTheScreen();
 });

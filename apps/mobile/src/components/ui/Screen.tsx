@@ -79,5 +79,5 @@ export function Screen({ title, tab, bareHeader, wide, actions, children }: Prop
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
   title: { flex: 1, padding: space.xs },
-  tabTitle: { paddingLeft: space.md },
+  tabTitle: { paddingLeft: space.md, paddingVertical: space.sm },
 });

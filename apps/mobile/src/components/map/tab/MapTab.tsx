@@ -36,7 +36,7 @@ function NarrowedMap({ wineries }: { wineries: readonly WinerySummary[] }): Reac
     <>
       <ChoiceChips wineries={near.length > 0 ? near : wineries} />
       <View style={styles.inset}>
-        <WorthACall groups={groups} />
+        <WorthACall uncounted groups={groups} />
         {shown.length === 0 && (
           <Muted role="status" style={styles.none}>
             No pins match these filters.
