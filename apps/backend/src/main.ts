@@ -18,11 +18,30 @@ program
 
 program
   .command('import')
-  .description('add wineries from a CSV file, as drafts')
+  .description('add wineries from a CSV or xlsx file, as drafts')
   .argument('<file>')
   .option('--publish', 'show them to visitors at once')
-  .option('--dry-run', 'report what would be added, and add nothing')
+  .option('--update', 'also apply changed cells, except where staff have made their own edit')
+  .option(
+    '--column <heading=field>',
+    'say what a column holds, or dismiss it with "ignore"; may be repeated',
+    (choice: string, earlier: string[] = []) => [...earlier, choice],
+  )
+  .option('--dry-run', 'report what would happen, and write nothing')
+  .option('--all', 'list every remark, however many')
   .action(async (file: string, options) => (await import('./commands/import')).importCommand(file, options));
+
+program
+  .command('export')
+  .description('write the wineries as a sheet that import reads back')
+  .argument('<file>', 'ending in .csv or .xlsx')
+  .action(async (file: string) => (await import('./commands/export')).exportCommand(file));
+
+program
+  .command('region')
+  .description('take roads, streets and addresses from an OpenStreetMap extract')
+  .argument('<file>', 'an .osm.pbf file')
+  .action(async (file: string) => (await import('./commands/region')).regionCommand(file));
 
 program
   .command('admin')

@@ -1,6 +1,14 @@
-import { distanceKm, foldText } from '@winery-guide/rules';
-import type { Winery } from '@winery-guide/schemas';
-import { SAME_AREA_KM } from '../geocoding/gazetteer';
+import {
+  distanceKm,
+  foldText,
+  nearestFirst,
+  readStreet,
+  SAME_AREA_KM,
+  streetsDiffer,
+  withoutPoBox,
+  type Street,
+} from '@winery-guide/rules';
+import type { Point, Winery } from '@winery-guide/schemas';
 
 /** What tells one winery from another. */
 export interface Identity extends Pick<Winery, 'name' | 'address' | 'town' | 'lat' | 'lng' | 'approximate'> {
@@ -8,13 +16,18 @@ export interface Identity extends Pick<Winery, 'name' | 'address' | 'town' | 'la
   lookedUp?: string;
 }
 
+interface Filed<T> extends Identity {
+  value: T;
+  /** Worked out only for namesakes. */
+  place?: { street: Street; town: string; byPost: boolean };
+}
+
 const SAME_SPOT_KM = 0.5;
 // Wider than that up to 77° north and south.
 const CELL_DEGREES = 0.02;
 const NEIGHBOURS = [-1, 0, 1];
-// Namesakes on one street of one town are one winery, so a few are enough to compare with.
-const MOST_A_STREET = 8;
-const ANY_STREET = '*';
+// More than any chain has. Past it, namesakes are known by their coordinates or their very address.
+const MOST_NAMESAKES = 100;
 
 /** The winery as its row described it. Staff may rename or move the winery; this stays. */
 export function importKeyOf({ name, address, town, lat, lng, approximate, lookedUp }: Identity): string {
@@ -25,63 +38,75 @@ export function identityInKey(importKey: string): Identity {
   return JSON.parse(importKey) as Identity;
 }
 
-function nameKey(name: string): string {
+export function nameKey(name: string): string {
   return foldText(name.replaceAll('&', ' and ')).replaceAll(' ', '') || name;
 }
 
-/** The house number and the next word, so that "12 Lake Rd." is "12 Lake Road". */
-function streetKey({ address }: Identity): string {
-  const street = foldText(address);
-  return /^\d+ \S+/.exec(street)?.[0] ?? street;
+/** Such a row's town is only that of its post office. */
+export function isPoBoxAlone(address: string): boolean {
+  const rest = withoutPoBox(address);
+  return rest !== address && !readStreet(rest).number && (rest === '' || !address.startsWith(rest));
 }
 
-function cellOf(degrees: number): number {
-  return Math.floor(degrees / CELL_DEGREES);
+function placeOf(filed: Filed<unknown>): NonNullable<Filed<unknown>['place']> {
+  const { address, town } = filed;
+  if (filed.place) return filed.place;
+  const byPost = isPoBoxAlone(address);
+  return (filed.place = { street: readStreet(byPost ? '' : address), town: foldText(town), byPost });
+}
+
+function atOnePlace(one: Filed<unknown>, other: Filed<unknown>): boolean {
+  const km = distanceKm(one, other);
+  const exact = !one.approximate && !other.approximate;
+  if (exact && km <= SAME_SPOT_KM) return true;
+  if (km > SAME_AREA_KM || (exact && !one.lookedUp && !other.lookedUp)) return false;
+  const [a, b] = [placeOf(one), placeOf(other)];
+  if (streetsDiffer(a.street, b.street)) return false;
+  if (a.street.number && b.street.number) return true;
+  return a.byPost || b.byPost || (!exact && a.town === b.town);
+}
+
+function cellOf({ lat, lng }: Point, up = 0, across = 0): string {
+  return `${Math.floor(lat / CELL_DEGREES) + up} ${Math.floor(lng / CELL_DEGREES) + across}`;
 }
 
 /**
- * Finds a winery of the same name within 500 m. An approximate pin can be farther off than that, so
- * there the same town will do, unless the two give different streets.
+ * Finds a winery of the same name within 500 m. A pin from an address can be farther off than that, so there
+ * the same door will do, or the same town unless the two give different streets.
  */
 export class WineryRegister<T> {
-  private readonly names = new Set<string>();
-  private readonly entries = new Map<string, { identity: Identity; value: T }[]>();
+  private readonly entries = new Map<string, Filed<T>[]>();
 
   add(identity: Identity, value: T): void {
-    const { lat, lng, town, approximate } = identity;
-    const name = nameKey(identity.name);
+    const [name, filed] = [nameKey(identity.name), { ...identity, value }];
     const file = (key: string, most: number): void => {
       const entries = this.entries.get(key);
-      if (!entries) this.entries.set(key, [{ identity, value }]);
-      else if (entries.length < most) entries.push({ identity, value });
+      if (!entries) this.entries.set(key, [filed]);
+      else if (entries.length < most) entries.push(filed);
     };
-    this.names.add(name);
-    if (identity.lookedUp) file(`${name}|${foldText(identity.lookedUp)}`, 1);
-    if (!approximate) file(`${name}|${cellOf(lat)}|${cellOf(lng)}`, Infinity);
-    for (const street of [streetKey(identity), ANY_STREET]) {
-      file(`${name}|${foldText(town)}|${street}|${approximate}`, MOST_A_STREET);
-    }
+    file(name, MOST_NAMESAKES);
+    if (identity.lookedUp) file(`${name}|at ${foldText(identity.lookedUp)}`, 1);
+    if (!identity.approximate) file(`${name}|${cellOf(identity)}`, MOST_NAMESAKES);
   }
 
-  findLookedUp(name: string, lookedUp: string): T | undefined {
-    return this.entries.get(`${nameKey(name)}|${foldText(lookedUp)}`)?.[0]?.value;
+  /** Where a row of this name and address was put before, which spares the geocoder. */
+  lookedUp(name: string, place: string): Identity | undefined {
+    return this.entries.get(`${nameKey(name)}|at ${foldText(place)}`)?.[0];
   }
 
-  find(identity: Identity): T | undefined {
-    const { lat, lng, town, approximate } = identity;
+  /** The likeliest first. */
+  findAll(identity: Identity): T[] {
     const name = nameKey(identity.name);
-    if (!this.names.has(name)) return undefined;
-    const within = (km: number, keys: string[]): T | undefined =>
-      keys
-        .flatMap((key) => this.entries.get(`${name}|${key}`) ?? [])
-        .find((other) => distanceKm(other.identity, identity) <= km)?.value;
-
-    const cells = NEIGHBOURS.flatMap((up) =>
-      NEIGHBOURS.map((across) => `${cellOf(lat) + up}|${cellOf(lng) + across}`),
-    );
-    const street = streetKey(identity);
-    const streets = (street ? [street, ''] : [ANY_STREET]).map((key) => `${foldText(town)}|${key}`);
-    const inTown = streets.flatMap((key) => (approximate ? [`${key}|true`, `${key}|false`] : `${key}|true`));
-    return within(SAME_SPOT_KM, approximate ? [] : cells) ?? within(SAME_AREA_KM, inTown);
+    const namesakes = this.entries.get(name);
+    if (!namesakes) return [];
+    const under = (key: string): Filed<T>[] => this.entries.get(`${name}|${key}`) ?? [];
+    const nearby =
+      namesakes.length < MOST_NAMESAKES
+        ? []
+        : NEIGHBOURS.flatMap((up) => NEIGHBOURS.flatMap((across) => under(cellOf(identity, up, across))));
+    const sought = { ...identity, value: undefined };
+    const alike = [...namesakes, ...nearby].filter((other) => atOnePlace(sought, other));
+    const found = [...under(`at ${foldText(identity.lookedUp ?? '')}`), ...nearestFirst(alike, identity)];
+    return [...new Set(found.map(({ value }) => value))];
   }
 }

@@ -1,13 +1,23 @@
-import { distanceKm } from '@winery-guide/rules';
+import {
+  distanceKm,
+  FAR_FROM_ADDRESS_KM,
+  kmFromNearest,
+  meantPoint,
+  pinAtPlace,
+  SAME_AREA_KM,
+  withoutPoBox,
+} from '@winery-guide/rules';
 import { LIMITS, type Point, type Winery } from '@winery-guide/schemas';
 import type { Geocoder, NearestWineryKm } from '../geocoding';
 import { labelOf } from '../geocoding/areas';
 import type { Locality } from '../geocoding/geonames';
-import { SAME_AREA_KM, type Gazetteer } from '../geocoding/gazetteer';
+import type { Gazetteer } from '../geocoding/gazetteer';
 import { asZip, locateAddress, VILLAGE_POPULATION, type Address } from '../geocoding/locate';
 import { readCoordinates } from './coordinates';
 import { quoted } from '../quoted';
-import type { Cells } from './sheet';
+import { isYes } from './hours/access';
+import { markOf } from './update/marks';
+import type { Cells, Row } from './sheet';
 
 export interface Pin extends Pick<Winery, 'lat' | 'lng' | 'approximate' | 'town' | 'postalCode'> {
   country: string | undefined;
@@ -18,8 +28,8 @@ export interface Atlas {
   geocoder: Geocoder;
 }
 
-// Alaska's ZIP codes are this wide.
-const FAR_FROM_ADDRESS_KM = 300;
+export const ADDRESS_PARTS = ['address', 'town', 'postalCode'] as const;
+
 // Bordeaux is the city, though a village shares its name.
 const FAR_LARGER = 100;
 
@@ -29,7 +39,8 @@ function postalCodeOf({ postalCode = '' }: Cells): string {
 }
 
 function addressOf(cells: Cells): Address {
-  const { address, town, state, country } = cells;
+  const { town, state, country } = cells;
+  const address = withoutPoBox(cells.address ?? '');
   const area = [state, country].filter(Boolean).join(', ');
   const postalCode = postalCodeOf(cells);
   if (town) return { address, town: [town, area].filter(Boolean).join(', '), postalCode };
@@ -42,12 +53,12 @@ export function typedPlaceOf(cells: Cells): string {
     .join(', ');
 }
 
-function pinAt(
-  point: Point,
+/** A row's pin at a point that is settled. */
+export function pinAt(
+  point: Point & { approximate: boolean; town?: string },
   cells: Cells,
   { gazetteer }: Atlas,
-  foundTown?: string,
-): Omit<Pin, 'approximate'> {
+): Pin {
   const nearest = gazetteer.nearest(point, SAME_AREA_KM);
   const typed = postalCodeOf(cells);
   // Only the place tells a ZIP code that lost its zero from another country's four digits.
@@ -55,38 +66,40 @@ function pinAt(
   return {
     lat: point.lat,
     lng: point.lng,
-    town: cells.town ?? foundTown ?? nearest?.name ?? '',
+    approximate: point.approximate,
+    town: cells.town || point.town || nearest?.name || '',
     postalCode: lostZero ? `0${typed}` : typed,
     country: nearest?.country,
   };
 }
 
 /** Whether the point is far from the row's town, while a lost minus sign or a swap would put it there. */
-function isMisplaced({ lat, lng }: Point, cells: Cells, atlas: Atlas): boolean {
+function isMisplaced(point: Point, cells: Cells, atlas: Atlas): boolean {
   const zip = atlas.gazetteer.zip(postalCodeOf(cells));
-  if (zip && distanceKm(zip, { lat, lng }) < SAME_AREA_KM) return false;
-  const towns = candidatesOf(cells, atlas);
-  const near = (point: Point, km: number): boolean => towns.some((town) => distanceKm(town, point) < km);
-  const slips = [
-    { lat, lng: -lng },
-    { lat: -lat, lng },
-    { lat: lng, lng: lat },
-  ];
-  return !near({ lat, lng }, FAR_FROM_ADDRESS_KM) && slips.some((point) => near(point, SAME_AREA_KM));
+  if (zip && distanceKm(zip, point) < SAME_AREA_KM) return false;
+  return meantPoint(point, kmFromNearest(candidatesOf(cells, atlas))) !== undefined;
 }
 
 /** The pin at a row's own coordinates, what is wrong with them, or nothing when it has none. */
-export function pinFromCoordinates(cells: Cells, atlas: Atlas): Pin | { fault: string } | undefined {
+export function pinFromCoordinates(
+  { cells, reference }: Row,
+  atlas: Atlas,
+): Pin | { fault: string } | undefined {
   const point = readCoordinates(cells);
   if (point === undefined) return undefined;
-  const typed = cells.coordinates ?? `${cells.lat ?? ''}, ${cells.lng ?? ''}`;
+  const typed = cells.coordinates || `${cells.lat ?? ''}, ${cells.lng ?? ''}`;
   const fault = (cause: string): { fault: string } => ({ fault: `coordinates ${quoted(typed)} ${cause}` });
   if (point === null) return fault('are not a latitude and a longitude');
+  const pin = pinAt({ ...point, approximate: isYes(cells.approximate ?? '') }, cells, atlas);
+  if (reference && reference.profile.pin === markOf(pin, 'pin')) {
+    // An exported pin stands as it is, unless it is approximate and its address was edited in the sheet.
+    const moved = ADDRESS_PARTS.some((part) => reference.profile[part] !== markOf(cells, part));
+    return pin.approximate && moved ? undefined : { ...pin, postalCode: cells.postalCode ?? '' };
+  }
   if (isMisplaced(point, cells, atlas)) return fault('are swapped or lack a minus sign');
-  const pin = pinAt(point, cells, atlas);
   if (!pin.country && !atlas.gazetteer.nearest(point, FAR_FROM_ADDRESS_KM))
     return fault('are far from any town');
-  return { ...pin, approximate: false };
+  return pin;
 }
 
 function candidatesOf(cells: Cells, { gazetteer }: Atlas, nearestWineryKm?: NearestWineryKm): Locality[] {
@@ -122,11 +135,12 @@ export async function pinFromAddress(
     };
   }
 
-  const found = await atlas.geocoder.findAddress(addressOf(cells), nearestWineryKm);
-  if (found) return { ...pinAt(found, cells, atlas, found.town), approximate: found.precision !== 'address' };
+  const sought = { ...addressOf(cells), name: cells.name };
+  const found = await atlas.geocoder.findAddress(sought, nearestWineryKm);
+  if (found) return pinAt({ ...pinAtPlace(found), town: found.town }, cells, atlas);
   const zip = atlas.gazetteer.zip(asZip(postalCodeOf(cells))?.code ?? '');
   if (zip && !cells.town && !cells.state && !cells.country && inReach(zip)) {
-    return { ...pinAt(zip, cells, atlas, zip.name), approximate: true };
+    return pinAt({ ...zip, approximate: true, town: zip.name }, cells, atlas);
   }
   return { fault: `place ${quoted(typed)} not found` };
 }

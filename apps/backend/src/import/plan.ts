@@ -1,139 +1,117 @@
-import type { Winery } from '@winery-guide/schemas';
+import type { ListRow } from '@winery-guide/schemas';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { inBatches } from '../database/batches';
 import { timezoneAt } from '../geocoding';
-import { importKeyOf, WineryRegister, type Identity } from './identity';
-import { namesOnePlace, pinFromAddress, pinFromCoordinates, typedPlaceOf, type Atlas, type Pin } from './pin';
-import { nameOf, profileOf, type Profile } from './profile';
+import { shortened } from '../quoted';
+import { importKeyOf } from './identity';
+import type { KnownWinery } from './known';
+import { listingOf, type Listing } from './listing';
+import type { Atlas } from './pin';
+import { placeRows } from './place-rows';
 import type { Progress } from './progress';
-import { quoted } from '../quoted';
-import { roomsOf, type Room } from './room';
-import type { Cells, Row } from './sheet';
-import { nearestKmAmong, straysAmong } from './strays';
-
-export interface PlannedWinery extends Profile, Pick<Winery, 'lat' | 'lng' | 'approximate' | 'timezone'> {
-  importKey: string;
-  rooms: Room[];
-}
-
-export interface Remark {
-  line: number;
-  /** The row is left out, is in the guide already, or is imported without some of its cells. */
-  kind: 'skipped' | 'known' | 'warning';
-  cause: string;
-}
+import type { Addition, Update } from './save';
+import type { Row, Sheet } from './sheet';
+import { marksOf, PROFILE_PARTS } from './update/marks';
+import { mergeRooms } from './update/rooms';
+import type { StoredWinery } from './update/stored';
+import { findSuccessors } from './update/successors';
+import { mergeWinery } from './update/winery';
 
 export interface Plan {
-  wineries: PlannedWinery[];
-  remarks: Remark[];
+  additions: Addition[];
+  updates: Update[];
+  rows: ListRow[];
 }
 
-interface NamedRow extends Row {
-  name: string;
-  /** What is wrong with its coordinates. */
-  fault?: string;
+export interface Guide extends Atlas {
+  known: KnownWinery[];
+  load(ids: string[]): Promise<Map<string, StoredWinery>>;
 }
 
-interface Accepted extends NamedRow {
-  pin: Pin;
-  identity: Identity;
+const LONGEST_LABEL = 80;
+
+function leftOut({ line, cells }: Row, outcome: 'skipped' | 'deleted', text: string): ListRow {
+  const [name, town] = [
+    shortened(cells.name ?? '', LONGEST_LABEL),
+    shortened(cells.town ?? '', LONGEST_LABEL),
+  ];
+  return { line, name, town, outcome, hours: [], approximate: false, remarks: [{ topic: 'skipped', text }] };
 }
 
-const IN_THE_GUIDE = 'in the guide';
-// What a repeated row may add to the first. Its place would not fit the first one's pin.
-const FILLABLE: (keyof Cells)[] = ['phone', 'website', 'tags', 'description', 'fee', 'hours'];
-
-function plannedWineryOf(
-  { name, cells, pin, identity, fault }: Accepted,
-  warn: (cause: string) => void,
-): PlannedWinery {
-  if (fault) warn(`${fault}; placed by its address`);
-  const { lat, lng, approximate, country } = pin;
-  return {
-    ...profileOf(name, cells, pin, warn),
+function additionOf({ entry, list, profile, rooms, remark }: Listing, timezone: string): Addition {
+  const { description = '', address = '', town = '', postalCode = '', tags = [], status } = profile;
+  const { lat, lng, approximate } = entry.pin;
+  // An exported winery keeps its id, so that links to it outlive a move to another server.
+  const id = entry.row.reference?.wineryId ?? randomUUID();
+  const winery = {
+    ...profile,
+    id,
+    description,
+    address,
+    town,
+    postalCode,
+    tags,
     lat,
     lng,
     approximate,
-    timezone: timezoneAt(pin),
-    importKey: importKeyOf(identity),
-    rooms: roomsOf(cells, country, warn),
+    timezone,
+  };
+  if (entry.row.hours.access === 'none' && status) remark('draft', 'no tastings, so it stays a draft');
+  const { added, baseline } = mergeRooms(rooms, undefined, list);
+  const baselines = { [list]: { ...baseline, [id]: marksOf(winery, PROFILE_PARTS) } };
+  return { ...winery, importKey: importKeyOf(entry.identity), rooms: added, baselines };
+}
+
+/** Without `update`, the row is only told apart from one that would change nothing. */
+function updateOf(listing: Listing, stored: StoredWinery, update: boolean): Update | undefined {
+  const { entry, report } = listing;
+  const changes = mergeWinery(listing, stored);
+  report.outcome = changes.isChanged ? (update ? 'updated' : 'differs') : 'unchanged';
+  report.approximate = changes.profile.merged.approximate;
+  if (!update) report.remarks = report.remarks.filter(({ topic }) => topic === 'changed');
+  if (entry.doubled) listing.remark('cell', 'is in the guide twice; delete one in the admin console');
+  const isNews = !entry.row.reference && !isDeepStrictEqual(changes.baselines, stored.baselines);
+  if (!update || !(changes.isChanged || isNews)) return undefined;
+  return {
+    ...changes,
+    importKey: entry.known?.imported && !entry.row.reference ? importKeyOf(entry.identity) : undefined,
   };
 }
 
-/** Works out what rows would add to a guide that holds the `known` wineries. Nothing is written. */
+/** Works out what a sheet would add to a guide and, with `update`, change in it. Nothing is written. */
 export async function planImport(
-  rows: Row[],
-  known: Identity[],
-  atlas: Atlas,
+  sheet: Sheet,
+  guide: Guide,
+  update: boolean,
   progress: Progress,
 ): Promise<Plan> {
-  const remarks: Remark[] = [];
-  const accepted: Accepted[] = [];
-  const register = new WineryRegister<Accepted | typeof IN_THE_GUIDE>();
-  for (const identity of known) register.add(identity, IN_THE_GUIDE);
-
-  let placed = 0;
-  const settle = (line: number, remark?: Omit<Remark, 'line'>): void => {
-    if (remark) remarks.push({ line, ...remark });
-    progress('Placing', ++placed, rows.length);
-  };
-  const skip = (line: number, cause: string): void => settle(line, { kind: 'skipped', cause });
-
-  const repeat = ({ line, name, cells }: NamedRow, first: Accepted | typeof IN_THE_GUIDE): void => {
-    if (first === IN_THE_GUIDE)
-      return settle(line, { kind: 'known', cause: `${quoted(name)} is already in the guide` });
-    for (const column of FILLABLE) first.cells[column] ??= cells[column];
-    skip(line, `${quoted(name)} repeats line ${first.line}`);
+  const { entries, skipped } = await placeRows(sheet.rows, guide.known, guide, progress);
+  if (update) findSuccessors(entries, guide.known);
+  const plan: Plan = {
+    additions: [],
+    updates: [],
+    rows: skipped.map(({ row, cause }) => leftOut(row, 'skipped', cause)),
   };
 
-  const accept = (row: NamedRow, pin: Pin, lookedUp?: string): void => {
-    const identity = { ...pin, name: row.name, address: row.cells.address ?? '', lookedUp };
-    const first = register.find(identity);
-    if (first) return repeat(row, first);
-    const entry = { ...row, cells: { ...row.cells }, pin, identity };
-    register.add(identity, entry);
-    accepted.push(entry);
-    settle(row.line);
-  };
-
-  const lookUp = async (unplaced: NamedRow[]): Promise<void> => {
-    if (unplaced.length === 0) return;
-    const nearestWineryKm = nearestKmAmong([...known, ...accepted.map(({ pin }) => pin)]);
-    for (const row of unplaced) {
-      const place = typedPlaceOf(row.cells);
-      const first = register.findLookedUp(row.name, place);
-      const pin = first ? undefined : await pinFromAddress(row.cells, atlas, nearestWineryKm);
-      if (first) repeat(row, first);
-      else if (pin && 'fault' in pin) skip(row.line, row.fault ?? pin.fault);
-      else if (pin) accept(row, pin, place);
+  let checked = 0;
+  for (const batch of inBatches(entries)) {
+    const wineries = await guide.load(batch.flatMap(({ known }) => known?.id ?? []));
+    for (const entry of batch) {
+      const stored = entry.known && wineries.get(entry.known.id);
+      if (entry.known && !stored) {
+        plan.rows.push(leftOut(entry.row, 'deleted', 'was deleted from the guide, and stays deleted'));
+        continue;
+      }
+      const timezone = stored?.timezone ?? timezoneAt(entry.pin);
+      const listing = listingOf(entry, sheet.key, timezone);
+      const changes = stored && updateOf(listing, stored, update);
+      if (changes) plan.updates.push(changes);
+      if (!stored) plan.additions.push(additionOf(listing, timezone));
+      plan.rows.push(listing.report);
     }
-  };
-
-  // The surest rows go first, so that they show which Geneva the others mean.
-  const [sure, unsure]: [NamedRow[], NamedRow[]] = [[], []];
-  for (const row of rows) {
-    const name = row.overflows
-      ? { fault: 'more cells than the header has; put text that holds a separator in quotes' }
-      : nameOf(row.cells);
-    if (typeof name !== 'string') {
-      skip(row.line, name.fault);
-      continue;
-    }
-    const pin = pinFromCoordinates(row.cells, atlas);
-    if (pin && !('fault' in pin)) accept({ ...row, name }, pin);
-    else (namesOnePlace(row.cells, atlas) ? sure : unsure).push({ ...row, name, fault: pin?.fault });
+    progress('Checking', (checked += batch.length), entries.length);
   }
-  await lookUp(sure);
-  await lookUp(unsure);
-
-  const strays = straysAmong(accepted, known);
-  for (const { line, pin } of strays) {
-    const cause = `the only ${quoted(pin.town)} found is in ${pin.country}, far from every other winery`;
-    remarks.push({ line, kind: 'skipped', cause: `${cause}; add the state or country` });
-  }
-
-  const kept = accepted.filter((entry) => !strays.has(entry));
-  const wineries = kept.map((entry, index) => {
-    progress('Checking', index + 1, kept.length);
-    return plannedWineryOf(entry, (cause) => remarks.push({ line: entry.line, kind: 'warning', cause }));
-  });
-  return { wineries, remarks: remarks.sort((a, b) => a.line - b.line) };
+  plan.rows.sort((a, b) => a.line - b.line);
+  return plan;
 }

@@ -1,20 +1,21 @@
-import { wineryInputSchema, type Winery } from '@winery-guide/schemas';
+import { withoutPoBox } from '@winery-guide/rules';
+import { emailAddress, wineryInputSchema, wineryStatusSchema, type Winery } from '@winery-guide/schemas';
 import type * as z from 'zod';
+import { quoted, shortened } from '../quoted';
+import { oneLine } from './files/cell-text';
+import { isPoBoxAlone } from './identity';
 import { isScientific } from './numbers';
 import type { Pin } from './pin';
-import { quoted, shortened } from '../quoted';
-import type { Cells } from './sheet';
+import type { Remark } from './room';
+import type { Cells, Row } from './sheet';
 
-export type Profile = Pick<
-  Winery,
-  'name' | 'description' | 'address' | 'town' | 'postalCode' | 'phone' | 'website' | 'tags'
->;
+type TextField = 'name' | 'description' | 'address' | 'town' | 'postalCode' | 'phone' | 'website' | 'email';
+
+/** What a row says of its winery. An empty cell is blank, and a field of which it says nothing is undefined. */
+export type Profile = Partial<Record<TextField, string> & Pick<Winery, 'tags' | 'status'>> & { name: string };
 
 const FIELDS = wineryInputSchema.shape;
-
-function oneLine(text: string | undefined, separator: string): string | undefined {
-  return text?.replace(/,? ?\n\s*/g, separator);
-}
+const TAG = /\s*"((?:[^"]|"")+)"|[^,;|\n]+/g;
 
 /** The name that a row gives its winery, or why it gives none. */
 export function nameOf({ name }: Cells): string | { fault: string } {
@@ -23,39 +24,56 @@ export function nameOf({ name }: Cells): string | { fault: string } {
   return data ?? { fault: `name ${quoted(name)}: ${error?.issues[0]?.message}` };
 }
 
+export function tagsCellOf(tags: string[]): string {
+  return tags.map((tag) => (/[,;|\n"]/.test(tag) ? `"${tag.replaceAll('"', '""')}"` : tag)).join(', ');
+}
+
 /** A cell that the winery's form would refuse is left out and reported; the row stays. */
-export function profileOf(name: string, cells: Cells, pin: Pin, warn: (cause: string) => void): Profile {
-  const checked = (
-    field: keyof Profile,
-    typed: string | undefined,
-    schema: z.ZodType<string | null | undefined>,
-  ): string | undefined => {
-    if (!typed) return undefined;
+export function profileOf(name: string, { cells, reference }: Row, pin: Pin, remark: Remark): Profile {
+  const checked = <T>(
+    field: string,
+    typed: T | undefined,
+    schema: z.ZodType<T | null | undefined>,
+  ): T | undefined => {
+    if (!typed) return typed;
     const { data, error } = schema.safeParse(typed);
-    if (error) warn(`${field} ${quoted(typed)} left out: ${error.issues[0]?.message}`);
+    if (error) remark('cell', `${field} ${quoted(String(typed))} left out: ${error.issues[0]?.message}`);
     return data ?? undefined;
   };
 
-  const description = shortened(cells.description ?? '', FIELDS.description.unwrap().maxLength ?? Infinity);
-  if (description !== (cells.description ?? '')) warn(`description cut to ${description.length} characters`);
+  const description =
+    cells.description && shortened(cells.description, FIELDS.description.unwrap().maxLength ?? Infinity);
+  if (description !== cells.description)
+    remark('cell', `description cut to ${description?.length} characters`);
 
-  const typedTags = new Set(cells.tags?.toLowerCase().split(/ ?[,;|\n] ?/));
-  const tags = [...typedTags].flatMap((tag) => checked('tags', tag, FIELDS.tags.unwrap().element) ?? []);
-  const tooMany = tags.length > 0 ? FIELDS.tags.safeParse(tags).error : undefined;
-  if (tooMany) warn(`tags left out: ${tooMany.issues[0]?.message}`);
+  const typedTags = (reference ? cells.tags : cells.tags?.toLowerCase()) ?? '';
+  const tags = Array.from(typedTags.matchAll(TAG), ([plain, inQuotes]) =>
+    checked('tag', inQuotes?.replaceAll('""', '"') ?? plain.trim(), FIELDS.tags.unwrap().element),
+  ).flatMap((tag) => tag || []);
 
-  const roundedPhone = isScientific(cells.phone ?? '');
+  const roundedPhone = !reference && isScientific(cells.phone ?? '');
   if (roundedPhone)
-    warn(`phone ${cells.phone} left out: the spreadsheet rounded it; format the column as text`);
+    remark('cell', `phone ${cells.phone} left out: the spreadsheet rounded it; format the column as text`);
 
+  // Directions would lead to the post office.
+  let address = cells.address && oneLine(cells.address, ', ');
+  if (address && !reference) address = isPoBoxAlone(address) ? '' : withoutPoBox(address);
+  if (cells.address && !address)
+    remark('cell', 'address left out: a PO box says nothing of where the winery is');
+
+  const status = checked('status', cells.status?.toLowerCase() || undefined, wineryStatusSchema);
   return {
     name,
     description,
-    address: checked('address', oneLine(cells.address, ', '), FIELDS.address) ?? '',
-    town: checked('town', oneLine(pin.town, ' '), FIELDS.town) ?? '',
-    postalCode: checked('postalCode', pin.postalCode, FIELDS.postalCode) ?? '',
-    phone: roundedPhone ? undefined : checked('phone', oneLine(cells.phone, ', '), FIELDS.phone),
+    address: checked('address', address, FIELDS.address),
+    town: checked('town', oneLine(pin.town, ' '), FIELDS.town),
+    postalCode: cells.postalCode && checked('postalCode', pin.postalCode, FIELDS.postalCode),
+    phone: roundedPhone
+      ? undefined
+      : checked('phone', cells.phone && oneLine(cells.phone, ', '), FIELDS.phone),
     website: checked('website', cells.website, FIELDS.website),
-    tags: tooMany ? [] : tags,
+    email: checked('e-mail', cells.email, emailAddress),
+    tags: cells.tags === undefined ? undefined : checked('tags', [...new Set(tags)], FIELDS.tags),
+    status: status as Profile['status'],
   };
 }

@@ -1,110 +1,138 @@
-import { stripVTControlCharacters } from 'node:util';
-import Papa from 'papaparse';
-import { knownColumns, positionsOf, type Column } from './columns';
+import { DAY_FIELDS, type ListChoices, type ListColumn, type ListField } from '@winery-guide/schemas';
+import { capitalsMender } from './capitals';
+import { understandColumns, type Column } from './columns/columns';
+import { periodIn } from './columns/headings';
+import { withContactApart } from './contact';
+import { readReference, type Reference } from './export/reference';
+import { saysNothing } from './files/cell-text';
+import { readTable, type Table } from './files/table';
+import { isFlag, isNo } from './hours/access';
+import { isDayWord, mentionsDays, wordsOf } from './hours/day-words';
+import { limitsReader, type Limits } from './hours/limits';
+import { sentenceOf, type Sentence } from './hours/sentence';
 import { ImportError } from './import-error';
 import { plainNumber } from './numbers';
+import { shortHash, type Part } from './update/marks';
 
-export type Cells = Partial<Record<Column, string>>;
+/** A field that the file has no column for is left out, and an empty cell is "". */
+export type Cells = Partial<Record<ListField, string>>;
 
 export interface Row {
   /** Where the row starts in the file, from 1. */
   line: number;
-  /** Only those that hold something. */
   cells: Cells;
+  hours: Sentence & Limits;
+  /** The parts of a room that the file has columns for. */
+  parts: Set<Part>;
+  /** Present on a row that an export wrote. */
+  reference?: Reference;
   /** It has more cells than the header, so they may be under the wrong headings. */
   overflows: boolean;
 }
 
 export interface Sheet {
+  /** Tells this list from others, by its headings, when it comes again. */
+  key: string;
+  columns: ListColumn[];
+  /** Why there are no rows until a column is mapped. */
+  problem?: string;
+  notices: string[];
   rows: Row[];
-  unusedHeadings: string[];
 }
 
-const SEPARATORS = [',', ';', '\t', '|'];
-const MOST_ROWS_ABOVE_HEADER = 50;
-const HEADER_SEARCH_CHARACTERS = 256 * 1024;
-const PLACE_COLUMNS: Column[] = ['address', 'town', 'postalCode', 'lat', 'coordinates'];
-const NUMBER_COLUMNS = new Set<Column>(['lat', 'lng', 'postalCode', 'fee']);
-const NOTHING = /^(?:#?n\/a|na|null|nan|none|unknown|tbd|[-–—?]+)$/i;
+const NUMBER_FIELDS = new Set<ListField>(['lat', 'lng', 'postalCode', 'fee']);
+const HOURS_FIELDS = new Set<ListField>(['hours', 'periodHours', 'days', 'open']);
+const DATED_WEEKDAY = /\w+day,? (?:\w+\.? \d{1,2}|\d{1,2} \w+),? \d{4}/g;
 
-function tidy(cell: string): string {
-  return (
-    stripVTControlCharacters(cell)
-      .normalize()
-      .replace(/[\u200b\ufeff]|(?![\n\t])\p{Cc}/gu, '')
-      .replace(/[^\S\n]+/g, ' ')
-      .trim()
-      // The two ways to make a spreadsheet keep a leading zero.
-      .replace(/^="(.*)"$|^'([-+\d][-\d .,()]*)$/, '$1$2')
+const isOfOneDay = (field: ListField): boolean => DAY_FIELDS.some((day) => field.startsWith(day));
+
+/** "TBD" under Monday does not say that it is closed, and "None" under Closed says that it never is. */
+function isBlank(field: ListField, cell: string): boolean {
+  if (isOfOneDay(field) && /^(?:tbd|unknown|\?+)$/i.test(cell)) return false;
+  return saysNothing(cell) && !(field === 'closedDays' && isNo(cell));
+}
+
+function cellsOf(columns: Column[], values: string[], verbatim: boolean): Cells {
+  const cells: Cells = {};
+  for (const { field, position } of columns) {
+    const value = values[position] ?? '';
+    const cell = verbatim
+      ? value
+      : isBlank(field, value)
+        ? ''
+        : NUMBER_FIELDS.has(field)
+          ? plainNumber(value)
+          : value;
+    cells[field] = [cells[field], cell].filter(Boolean).join('; ');
+  }
+  if (cells.address2) cells.address = [cells.address, cells.address2].filter(Boolean).join(', ');
+  return verbatim ? cells : withContactApart(cells);
+}
+
+/** Whether anything beside the hours themselves speaks of days, so that times alone cannot mean every day. */
+function speaksOfDays({ title }: Table, columns: Column[]): boolean {
+  const speaks = ({ field, basis, heading, cells }: Column): boolean => {
+    if (field === 'periodHours') return wordsOf(heading).some(isDayWord);
+    if (basis === 'none') return cells.some(mentionsDays);
+    return field === 'days' || field === 'closedDays' || isOfOneDay(field);
+  };
+  return mentionsDays(title.replace(DATED_WEEKDAY, '')) || columns.some(speaks);
+}
+
+function partsGivenBy(field: ListField, isExport: boolean): Part[] {
+  if (field === 'fee') return isExport ? ['fee'] : ['fee', 'feeNote'];
+  if (field === 'feeNote') return ['feeNote'];
+  if (field === 'exactHours') return ['dates'];
+  const givesHours = HOURS_FIELDS.has(field) || isOfOneDay(field) || isFlag(field);
+  return givesHours ? (isExport ? ['hours'] : ['hours', 'dates']) : [];
+}
+
+function rowsOf(table: Table, columns: Column[]): Row[] {
+  const mapped = columns.filter(({ field }) => field !== 'ignore');
+  const periods = mapped.filter(({ field }) => field === 'periodHours');
+  const referenceAt = mapped.find(({ field }) => field === 'guideReference')?.position ?? -1;
+  const width = Math.max(
+    table.headings.length,
+    (columns.findLast(({ basis }) => basis === 'choice')?.position ?? 0) + 1,
   );
-}
+  const [limitsOf, mendCapitals] = [limitsReader(columns), capitalsMender(mapped)];
+  const parts = new Set(mapped.flatMap(({ field }) => partsGivenBy(field, referenceAt >= 0)));
+  const daysMatter = speaksOfDays(table, columns);
 
-/** The separator and row that give the most known headings. */
-function findHeader(text: string): { delimiter: string; index: number } {
-  let best = { delimiter: ',', index: 0, columns: new Set<Column>() };
-  for (const delimiter of SEPARATORS) {
-    const start = text.slice(0, HEADER_SEARCH_CHARACTERS);
-    const { data } = Papa.parse<string[]>(start, {
-      delimiter,
-      newline: '\n',
-      preview: MOST_ROWS_ABOVE_HEADER,
-    });
-    for (const [index, headings] of data.entries()) {
-      const columns = knownColumns(headings);
-      if (columns.size > best.columns.size) best = { delimiter, index, columns };
-    }
-  }
-  if (!best.columns.has('name') || !PLACE_COLUMNS.some((column) => best.columns.has(column))) {
-    throw new ImportError(
-      'Found no header row. It needs a "name" column, and "lat" and "lng" or one of "address", "town" and "postalCode".',
+  return table.rows.map(({ line, values }) => {
+    const reference = readReference(values[referenceAt]);
+    const cells = cellsOf(mapped, values, reference !== undefined);
+    const sentence = sentenceOf(
+      cells,
+      periods.flatMap(({ heading, position }) =>
+        saysNothing(values[position] ?? '') ? [] : [[periodIn(heading), values[position]!]],
+      ),
     );
-  }
-  return best;
-}
-
-function forEachRecord(
-  text: string,
-  delimiter: string,
-  visit: (cells: string[], line: number) => void,
-): void {
-  let [line, position] = [1, 0];
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors, meta }) {
-      // A stray quote swallows the rows after it, so skipping one row would not do.
-      if (errors.length > 0)
-        throw new ImportError(`Line ${line} has a quotation mark that is not closed properly.`);
-      visit(data, line);
-      for (; position < meta.cursor; position++) if (text[position] === '\n') line++;
-    },
+    const hours = { ...sentence, ...limitsOf(values) };
+    if (hours.dayless && (daysMatter || mentionsDays(cells.description ?? '')))
+      hours.doubt ??= 'they name no days, and the file speaks of days elsewhere';
+    const overflows = values.slice(width).some(Boolean);
+    return { line, cells: reference ? cells : mendCapitals(cells), hours, parts, reference, overflows };
   });
 }
 
-export function readSheet(typed: string): Sheet {
-  const text = typed.replace(/\r\r?\n?/g, '\n');
-  if (text.trim() === '') throw new ImportError('The file is empty.');
-  const header = findHeader(text);
-  const rows: Row[] = [];
-  let headings: string[] = [];
-  let positions = new Map<Column, number>();
-  let index = 0;
-
-  forEachRecord(text, header.delimiter, (record, line) => {
-    if (index++ < header.index) return;
-    const values = record.map(tidy);
-    if (positions.size === 0) [headings, positions] = [values, positionsOf(values, line)];
-    const isHeader = headings.every((heading, position) => heading === values[position]);
-    if (isHeader || values.every((value) => value === '')) return;
-    const cells: Cells = {};
-    for (const [column, position] of positions) {
-      const value = values[position];
-      if (value && !NOTHING.test(value))
-        cells[column] = NUMBER_COLUMNS.has(column) ? plainNumber(value) : value;
-    }
-    rows.push({ line, cells, overflows: values.slice(headings.length).some(Boolean) });
-  });
-
-  const used = new Set(positions.values());
-  return { rows, unusedHeadings: headings.filter((heading, position) => heading && !used.has(position)) };
+/** A CSV file or a workbook as rows of known fields. */
+export async function readSheet(bytes: Buffer, choices?: ListChoices['columns']): Promise<Sheet> {
+  const table = await readTable(bytes);
+  const { columns, problem } = understandColumns(table, choices);
+  if (!problem && table.rows.length === 0) throw new ImportError('The file has no rows below its header.');
+  const rows = problem ? [] : rowsOf(table, columns);
+  const unsure = new Set(
+    rows.flatMap(({ hours, overflows }) => (hours.text && !overflows ? hours.unsure : [])),
+  );
+  return {
+    key: shortHash(table.headings.toSorted().join()),
+    columns: columns.map((column) => {
+      const { heading, field, basis, samples } = column;
+      return { heading, field, basis: unsure.has(column) ? 'unsure' : basis, samples };
+    }),
+    problem,
+    notices: table.notices,
+    rows,
+  };
 }

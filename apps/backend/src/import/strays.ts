@@ -1,10 +1,9 @@
-import { distanceKm } from '@winery-guide/rules';
+import { distanceKm, FAR_FROM_THE_REST_KM } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import type { Cells } from './sheet';
+import type { Row } from './sheet';
 
-const FAR_FROM_THE_REST_KM = 1000;
 /** Where more rows than this stand alone, the list is simply a scattered one. */
 const MOST_STRAY_SHARE = 1 / 5;
 
@@ -20,7 +19,7 @@ export function nearestKmAmong(points: Point[], rank = 1): (point: Point) => num
 }
 
 interface Placed {
-  cells: Cells;
+  row: Row;
   pin: Point & { approximate: boolean };
 }
 
@@ -28,10 +27,15 @@ interface Placed {
  * The rows that a town's name alone put far from every other winery. Such a town is more likely a hamlet
  * that the gazetteer lacks than its namesake abroad.
  */
-export function straysAmong<Row extends Placed>(rows: Row[], known: Point[]): Set<Row> {
+export function straysAmong<T extends Placed>(rows: T[], known: Point[]): Set<T> {
   const byTownAlone = rows.filter(
-    ({ cells: { town, state, country, postalCode }, pin }) =>
-      pin.approximate && town && !town.includes(',') && !state && !country && !postalCode,
+    ({
+      row: {
+        reference,
+        cells: { town, state, country, postalCode },
+      },
+      pin,
+    }) => pin.approximate && !reference && town && !town.includes(',') && !state && !country && !postalCode,
   );
   if (byTownAlone.length === 0) return new Set();
   const all = [...known, ...rows.map(({ pin }) => pin)];

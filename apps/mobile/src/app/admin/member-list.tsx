@@ -1,0 +1,1 @@
+export { MemberListScreen as default } from '@/components/member-list/MemberListScreen';
