@@ -38,7 +38,7 @@ export async function readWrittenHours(
   text: string,
 ): Promise<HoursAsRead> {
   const { readHours } = await import('../written-hours/read-hours');
-  const reading = readHours(text);
+  const reading = readHours(text, await countryOfWinery(services, wineryId));
   if ('unread' in reading) throw invalid('text', `These hours could not be read, because ${reading.unread}.`);
-  return { ...reading.schedule, hoursNote: undefined };
+  return { ...reading.schedule, hoursNote: reading.note };
 }

@@ -1,8 +1,9 @@
 import type { Hours } from '@winery-guide/schemas';
 import { formatTime, withZoneName, type Reader } from '../time/format';
-import { localDate, zoneClock } from '../time/zone-clock';
+import { localDay, zoneClock } from '../time/zone-clock';
 import { hoursListed, type WineryHours } from './opening';
-import { hoursOn } from './timetable';
+import { planOn } from './plan-on';
+import { timetableOf } from './timetable';
 import { closingsOfLastNight } from './winery-day';
 
 /** One day's hours: "10 AM – 5 PM", "Closed", "By appointment", "Call ahead". */
@@ -24,10 +25,10 @@ export function describeDay(winery: WineryHours, at: number, reader: Reader): st
   if (!hoursListed(winery)) return 'Hours not listed';
   const { timezone, rooms } = winery;
   if (!zoneClock(timezone).isKnown) return 'Call ahead';
-  const date = localDate(timezone, at);
+  const today = localDay(timezone, at);
   const lastNight = closingsOfLastNight(winery, at).map((close) => `Until ${formatTime(close, reader)}`);
-  const days = rooms
-    .map((room) => hoursOn(room, date))
+  const days = timetableOf(rooms)
+    .rooms.map((room) => planOn(room, today).hours)
     .filter((day) => day.open ?? day.byAppointment ?? day.inDoubt);
   const described = [...new Set([...lastNight, ...days.map((day) => describeHours(day, reader))])].join('; ');
   const hasTimes = lastNight.length > 0 || days.some((day) => day.open);

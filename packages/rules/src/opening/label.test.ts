@@ -45,7 +45,8 @@ it('lets a closed season beat a day of every month, but not one that names the m
 
 it('does not call a room closed whose only hours are for one date', () => {
   const room = shut({ dateHours: [{ date: '2027-07-10', open: '11:00', close: '17:00' }] });
-  expect(label(room, '2027-07-09 12:00')).toBe('Opens at 11 AM tomorrow');
+  expect(label(room, '2027-07-09 12:00')).toBe('Call ahead');
+  expect(label([room, daily()], '2027-07-09 18:00')).toBe('Opens at 11 AM tomorrow');
   expect(label(room, '2027-07-10 12:00')).toBe(OPEN);
   expect(label(room, '2027-07-11 12:00')).toBe('Call ahead');
 });
@@ -62,6 +63,7 @@ describe('a day in doubt', () => {
     expect(label(summer, '2027-04-12 12:00')).toBe('Call ahead · Summer 11-5'));
 
   it('gives way to a room that is open, and not to one that is closed', () => {
+    expect(label([summer, daily()], '2027-04-12 09:00')).toMatch(/^Call ahead · Opens by 11 AM/);
     expect(label([summer, daily()], '2027-04-12 12:00')).toBe(OPEN);
     expect(label([summer, daily()], '2027-04-12 18:00')).toMatch(/^Call ahead/);
   });

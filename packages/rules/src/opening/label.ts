@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, dateOfDay } from '../time/calendar';
 import { formatDate, formatZonedTime, withZoneName, type Reader } from '../time/format';
-import { localDay, localTime } from '../time/zone-clock';
+import { localDate, localDay, localTime } from '../time/zone-clock';
 import { LOOKAHEAD_DAYS, hoursListed, openingAt, type Opening, type WineryHours } from './opening';
 import { holidayCaveat } from './public-holidays';
 import { firstDayInDoubt, hoursOn } from './timetable';
@@ -74,11 +74,14 @@ function closedLabel(
   };
 }
 
-function unknownLabel(winery: WineryHours, at: number): OpeningLabel {
+function unknownLabel(winery: WineryHours, opensAt: number | null, at: number, reader: Reader): OpeningLabel {
   if (!hoursListed(winery)) return { tone: 'unknown', headline: 'Hours not listed' };
-  const date = dateOfDay(localDay(winery.timezone, at));
-  const note = winery.rooms.find((room) => room.hoursNote && hoursOn(room, date).inDoubt)?.hoursNote;
-  return { tone: 'unknown', headline: 'Call ahead', ...(note && { note }) };
+  const { timezone, rooms } = winery;
+  const today = localDate(timezone, at);
+  const note = rooms.find((room) => room.hoursNote && hoursOn(room, today).inDoubt)?.hoursNote ?? undefined;
+  const anotherRoomOpens = opensAt !== null && localDate(timezone, opensAt) === today;
+  const detail = anotherRoomOpens ? `Opens by ${formatZonedTime(timezone, opensAt, reader)}` : undefined;
+  return { tone: 'unknown', headline: 'Call ahead', detail, note };
 }
 
 /** About today, or else about the day within a week on which the label says that the winery opens. */
@@ -102,7 +105,7 @@ export function openingLabel(
 ): OpeningLabel {
   const opening = openingAt(winery, at);
   const { state, changesAt } = opening;
-  if (state === 'unknown') return unknownLabel(winery, at);
+  if (state === 'unknown') return unknownLabel(winery, changesAt, at, reader);
 
   let label: OpeningLabel = { tone: 'appointment', headline: 'By appointment' };
   if (state === 'open') label = openLabel(winery.timezone, changesAt, at, reader, tense);

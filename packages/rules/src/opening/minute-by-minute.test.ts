@@ -47,11 +47,12 @@ function inSeason({ from, to }, date) {
 }
 
 function lengthOf({ from, to }) {
-  if (!from.kind) return LEAP_YEAR.filter((date) => inSeason({ from, to }, date)).length;
-  let [date, days] = ['2000-01-01', 1];
-  while (!isDay(from, date)) date = shift(date, 1);
-  while (!isDay(to, shift(date, days - 1))) days++;
-  return days;
+  const [first, last] = [from, to].map(
+    (end) =>
+      LEAP_YEAR.findIndex((date) => (end.kind ? isDay({ ...end, offset: 0 }, date) : date.endsWith(end))) +
+      (end.offset ?? 0),
+  );
+  return last - first + (last < first ? 367 : 1);
 }
 
 const isShut = (day) => !day.open && !day.byAppointment && !day.inDoubt;

@@ -1,7 +1,8 @@
 import { MINUTES_A_DAY, type OpeningState, type Schedule, type WineryDetail } from '@winery-guide/schemas';
 import { DAY_MS, MINUTE_MS } from '../time/calendar';
 import { zoneClock } from '../time/zone-clock';
-import { planOn, timetableOf, type Timetable } from './timetable';
+import { planOn } from './plan-on';
+import { timetableOf, type Timetable } from './timetable';
 
 // A "minute" below is a minute of the winery's wall clock, counted from 1970.
 
@@ -99,8 +100,7 @@ export function openingAt({ timezone, rooms }: WineryHours, at: number): Opening
 
   if (open) return { state: 'open', changesAt };
   const opensToday = changesAt !== null && changesAt + offset < (today + 1) * DAY_MS;
-  // Hours for single dates say nothing of the time after the last of them.
-  let state: OpeningState = changesAt === null && !timetable.hasLastingHours ? 'unknown' : 'closed';
+  let state: OpeningState = 'closed';
   for (const room of timetable.rooms) {
     const { byAppointment, inDoubt } = planOn(room, today).hours;
     if (byAppointment && !opensToday) return { state: 'appointment', changesAt };

@@ -1,20 +1,37 @@
 import type { Holiday, Schedule } from '@winery-guide/schemas';
+import { LRUCache } from 'lru-cache';
 import { dateOfDay, dayOfDate } from '../time/calendar';
 import type { Reader } from '../time/format';
 import { fallsOn } from '../time/yearly-days';
 import { CLOSED } from './day-plan';
 import type { WineryHours } from './opening';
-import { roomHasHours, timetableOf, type RoomTimetable } from './timetable';
+import { holidayPlanOn, seasonPlanOn } from './plan-on';
+import { roomHasHours, type RoomTimetable } from './room-timetable';
+import { timetableOf } from './timetable';
 
 /** A season this short was entered with its days in mind, as one from 24 to 26 December is. */
 const HOLIDAY_SEASON_DAYS = 4;
 
 function speaksOf(room: RoomTimetable, day: number): boolean {
-  if (room.closedDays?.has(day) || room.dates?.has(day)) return true;
-  if (room.holidays?.some(({ on }) => fallsOn(on, day))) return true;
-  const season = room.seasons?.find(({ days }) => days.includes(day));
+  if (room.closedDays?.has(day) || room.dates?.has(day) || holidayPlanOn(room, day)) return true;
+  const season = seasonPlanOn(room, day);
   if (!season) return false;
   return season.days.length <= HOLIDAY_SEASON_DAYS || season.week.every((plan) => plan === CLOSED);
+}
+
+// Every row of a list asks about the same few days.
+const holidaysByDay = new WeakMap<readonly Holiday[], LRUCache<number, Holiday | false>>();
+
+function holidayOn(holidays: readonly Holiday[], day: number): Holiday | false {
+  let byDay = holidaysByDay.get(holidays);
+  if (!byDay) {
+    byDay = new LRUCache({
+      max: 32,
+      memoMethod: (asked) => holidays.find((rule) => fallsOn(rule, asked)) ?? false,
+    });
+    holidaysByDay.set(holidays, byDay);
+  }
+  return byDay.memo(day);
 }
 
 function unspokenOn(
@@ -22,7 +39,7 @@ function unspokenOn(
   holidays: readonly Holiday[],
   day: number,
 ): Holiday | undefined {
-  const holiday = holidays.find((rule) => fallsOn(rule, day));
+  const holiday = holidayOn(holidays, day);
   const silent =
     holiday && timetableOf(rooms).rooms.some((room) => roomHasHours(room) && !speaksOf(room, day));
   return silent ? holiday : undefined;
@@ -48,6 +65,7 @@ export function holidayCaveat(
   day: number,
   reader: Reader,
 ): string | undefined {
-  const holiday = unspokenOn(rooms, reader.publicHolidays?.[timezone] ?? [], day);
+  const holidays = reader.publicHolidays?.[timezone];
+  const holiday = holidays && unspokenOn(rooms, holidays, day);
   return holiday && `${holiday.name}: hours may differ`;
 }

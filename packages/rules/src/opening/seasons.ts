@@ -1,6 +1,5 @@
 import type { MovingSeason, Schedule, Season, YearlyDay } from '@winery-guide/schemas';
-import { dayOfDate, partsOfDay } from '../time/calendar';
-import { SAMPLE_YEARS, dayInYear } from '../time/yearly-days';
+import { LEAP_DAY, SAMPLE_YEARS, dayInYear } from '../time/yearly-days';
 
 export type AnySeason = Season | MovingSeason;
 
@@ -15,44 +14,32 @@ export function covers({ from, to }: Pick<Season, 'from' | 'to'>, monthDay: stri
   return from <= to ? from <= monthDay && monthDay <= to : from <= monthDay || monthDay <= to;
 }
 
-/** The days of a season: how many they are in a leap year, and whether a given day is among them. */
 export interface SeasonDays {
+  /** In a leap year. */
   length: number;
   crossesNewYear: boolean;
-  includes: (day: number) => boolean;
+  /** Its first and last day when it starts in a year, counted from 1970. */
+  startingIn(year: number): [first: number, last: number];
 }
 
-function fixedDays(season: Season): SeasonDays {
-  const apart = dayOfDate(`${LEAP_YEAR}-${season.to}`) - dayOfDate(`${LEAP_YEAR}-${season.from}`);
-  return {
-    length: ((apart + LEAP_YEAR_DAYS) % LEAP_YEAR_DAYS) + 1,
-    crossesNewYear: apart < 0,
-    includes: (day) => covers(season, partsOfDay(day).monthDay),
-  };
-}
+export const asYearlyDay = (end: string | YearlyDay): YearlyDay =>
+  typeof end === 'string' ? { kind: 'date', date: end } : end;
 
-function movingDays({ from, to }: MovingSeason): SeasonDays {
-  const end: YearlyDay =
-    to.kind === 'date' && to.date === '02-29'
-      ? { kind: 'date', date: '03-01', offset: (to.offset ?? 0) - 1 }
-      : to;
+export function daysOfSeason(season: Pick<AnySeason, 'from' | 'to'>): SeasonDays {
+  const from = asYearlyDay(season.from);
+  let to = asYearlyDay(season.to);
+  if (to.kind === 'date' && to.date === LEAP_DAY)
+    to = { kind: 'date', date: '03-01', offset: (to.offset ?? 0) - 1 };
+  const apartIn = (year: number): number => dayInYear(to, year) - dayInYear(from, year);
   // Easter to 15 April is empty when Easter is late, and must not then last a year.
-  const usualYear = SAMPLE_YEARS.find((year) => dayInYear(from, year) <= dayInYear(end, year));
-  const crossesNewYear = usualYear === undefined;
-  const lastDay = (year: number): number => dayInYear(end, crossesNewYear ? year + 1 : year);
+  const years = from.kind === 'date' && to.kind === 'date' ? [LEAP_YEAR] : SAMPLE_YEARS;
+  const apart = apartIn(years.find((year) => apartIn(year) >= 0) ?? LEAP_YEAR);
+  const crossesNewYear = apart < 0;
   return {
-    length: lastDay(usualYear ?? LEAP_YEAR) - dayInYear(from, usualYear ?? LEAP_YEAR) + 1,
+    length: apart + 1 + (crossesNewYear ? LEAP_YEAR_DAYS : 0),
     crossesNewYear,
-    includes(day) {
-      let { year } = partsOfDay(day - (from.offset ?? 0));
-      while (dayInYear(from, year) > day) year--;
-      return day <= lastDay(year);
-    },
+    startingIn: (year) => [dayInYear(from, year), dayInYear(to, crossesNewYear ? year + 1 : year)],
   };
-}
-
-export function daysOfSeason(season: AnySeason): SeasonDays {
-  return isMoving(season) ? movingDays(season) : fixedDays(season);
 }
 
 export function allSeasons({ seasons, movingSeasons }: Partial<Schedule>): AnySeason[] {

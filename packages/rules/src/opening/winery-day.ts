@@ -3,7 +3,9 @@ import { DAY_MS, MINUTE_MS, addDays, dayOfDate } from '../time/calendar';
 import { localDate, localTime, zoneClock } from '../time/zone-clock';
 import type { Span } from './day-plan';
 import { isOpenAt, type WineryHours } from './opening';
-import { hoursOn, planOn, timetableOf, type RoomTimetable } from './timetable';
+import { planOn } from './plan-on';
+import type { RoomTimetable } from './room-timetable';
+import { hoursOn, timetableOf } from './timetable';
 
 export interface WineryDay {
   /** When any room is open, as instants, in order and apart. The last may end on the next date. */

@@ -1,8 +1,12 @@
 import { LAST, type YearlyDay } from '@winery-guide/schemas';
-import { DAY_MS, addDays, dateOfDay, dayOfDate, partsOfDay, weekdayOf } from './calendar';
+import { DAY_MS, dateOfDay, dayOfDate, partsOfDay, weekdayOf } from './calendar';
+
+export const LEAP_DAY = '02-29';
 
 /** A date past its month's end runs on into the next. */
 const dayOf = (year: number, month: number, date: number): number => Date.UTC(year, month - 1, date) / DAY_MS;
+
+const isLeapYear = (year: number): boolean => dayOf(year, 2, 29) < dayOf(year, 3, 1);
 
 const dayOfMonthDay = (year: number, monthDay: string): number =>
   dayOf(year, Number(monthDay.slice(0, 2)), Number(monthDay.slice(3)));
@@ -51,40 +55,30 @@ export function isNthWeekday({ nth, weekday }: { nth: number; weekday: number },
   return nth === LAST ? partsOfDay(day).lastOfItsWeekday : partsOfDay(day).nth === nth;
 }
 
-export function fallsOn(rule: YearlyDay, day: number): boolean {
-  const base = day - (rule.offset ?? 0);
-  switch (rule.kind) {
-    case 'date':
-      return partsOfDay(base).monthDay === rule.date;
-    case 'weekday':
-      return isNthWeekday(rule, base) && partsOfDay(base).month === rule.month;
-    case 'weekdayFrom':
-      // From late December, the weekday may come in January.
-      return [base, base - 6].some((from) => beforeOffset(rule, partsOfDay(from).year) === base);
-    case 'listed':
-      return rule.dates.includes(dateOfDay(base));
-    default:
-      return weekdayOf(base) === 0 && beforeOffset(rule, partsOfDay(base).year) === base;
-  }
+/** The days that a rule gives for some years, in order. A list of dates gives them all. */
+export function daysOfRule(rule: YearlyDay, years: number[]): number[] {
+  if (rule.kind === 'listed')
+    return [...rule.dates].sort().map((date) => dayOfDate(date) + (rule.offset ?? 0));
+  const onLeapDay = rule.kind === 'date' && rule.date === LEAP_DAY;
+  return (onLeapDay ? years.filter(isLeapYear) : years).map((year) => dayInYear(rule, year));
 }
 
-const YEARS_BETWEEN_LEAP_DAYS = 8;
+/** The years from the one before a day's, since an offset or a season can reach over New Year. */
+export function yearsFrom(day: number, count: number): number[] {
+  const years = [partsOfDay(day).year - 1];
+  while (years.length < count) years.push(years[0]! + years.length);
+  return years;
+}
 
-/** The first date, from `from` on, on which a yearly day falls. */
+export function fallsOn(rule: YearlyDay, day: number): boolean {
+  return daysOfRule(rule, yearsFrom(day, 3)).includes(day);
+}
+
+/** The first date, from `from` on, on which a yearly day falls. A leap day may be eight years away. */
 export function nextDateOf(rule: YearlyDay, from: string): string | undefined {
-  if (rule.kind === 'listed') {
-    return rule.dates
-      .map((date) => addDays(date, rule.offset ?? 0))
-      .sort()
-      .find((date) => date >= from);
-  }
   const first = dayOfDate(from);
-  const { year } = partsOfDay(first);
-  for (let ahead = -1; ahead <= YEARS_BETWEEN_LEAP_DAYS; ahead++) {
-    const day = dayInYear(rule, year + ahead);
-    if (day >= first && fallsOn(rule, day)) return dateOfDay(day);
-  }
-  return undefined;
+  const next = daysOfRule(rule, yearsFrom(first, 10)).find((day) => day >= first);
+  return next === undefined ? undefined : dateOfDay(next);
 }
 
 /** They hold every shape of year, and a very early and a very late Easter. The first is a leap year. */

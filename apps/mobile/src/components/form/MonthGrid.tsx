@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { RADIUS } from '@/lib/theme';
+import { RADIUS, space } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
 
 interface Props {
@@ -43,8 +43,9 @@ export default function MonthGrid({ date, earliest, onChange }: Props): ReactEle
 }
 
 // The library's heading and day names, and then the six weeks that some months touch.
-const MONTH_HEIGHT = 112 + 6 * 52;
+const MONTH_HEIGHT = 124 + 6 * 52;
 
+// It reaches into the margins, since seven days barely fit a narrow phone.
 const styles = StyleSheet.create({
-  month: { height: MONTH_HEIGHT, borderRadius: RADIUS, overflow: 'hidden' },
+  month: { height: MONTH_HEIGHT, marginHorizontal: -space.md, borderRadius: RADIUS, overflow: 'hidden' },
 });

@@ -46,7 +46,7 @@ export function HoursBoxes({ draft, showsFaults, onChange }: Props): ReactElemen
       />
       {HINTS[draft.kind] && <Muted>{HINTS[draft.kind]}</Muted>}
       {(draft.kind === 'open' || draft.kind === 'appointment') && (
-        <View style={layout.tight}>
+        <View style={layout.stack}>
           <View style={boxRow}>
             {box('open', 'Opens', '10:00')}
             {box('close', 'Closes', '17:00')}

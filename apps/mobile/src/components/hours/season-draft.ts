@@ -1,4 +1,4 @@
-import { allSeasons, nameYearlyDay, readMonthDay, type Reader } from '@winery-guide/rules';
+import { allSeasons, asYearlyDay, nameYearlyDay, readMonthDay, type Reader } from '@winery-guide/rules';
 import type { DayHours, MovingSeason, Schedule, Season, YearlyDay } from '@winery-guide/schemas';
 import { writeMonthDay } from '@/components/form/DayBox';
 import type { Report } from '@/components/form/fields/field';
@@ -44,9 +44,6 @@ function readEnd(
   return date;
 }
 
-const asRule = (end: string | YearlyDay): YearlyDay =>
-  typeof end === 'string' ? { kind: 'date', date: end } : end;
-
 /** The seasons whose days can be read. */
 export function readSeasons(
   drafts: SeasonDraft[],
@@ -60,7 +57,7 @@ export function readSeasons(
     const from = read('from');
     const to = draft.to.typed.trim() ? read('to') : from;
     if (typeof from === 'string' && typeof to === 'string') seasons.push({ from, to, hours });
-    else if (from && to) movingSeasons.push({ from: asRule(from), to: asRule(to), hours });
+    else if (from && to) movingSeasons.push({ from: asYearlyDay(from), to: asYearlyDay(to), hours });
   }
   return { seasons, movingSeasons };
 }
