@@ -1,4 +1,10 @@
-import { distanceKm, formatDistance, newCoordinates, type Reader } from '@winery-guide/rules';
+import {
+  distanceKm,
+  formatDistance,
+  newCoordinates,
+  type DistanceUnit,
+  type Reader,
+} from '@winery-guide/rules';
 import type { Point, WineryInput } from '@winery-guide/schemas';
 import { ask } from '@/stores/question';
 
@@ -6,7 +12,11 @@ import { ask } from '@/stores/question';
 const USUAL_MOVE_KM = 25;
 
 /** Asks before a pin is saved far from where it was. */
-export async function confirmPin(input: WineryInput, saved: Point, reader: Reader): Promise<boolean> {
+export async function confirmPin(
+  input: WineryInput,
+  saved: Point,
+  reader: Reader & { unit: DistanceUnit },
+): Promise<boolean> {
   const km = distanceKm(saved, newCoordinates(input) ?? saved);
   if (km <= USUAL_MOVE_KM) return true;
   return ask({
