@@ -1,5 +1,6 @@
 import { createApp } from './app';
 import { startChores } from './controllers/housekeeping';
+import { guideHolidays } from './controllers/hours';
 import { listen } from './listen';
 import type { Services } from './services';
 import { checkTransport } from './settings';
@@ -19,6 +20,8 @@ export async function startServer(services: Services): Promise<RunningServer> {
     const { url, drain } = await listen(services.settings, createApp(services).fetch);
     services.publicUrl = services.settings.PUBLIC_URL ?? url;
 
+    // Worked out now, so that the first visitor does not wait for it.
+    services.inBackground(() => guideHolidays(services));
     const stopChores = startChores(services);
     const stop = async (): Promise<void> => {
       stopChores();
