@@ -3,6 +3,11 @@ import { RESTRICTING } from './vocabulary';
 
 // A remark is harmless only when we know what it is about. Anything else might restrict the hours.
 
+const A_TIME = /\d:|\d ?[ap]/i;
+const SAYS_SOMETHING = /^(?:with|no) |at \d|availab|offer|welcome|music|truck|need|requir|must|please/i;
+const CLOSING_OR_BOOKING = /\b(?:clos|book|reserv|appoint)/i;
+const A_CONDITION = /\b(?:no|not|only|if|when|as|except|limited|hours|dates|check|confirm)\b|n't/i;
+
 const isTopic = isA('subject', 'amenity', 'advice');
 const isVerdict = isA('closed', 'appointment', 'doubt');
 
@@ -10,31 +15,22 @@ const isVerdict = isA('closed', 'appointment', 'doubt');
 function keepsToItsSubject(remark: Token[], text: string): boolean {
   const subject = remark.findIndex(isA('subject'));
   const [first, ...later] = remark.filter(
-    (word) => isWhen(word) || isWhat(word) || /\d:|\d ?[ap]/i.test(wordingOf([word], text)),
+    (word) => isWhen(word) || isWhat(word) || A_TIME.test(wordingOf([word], text)),
   );
   if (later.some(isA('closed')) || (first && remark.some(isA('room')))) return false;
   if (first && isVerdict(first) && remark.indexOf(first) < subject) {
     return first.kind !== 'closed' && /\bfor\b/i.test(wordingOf(remark.slice(0, subject), text));
   }
   // A subject of which nothing is said, as in "Mon-Fri 8-5 (office)", tells whose hours those were.
-  return (
-    !remark.some(isA('only')) &&
-    (first !== undefined ||
-      /\d|^with |availab|offer|welcome|music|truck|group/i.test(wordingOf(remark, text)))
-  );
+  return !remark.some(isA('only')) && (first !== undefined || SAYS_SOMETHING.test(wordingOf(remark, text)));
 }
 
 export function leavesHoursAlone(remark: Token[], text: string): boolean {
-  const wording = wordingOf(remark, text);
-  if (!remark.some(isTopic) || RESTRICTING.test(wording)) return false;
-  if (remark.some(isA('subject'))) return keepsToItsSubject(remark, text);
-  if (remark.some((word) => isWhat(word) || isSeason(word))) return false;
-  const rest = remark
-    .filter((word) => !isTopic(word))
-    .map((word) => wordingOf([word], text))
-    .join(' ');
-  if (/\b(?:clos|book|reserv|appoint)/i.test(rest)) return false;
+  if (!remark.some(isTopic) || RESTRICTING.test(wordingOf(remark, text))) return false;
+  const rest = remark.flatMap((word) => (isTopic(word) ? [] : wordingOf([word], text))).join(' ');
   // "No dogs" and "cash only" say nothing of the hours; "no tastings" and "walk-ins only if" do.
-  const ofAmenityAlone = !remark.some(isA('advice', 'room'));
-  return ofAmenityAlone || !/\b(?:no|not|only|if|when|as|except|limited)\b|n't/i.test(rest);
+  if (remark.some(isA('advice', 'room')) && (A_CONDITION.test(rest) || CLOSING_OR_BOOKING.test(rest)))
+    return false;
+  if (remark.some(isA('subject'))) return keepsToItsSubject(remark, text);
+  return !remark.some((word) => isWhat(word) || isSeason(word)) && !CLOSING_OR_BOOKING.test(rest);
 }

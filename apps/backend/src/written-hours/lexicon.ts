@@ -50,6 +50,7 @@ const FALL = anyOf('fall, autumn');
 
 /** At each place in the text, the first entry that fits is taken. */
 const LEXICON: [pattern: string, meaning: Meaning | Read][] = [
+  [words.CONTACT, { kind: 'advice' }],
   [words.OR_BY_APPOINTMENT, { kind: 'otherwise' }],
   [words.EXCEPT, { kind: 'except' }],
   [words.THE_ROOM, { kind: 'room' }],

@@ -125,6 +125,10 @@ describe('hours as people write them', () => {
     ['Daily 11-5, call ahead', '"call ahead"'],
     ['Daily 11-5; hours may vary', '"may vary"'],
     ['Daily 10-5, closed 12-1', 'which days'],
+    ['Daily 10-5, check example.org for current hours', 'check example.org'],
+    ['Daily 10-5, lunch 12-1', 'lunch'],
+    ['Mon-Fri 9-5 (groups of 10+); Sat 12-5', 'groups of 10+'],
+    ['Daily 10-5, groups must book and walk-ins are not taken', 'groups must'],
     ['Daily 10-5 (members only)', '"members only"'],
     ['Daily 10-5, no tastings Monday', '"no tastings Monday"'],
     ['Daily 10-5, dogs welcome unless we are away', 'unless'],
@@ -148,6 +152,10 @@ describe('hours as people write them', () => {
     ['Sat 10-5 (last pour 30 minutes before closing)', 'last pour 30 minutes before closing'],
     ['Sat 10-5, reservations required for groups of 6+', 'reservations required for groups of 6+'],
     ['Sat 10-5. Reservations recommended, but not required', 'Reservations recommended, but not required'],
+    [
+      '12 Quarry Rd, Hector NY, (607) 555-0101, example.org/fern, Sat 10-5',
+      '12 Quarry Rd, Hector NY, (607) 555-0101, example.org/fern',
+    ],
     ['Sat 10-5; tours by appointment only', 'tours by appointment only'],
     ['Sat 10-5\nRestaurant:\nFri 5-9', 'Restaurant: Fri 5-9'],
   ])('keeps the hours of %j, and notes the rest', (typed, note) => {

@@ -32,9 +32,9 @@ export const SOME_HOLIDAYS = anyOf('(?:(?:all|most|some|other|major) )*holidays?
 
 const ACTIVITIES = anyOf(`
   tours?, office, kitchen, restaurant, bistro, caf[eé], deli, grill, food(?: trucks?| service)?, pizzas?, brunch,
-  lunch, dinner, breakfast, happy hours?, (?:live )?music, concerts?, trivia, yoga, (?:gift )?shop, store, retail,
+  lunch (?:is )?served, dinner, breakfast, happy hours?, (?:live )?music, concerts?, trivia, yoga, (?:gift )?shop, store, retail,
   sales, pick[- ]?ups?, curbside, delivery, take[- ]?out, growler fills,
-  (?:private|group|seated|reserve|library|barrel|vip) (?:tastings?|experiences?)`);
+  (?:private|group|reserve|library|barrel|vip) (?:tastings?|experiences?)`);
 const ROOMS = anyOf(`
   tasting ?rooms?, tap ?rooms?, tap ?house, cellar door, winery, brewery, cidery, (?:wine |tasting )?bar, (?:brew)?pub,
   (?:wine )?tastings?, visits?`);
@@ -57,7 +57,21 @@ export const AMENITY = String.raw`[$€£] ?\d+(?:\.\d\d)?|(?:18|21) ?(?:\+|(?:a
 export const ADVICE = String.raw`${WALK_INS}|${anyOf(String.raw`
   ${BOOKING} ${IS}(?:recommended|encouraged|suggested|appreciated|preferred|advised|accepted|welcomed?|available|optional),
   not ${NEEDED}, subject to change, all (?:are |ages )?welcome,
-  (?:please )?(?:call|see|visit|check|email)(?: \w+){0,2} for (?:more )?(?:details|info|information|directions)`)}|(?:call )?(?:\(\d{3}\) ?|\d{3}[-. ])\d{3}[-.]\d{4}|(?:https?://|www\.)\S+`;
+  (?:please )?(?:call|see|visit|check|email)(?: \w+){0,2} for (?:more )?(?:details|info|information|directions)`)}`;
+
+const STREET = anyOf(
+  'st, street, ave, avenue, rd, road, dr, drive, ln, lane, way, hwy, highway, route, blvd, place, trail, broadway',
+);
+const STATE = anyOf(
+  'a[klrz], c[aot], de, fl, ga, hi, i[adl], k[sy], la, m[adeinst], n[cdehjmvy], o[hk], pa, ri, s[cd], t[nx], ut, v[at], w[aivy], bc',
+);
+
+/** A street address with its town, a phone number, a website or an e-mail address. */
+export const CONTACT = [
+  String.raw`\d+(?:-?[a-d])? (?![ap]\.?m\b|to |${WEEKDAY}|${MONTH})(?:[\w']+\.? ){0,3}${STREET}(?:[^,;\n]{0,20}(?:, suite \w+)?, (?:[a-z.']+,? ){1,3}${STATE}(?: \d{5})?)?`,
+  String.raw`(?:call )?(?:\(\d{3}\) ?|\d{3}[-. ])\d{3}[-.]\d{4}`,
+  String.raw`(?:https?://)?[\w.@-]{1,80}\.(?:com|net|org|wine|beer|ca)\b(?:/[^\s,;]*)?`,
+].join('|');
 
 export const FILLER = `"|${anyOf(`
   we(?:'re| are| will be|(?= (?!off|closed|to|thr|and|by|from|noon)[a-z]{2})), to (?:the )?public,
@@ -67,7 +81,7 @@ export const FILLER = `"|${anyOf(`
 /** Words that make a remark more than a remark, whatever it is about. */
 export const RESTRICTING = new RegExp(
   `\\b${anyOf(`
-  weather, permitting, rain, snow, season(?:al|ally)?, harvest, temporar(?:y|ily), permanently, notice, members?,
+  weather, permitting, break, rain, snow, season(?:al|ally)?, harvest, temporar(?:y|ily), permanently, notice, members?,
   club, trade, invitation, ticket(?:s|ed)?, some(?:times)?, occasional(?:ly)?, chance, early, renovations?, reopen(?:s|ing)?,
   moved, today, (?:this|next) \\w+, sold, soon, unless, suspended, cancell?ed, shut, everyone, individuals?, up to, (?:any|all) sizes?, all (?:groups|guests|visitors)`)}`,
   'i',

@@ -1,5 +1,6 @@
 import { dayInYear, partsOfDay } from '@winery-guide/rules';
 import { LIMITS, type YearlyDay } from '@winery-guide/schemas';
+import { LRUCache } from 'lru-cache';
 import type { YearlyRange } from './dates';
 import { refuse } from './unreadable';
 
@@ -37,10 +38,8 @@ function shifted(day: YearlyDay, by: 1 | -1): YearlyDay {
   return { ...day, name, offset: (day.offset ?? 0) + by };
 }
 
-/** The year, cut wherever one of the ranges starts or ends. */
-export function cutYear(ranges: YearlyRange[]): YearlyRange[] {
-  if (ranges.length === 0) return [WHOLE_YEAR];
-  const everyCut = [WHOLE_YEAR, ...new Set(ranges)].flatMap(({ from, to }) => [
+function cutAt(ranges: YearlyRange[]): YearlyRange[] {
+  const everyCut = [WHOLE_YEAR, ...ranges].flatMap(({ from, to }) => [
     { last: shifted(from, -1), first: from },
     { last: to, first: shifted(to, 1) },
   ]);
@@ -63,4 +62,15 @@ export function cutYear(ranges: YearlyRange[]): YearlyRange[] {
     }
     return { from: first, to: next?.last ?? WHOLE_YEAR.to };
   });
+}
+
+// Rooms that differ in their hours mostly share their seasons.
+const years = new LRUCache<string, YearlyRange[], YearlyRange[]>({
+  max: 1000,
+  memoMethod: (_key, _stale, { context }) => cutAt(context),
+});
+
+/** The year, cut wherever one of the ranges starts or ends. */
+export function cutYear(ranges: YearlyRange[]): YearlyRange[] {
+  return years.memo(JSON.stringify(ranges), { context: ranges });
 }
