@@ -19,7 +19,10 @@ test('a plan opens as a day with no network, in its order, with its stays, notes
   expect(stop('Dogwood')).toHaveTextContent(/^1Left at 2 PM/);
   expect(stop('Cedar')).toHaveTextContent(/^2.*Note for Cedar Cellars/);
   expect(stop('Birch')).toHaveTextContent(/^3/);
-  expect(useDays.getState().days[0]).toMatchObject({ start: '13:30', steps: [{}, { minutes: 60 }, {}] });
+  expect(useDays.getState().days.find(({ date }) => date === '2027-06-05')).toMatchObject({
+    start: '13:30',
+    steps: [{}, { minutes: 60 }, {}],
+  });
 });
 
 test('a tick of another date becomes a past day, once', async () => {

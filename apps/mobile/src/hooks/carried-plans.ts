@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NOT_STARTED, STAY_MINUTES, USUAL_START, localDate, phaseOf, type DayOut } from '@winery-guide/rules';
 import { getCalendars } from 'expo-localization';
-import { saveDay, useDays } from '@/stores/days';
+import { saveDay } from '@/stores/days';
 import { storedTrailOrder } from './trails';
 
 const PLANS_KEY = 'plans';
@@ -41,9 +41,9 @@ function daysOf({ choices, ticks }: TrailProgress, trailOrder: string[], timezon
   return [...days.values()].filter(({ steps }) => steps.length > 0);
 }
 
-/** Loads the visitor's days, and makes days of any plans and ticks that release 0.1.0 stored. */
+/** Once the days are loaded, makes days of any plans and ticks that release 0.1.0 stored. */
 export async function loadDays(): Promise<void> {
-  const [stored] = await Promise.all([AsyncStorage.getItem(PLANS_KEY), useDays.persist.rehydrate()]);
+  const stored = await AsyncStorage.getItem(PLANS_KEY);
   if (!stored) return;
   const { state } = JSON.parse(stored) as { state: { byTrail: Record<string, TrailProgress> } };
   const timezone = getCalendars()[0].timeZone ?? 'UTC';

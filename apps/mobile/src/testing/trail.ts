@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { everyDay, publishTrail, publishWinery } from '@winery-guide/client/testing';
 import { signInAdmin } from './stand-in';
 
-/** A trail due north, with 14 minutes between stops, from names and their hours. A name with none lists none. */
+/** A trail due north, with 15 minutes between stops, from names and their hours. A name with none lists none. */
 export async function publishWestShore(hoursByName) {
   const { api } = await signInAdmin();
   const wineries = [];

@@ -8,8 +8,8 @@ import type { Outset } from './timeline';
 
 export const SHORT_WAIT_MINUTES = 60;
 
-/** Each outweighs any number of those after it. A minute of waiting costs 1. */
-export const COST = { minuteLate: 2e12, missedStop: 1e10, driving: 2e3 };
+/** Each outweighs a day's worth of those after it. A minute of waiting costs 1. */
+export const COST = { minuteLate: 2e12, missedStop: 1e10, lostStop: 1e8, driving: 2e3 };
 
 export interface Walked {
   cost: number;
@@ -65,7 +65,11 @@ export function dayWalk(
     const { verdict, startsAt, endsAt } = meet(door, clock + leg.time, timed);
     const cost = from.cost + (fits(verdict) ? 0 : missCost(door, startsAt));
     const taken = from.taken + 1;
-    if (verdict === 'closed') return { cost, at: from.at, clock, timed: from.timed, taken };
+    if (verdict === 'closed') {
+      // Passing a stop by saves its drive, which must be no reason to arrive after it has closed.
+      const lost = door.spans.length > 0 ? COST.lostStop : 0;
+      return { cost: cost + lost, at: from.at, clock, timed: from.timed, taken };
+    }
     const waiting = timed ? waitCost(door, (startsAt - clock - leg.time) / MINUTE_MS) : 0;
     return { cost: cost + leg.cost + waiting, at: stop, clock: endsAt, timed, taken };
   }
@@ -74,13 +78,20 @@ export function dayWalk(
     Math.min(...legs.filter((_, from) => from !== stop).map((row) => row[stop]!.cost)),
   );
 
+  const lastChances = doors.map(
+    ({ bookedAt, spans, stay }) => bookedAt ?? (spans.at(-1)?.closesAt ?? 0) - stay,
+  );
+
   function least({ clock, timed }: Walked, stop: number): number {
-    const { spans, bookedAt, stay, otherwise } = doors[stop]!;
-    if (bookedAt === undefined && spans.length === 0)
-      return otherwise === 'closed' ? 0 : shortestDrives[stop]!;
-    const lastChance = bookedAt ?? spans[spans.length - 1]!.closesAt - stay;
-    if (timed && clock <= lastChance) return shortestDrives[stop]!;
-    return missCost(doors[stop]!, Math.max(clock, lastChance));
+    const door = doors[stop]!;
+    const lastChance = lastChances[stop]!;
+    const miss = timed && clock <= lastChance ? 0 : missCost(door, Math.max(clock, lastChance));
+    if (door.otherwise !== 'closed') return miss + shortestDrives[stop]!;
+    if (door.spans.length === 0) return miss;
+    return (
+      miss +
+      (clock > lastChance + door.stay && door.bookedAt === undefined ? COST.lostStop : shortestDrives[stop]!)
+    );
   }
 
   return {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { bestOrder } from './best-order';
 import { changesOf, seeAll } from './changes';
 import { withBreak, withStepMoved } from './edits';
-import { earliestStart, proposeDate, unhurriedStart } from './proposal';
+import { earliestStart, proposeDate, unhurriedStart } from './draft';
 import { restOfDay } from './rest-of-day';
 import { DATE, EVE, at, dayOf, groundWith, linesOf, winery } from './testing/days';
 import { stopToSkip, threatsOf, withSkipped } from './threats';
@@ -28,6 +28,14 @@ describe('changing the order', () => {
   it('drives a little further rather than wait hours for a door', () => {
     const ground = four({ B: '15:00-20:00' });
     expect(bestOrder(dayOf('A B C'), ground, EVE).steps.at(-1).id).toBe('B');
+  });
+
+  it('does not lose a stop to spare itself a drive that is not known', () => {
+    const ground = groundWith([winery('A'), winery('B', '10:00-14:00')], () => null);
+    expect(lines(bestOrder(dayOf('B A', { start: '13:15' }), ground, EVE), ground)).toEqual([
+      'B 13:15 open',
+      'A untimed',
+    ]);
   });
 
   it('still goes first to a booking that can no longer be kept', () => {

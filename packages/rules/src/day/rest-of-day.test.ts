@@ -139,6 +139,11 @@ describe('on the road', () => {
     expect(lines(dayOf('A B@14:00'), eight, at('13:50'))[1]).toBe('B 14:05 lateForBooking');
   });
 
+  it('still says when to leave for a booking once the stop before it is ticked', () => {
+    const rest = restOfDay(dayOf('A B@14:00', { ticks: { A: at('11:00') } }), eight, at('12:30'));
+    expect([...linesOf(rest), clock(rest.leaveBy)]).toEqual(['B 14:00 booked', '13:45']);
+  });
+
   it('returns first for a booking that was passed by', () => {
     const detour = dayOf('A B@14:00 C D', { ticks: { A: at('10:45'), C: at('13:00') } });
     expect(lines(detour, eight, at('13:00'))).toEqual(['B 14:00 booked', 'D 15:12 open']);

@@ -16,26 +16,37 @@ export interface RestOfDay {
   leftOut: WinerySummary[];
   /** The stop that the visitor is at or should drive to. It is never a closed one. */
   next: Visit | undefined;
+  /** The latest time to set off for `next`, if it is booked and that time is still to come. */
+  leaveBy: number | undefined;
   /** Where and when a new order could begin: after the step that the visitor is at. */
   outset: Outset;
 }
 
 const toMinute = (instant: number): number => Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 
-/** Works back from each booking, through any breaks, to the stop before it. */
-function withLeavingTimes(entries: (Visit | Pause)[]): (Visit | Pause)[] {
-  let deadline: number | undefined;
-  const marked = [...entries].reverse().map((entry) => {
-    const { times } = entry;
-    if (!times) return entry;
-    const leaveBy = deadline;
+/**
+ * The latest time to set out on these entries and keep the booking that they begin with, breaks aside.
+ * There is none if they begin with another stop.
+ */
+function deadlineFor(entries: (Visit | Pause)[]): number | undefined {
+  let breaks = 0;
+  for (const entry of entries) {
+    if (!entry.times) continue;
     if (entry.winery)
-      deadline = entry.bookedAt && entry.bookedAt - doorToDoorMinutes(entry.leg?.drive) * MINUTE_MS;
-    else deadline &&= deadline - (times.endsAt - times.startsAt);
-    const possible = leaveBy !== undefined && (entry.current || leaveBy > times.startsAt);
-    return possible ? { ...entry, leaveBy: Math.max(leaveBy, times.arrivesAt) } : entry;
+      return entry.bookedAt && entry.bookedAt - doorToDoorMinutes(entry.leg?.drive) * MINUTE_MS - breaks;
+    breaks += entry.times.endsAt - entry.times.startsAt;
+  }
+  return undefined;
+}
+
+function withLeavingTimes(entries: (Visit | Pause)[]): (Visit | Pause)[] {
+  return entries.map((entry, index) => {
+    const { times, current } = entry;
+    const deadline = deadlineFor(entries.slice(index + 1));
+    if (!times || deadline === undefined || (deadline <= times.startsAt && !current)) return entry;
+    const closing = (entry.winery && entry.verdict === 'open' && entry.closesAt) || Infinity;
+    return { ...entry, leaveBy: Math.max(Math.min(deadline, closing), times.startsAt) };
   });
-  return marked.reverse();
 }
 
 /** The day as it stands at an instant, from the clock and the latest tick. Every screen shows this. */
@@ -49,6 +60,8 @@ export function restOfDay(day: DayOut, ground: Ground, at: number): RestOfDay {
   const ahead =
     phase === 'over' ? [] : withLeavingTimes(timeline(day, steps, ground, { placeId, at: clock }, now));
   const here = ahead.find(({ current }) => current);
+  const next = visitsOf({ ahead }).find(({ verdict }) => verdict !== 'closed');
+  const leaveBy = (next?.leg && deadlineFor([next])) ?? -Infinity;
   return {
     phase,
     visited,
@@ -56,7 +69,8 @@ export function restOfDay(day: DayOut, ground: Ground, at: number): RestOfDay {
     leftOut: (phase === 'over' ? [...steps, ...skipped] : skipped).flatMap(
       ({ id }) => ground.wineries.get(id) ?? [],
     ),
-    next: visitsOf({ ahead }).find(({ verdict }) => verdict !== 'closed'),
+    next,
+    leaveBy: leaveBy >= now ? leaveBy : undefined,
     outset: { placeId: here?.winery?.id ?? placeId, at: here?.times?.endsAt ?? Math.max(clock, now) },
   };
 }

@@ -22,8 +22,10 @@ function scoreOf(day, ground) {
     times && !bookedAt ? Math.max(0, (times.startsAt - times.arrivesAt) / MINUTE_MS - 60) : 0,
   );
   const driving = sum(visits.map(({ leg }) => (leg ? (leg.drive.minutes ?? 1000) : 0)));
+  const lost = visits.filter(({ verdict, closesAt }) => verdict === 'closed' && closesAt).length;
   return [
     visits.filter(({ verdict }) => !fits(verdict)).length,
+    lost,
     Math.round(10 * driving + 5 * sum(longWaits)),
   ];
 }
@@ -55,7 +57,7 @@ it('proposes the stops that exhaustive search does', () => {
       const day = dayOf('', { start });
       const stops = [...ground.wineries.keys()].map((id) => ({ id }));
       const rank = (steps) => {
-        const [misses, driving] = scoreOf({ ...day, steps }, ground);
+        const [misses, , driving] = scoreOf({ ...day, steps }, ground);
         return [misses, 4 - steps.length, driving];
       };
       const every = [0, 1, 2, 3, 4].flatMap((length) => [...sequences(stops, length)]);

@@ -50,7 +50,9 @@ export function stopToSkip(day: DayOut, ground: Ground, now: number): Visit | un
     .filter(({ bookedAt, verdict }) => bookedAt === undefined && verdict !== 'closed')
     .flatMap((visit) => {
       const without = restOfDay(withSkipped(day, visit.step.id, ground, now), ground, now);
-      if (!isLessTroubled(without, rest)) return [];
+      // Giving up the threatened stop itself is no help, unless that saves another.
+      if (!isLessTroubled(without, rest) || (visit === threat && fittingOf(without) <= fittingOf(rest)))
+        return [];
       return [{ visit, rank: [...troubleOf(without), -fittingOf(without), totalsOf(without).driveMinutes] }];
     });
   return options.sort((a, b) => compare(a.rank, b.rank))[0]?.visit;

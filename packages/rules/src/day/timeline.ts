@@ -92,8 +92,8 @@ export function timeline(
     let meeting = meet(door, arrivesAt, known);
     const due = arrivesAt < now && meeting.verdict !== 'closed';
     const nextBooking = following?.bookedAt ? instantAt(ground.timezone, day.date, following.bookedAt) : 0;
-    const current = due && now < presumedUntil(meeting, nextBooking);
-    const overdue = due && !current;
+    const overdue = due && now >= presumedUntil(meeting, nextBooking);
+    const current = due && !overdue && meeting.startsAt <= now;
     if (overdue) {
       // Nothing says where the visitor is, so the safe times are those of setting off now.
       clock = now;

@@ -1,5 +1,6 @@
+import { formatZonedTime, type Reader, type Visit } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FootBar, footBar } from '@/components/trail/FootBar';
 import { Action } from '@/components/ui/Action';
@@ -8,8 +9,22 @@ import { Tap } from '@/components/ui/Tap';
 import { Muted } from '@/components/ui/Words';
 import type { ShownDay } from '@/hooks/days';
 import { space } from '@/lib/theme';
+import { useReader } from '@/stores/clock';
 import { go, skip, tick } from './acts';
 import { VerdictLine } from './VerdictLine';
+
+function timeToMind(
+  { rest, now }: ShownDay,
+  { winery, times, current, leaveBy }: Visit,
+  reader: Reader,
+): string {
+  const time = (instant: number): string => formatZonedTime(winery.timezone, instant, reader);
+  const deadline = current ? leaveBy : rest.leaveBy;
+  if (deadline !== undefined) return deadline > now ? `Leave by ${time(deadline)}` : 'Leave now';
+  if (!times) return '';
+  if (current) return times.endsAt > now ? `until ${time(times.endsAt)}` : '';
+  return time(times.startsAt);
+}
 
 interface Props {
   shown: ShownDay;
@@ -19,6 +34,7 @@ interface Props {
 
 /** On the day itself: the stop to head for, and the three things that a passenger does about it. */
 export function DayBar({ shown, onShow, onPlanAgain }: Props): ReactElement | null {
+  const reader = useReader();
   const { phase, next, visited } = shown.rest;
   if (phase === 'coming') return null;
   if (phase === 'over' || (!next && visited.length === 0)) {
@@ -45,7 +61,12 @@ export function DayBar({ shown, onShow, onPlanAgain }: Props): ReactElement | nu
   return (
     <FootBar>
       <Tap role="button" onPress={() => onShow(id)} style={styles.next}>
-        <Text variant="titleMedium" numberOfLines={1}>{`${next.current ? 'Now' : 'Next'}: ${name}`}</Text>
+        <View style={layout.spread}>
+          <Text variant="titleMedium" numberOfLines={1} style={layout.fill}>
+            {`${next.current ? 'Now' : 'Next'}: ${name}`}
+          </Text>
+          <Muted variant="labelLarge">{timeToMind(shown, next, reader)}</Muted>
+        </View>
         <VerdictLine visit={next} date={shown.day.date} />
       </Tap>
       <Action label="Skip" spokenAs="Skip this stop" onPress={() => skip(shown, next)} />

@@ -11,13 +11,14 @@ import {
   type Reader,
   type Visit,
 } from '@winery-guide/rules';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
 import { Fact } from '@/components/ui/Words';
 import type { ShownDay } from '@/hooks/days';
+import { useAnnouncement } from '@/lib/device/announce';
 import { RADIUS, space, useColors } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
 import { saveDay } from '@/stores/days';
@@ -35,6 +36,7 @@ function Notice({
   children: ReactNode;
 }): ReactElement {
   const { caution, cautionContainer } = useColors();
+  useAnnouncement(lines.join(' '));
   return (
     <View style={[styles.notice, { backgroundColor: cautionContainer }]}>
       <View role="status" style={layout.tight}>
@@ -69,20 +71,19 @@ export function Changes({ shown: { day, ground, rest } }: { shown: ShownDay }): 
   );
 }
 
-export function describeThreat(
+function describeThreat(
   { winery, verdict, times, bookedAt = 0, closesAt = 0 }: Visit,
   reader: Reader,
 ): string {
   const { name, timezone } = winery;
   const closing = formatZonedTime(timezone, closesAt, reader);
-  if (!times) return `${name} closes at ${closing}, before you would get there.`;
-  return verdict === 'lateForBooking'
+  return verdict === 'lateForBooking' && times
     ? `You would be ${formatGap(bookedAt, times.arrivesAt)} late for your ${formatZonedTime(timezone, bookedAt, reader)} booking at ${name}.`
     : `${name} closes at ${closing}, ${verdict === 'closesDuring' ? 'during your visit' : 'before you would get there'}.`;
 }
 
 /** Warns of the booking or closing time that is under threat, and offers a way out. */
-export function Lateness({ shown }: { shown: ShownDay }): ReactElement | null {
+export function Lateness({ shown, onAppear }: { shown: ShownDay; onAppear(): void }): ReactElement | null {
   const reader = useReader();
   const { day, ground, now, rest } = shown;
   const { threat, toSkip, orderHelps } = useMemo(() => {
@@ -94,6 +95,13 @@ export function Lateness({ shown }: { shown: ShownDay }): ReactElement | null {
       orderHelps: searchable && threatsOf(restOfDay(bestOrder(day, ground, now), ground, now)).length === 0,
     };
   }, [day, ground, now, rest]);
+
+  const appear = useEffectEvent(onAppear);
+  const threatenedId = threat?.step.id;
+  useEffect(() => {
+    if (threatenedId) appear();
+  }, [threatenedId]);
+
   if (!threat) return null;
   return (
     <Notice icon="clock-alert-outline" lines={[describeThreat(threat, reader)]}>

@@ -72,7 +72,7 @@ export function DayTools({
   const { day, ground, now, rest, findingDrives } = shown;
   return (
     <View style={styles.tools}>
-      <Tool icon="calendar-edit-outline" label="Start" onPress={() => onOpen('timing')} />
+      <Tool icon="calendar-edit-outline" label="When" onPress={() => onOpen('timing')} />
       <Tool icon="map-marker-plus-outline" label="Add stops" onPress={() => onOpen('stops')} />
       <Tool
         icon="silverware-fork-knife"
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.xs },
   tool: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 66,
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.sm,

@@ -19,9 +19,9 @@ export function DayTotals({ rest, ground }: { rest: RestOfDay; ground: Ground })
   const { endsAt, driveMinutes, km, unknownDrives, fees, unlistedFees } = totalsOf(rest);
   const feeTotal = fees.map((fee) => formatMoney(fee, reader.locale)).join(' + ');
   const totals = [
-    ['Finish', endsAt === undefined ? 'Not known' : formatZonedTime(ground.timezone, endsAt, reader)],
+    ['Finish', endsAt === undefined ? 'Unknown' : formatZonedTime(ground.timezone, endsAt, reader)],
     unknownDrives > 0
-      ? ['Driving', 'Not known']
+      ? ['Driving', 'Unknown']
       : [`${formatDistance(km, reader)} to drive`, formatDuration(driveMinutes)],
     feeTotal
       ? [unlistedFees > 0 ? `Fees, ${unlistedFees} not listed` : 'Fees a person', feeTotal]

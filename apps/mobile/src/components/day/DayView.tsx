@@ -1,12 +1,13 @@
-import { PARKING_MINUTES, routeLines } from '@winery-guide/rules';
+import { PARKING_MINUTES, routeLines, visitsOf } from '@winery-guide/rules';
 import { START_ID } from '@winery-guide/schemas';
+import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RouteList, type RouteListHandle } from '@/components/trail/RouteList';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { layout } from '@/components/ui/Layout';
-import { Muted } from '@/components/ui/Words';
+import { Fact, Muted } from '@/components/ui/Words';
 import { deleteDay, type ShownDay } from '@/hooks/days';
 import { goBack } from '@/lib/navigation';
 import { space } from '@/lib/theme';
@@ -24,6 +25,7 @@ import { StopSheet } from './sheets/StopSheet';
 import { TimingSheet } from './sheets/TimingSheet';
 
 const MAP_SHARE = 0.28;
+const HEIGHT_FOR_MAP_AND_BAR = 660;
 
 function DeleteDay({ id }: { id: string }): ReactElement {
   async function confirm(): Promise<void> {
@@ -36,7 +38,7 @@ function DeleteDay({ id }: { id: string }): ReactElement {
 }
 
 export function DayView({ shown }: { shown: ShownDay }): ReactElement {
-  const { day, ground, rest } = shown;
+  const { day, ground, rest, trail } = shown;
   const reader = useReader();
   const list = useRef<RouteListHandle>(null);
   const [sheet, setSheet] = useState<'timing' | 'stops' | { stopId: string }>();
@@ -66,16 +68,22 @@ export function DayView({ shown }: { shown: ShownDay }): ReactElement {
         <RouteList
           ref={list}
           mapLabel="Map of your day"
-          mapShare={MAP_SHARE}
+          mapRoom={{
+            share: MAP_SHARE,
+            leastHeight: rest.phase === 'today' ? HEIGHT_FOR_MAP_AND_BAR : undefined,
+          }}
           markers={markers}
           lines={lines}
           rows={rows}
           header={
             <View style={styles.header}>
               <Changes shown={shown} />
-              <Lateness shown={shown} />
+              <Lateness shown={shown} onAppear={() => list.current?.showHeader()} />
               {rest.next && <DayTotals rest={rest} ground={ground} />}
               <FitLine rest={rest} />
+              {rest.next && visitsOf(rest).some(({ overdue }) => overdue) && (
+                <Fact icon="update">Times run from now. Tick off any stop that you have left.</Fact>
+              )}
               {rest.phase !== 'over' && <DayTools shown={shown} onOpen={setSheet} />}
             </View>
           }
@@ -88,6 +96,13 @@ export function DayView({ shown }: { shown: ShownDay }): ReactElement {
                 <Muted variant="bodySmall" style={layout.centered}>
                   {`Times allow ${PARKING_MINUTES} minutes to park, and nothing for traffic. On the day, tick off each stop as you leave it.`}
                 </Muted>
+              )}
+              {trail && (
+                <Action
+                  label={`See ${trail.name}`}
+                  icon="map-marker-path"
+                  onPress={() => router.push(`/trails/${trail.id}`)}
+                />
               )}
               <DeleteDay id={day.id} />
             </View>

@@ -5,7 +5,7 @@ import { useColors } from '@/lib/theme';
 import { dotted } from '@/lib/wording';
 
 const COUNTED_AS: Record<Verdict, string> = {
-  open: 'open for your whole visit',
+  open: 'open',
   booked: 'booked',
   lateForBooking: 'late',
   closesDuring: 'cut short',
@@ -21,13 +21,13 @@ const COUNTED_AS: Record<Verdict, string> = {
 export function FitLine({ rest }: { rest: RestOfDay }): ReactElement | null {
   const colors = useColors();
   const verdicts = visitsOf(rest).map(({ verdict }) => verdict);
+  const all = verdicts.every(fits);
   const counts = Object.entries(COUNTED_AS).map(([kind, words]) => {
     const count = verdicts.filter((verdict) => verdict === kind).length;
-    return count > 0 && `${count} ${words}`;
+    return count > 0 && `${count} ${words}${all && kind === 'open' ? ' for your whole visit' : ''}`;
   });
   const text = dotted(rest.visited.length > 0 && `${rest.visited.length} visited`, ...counts);
   if (verdicts.length === 0) return text ? <Fact icon="flag-checkered">{text}</Fact> : null;
-  const all = verdicts.every(fits);
   return (
     <Fact icon={all ? 'check-circle' : 'alert-circle'} color={all ? colors.open : colors.caution}>
       {text}

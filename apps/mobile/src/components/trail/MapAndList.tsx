@@ -8,24 +8,27 @@ import { layout } from '@/components/ui/Layout';
 import { WIDE_WINDOW, space } from '@/lib/theme';
 
 const LIST_WIDTH = 440;
-/** With less height than this for its text size, a phone needs all of it for the list. */
-const CRAMPED_HEIGHT = 480;
 
-interface Props {
-  map: GuideMapProps;
+export interface MapRoom {
   /** The share of a phone's height that the map takes until it is enlarged. */
   share?: number;
+  /** With less height than this for its text size, a phone needs all of it for the list. */
+  leastHeight?: number;
+}
+
+interface Props extends MapRoom {
+  map: GuideMapProps;
   children: ReactNode;
 }
 
 /** A map above its list on a phone, and beside it in a wide window. With no map, the list stands alone. */
-export function MapAndList({ map, share = 0.36, children }: Props): ReactElement {
+export function MapAndList({ map, share = 0.36, leastHeight = 480, children }: Props): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   const [enlarged, setEnlarged] = useState(false);
   if (!mapAvailable) return <View style={[layout.fill, layout.readable]}>{children}</View>;
 
   const beside = width >= WIDE_WINDOW || width > height;
-  const folded = !beside && !enlarged && height / fontScale < CRAMPED_HEIGHT;
+  const folded = !beside && !enlarged && height / fontScale < leastHeight;
   const mapShare = enlarged ? 0.68 : folded ? 0 : share;
   return (
     <View style={[layout.fill, beside && styles.beside]}>

@@ -1,10 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Point } from '@winery-guide/schemas';
-import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type { GuideMapHandle, MapMarker } from '@/components/map/types';
 import { useFollowedDevice } from '@/hooks/followed-device';
 import { useOrigin } from '@/stores/place';
-import { MapAndList } from './MapAndList';
+import { MapAndList, type MapRoom } from './MapAndList';
 import type { RowPlace } from './RouteRow';
 
 /** About 15 km across a phone: the stop and its neighbours. */
@@ -12,11 +20,13 @@ const STOP_ZOOM = 10.5;
 
 export interface RouteListHandle {
   showRow(id: string): void;
+  /** Unless the visitor is busy with a row. */
+  showHeader(): void;
 }
 
 interface Props<Row> {
   mapLabel: string;
-  mapShare?: number;
+  mapRoom?: MapRoom;
   markers: MapMarker[];
   lines: Point[][];
   /** A row's id is its marker's, if it has one. Rows that stand `apart` are not on the route. */
@@ -39,7 +49,7 @@ function cornersOf(points: Point[]): Point[] {
 /** A route's map and list, which follow each other: a pin brings its row into view, and a row moves the map. */
 export function RouteList<Row extends { id: string; apart?: boolean }>({
   mapLabel,
-  mapShare,
+  mapRoom,
   markers,
   lines,
   rows,
@@ -57,13 +67,21 @@ export function RouteList<Row extends { id: string; apart?: boolean }>({
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const fit = [...markers, ...lines.flatMap(cornersOf)];
 
-  function showRow(id: string | null): void {
-    setSelectedId(id);
-    const index = rows.findIndex((row) => row.id === id);
+  const selectedIndex = rows.findIndex(({ id }) => id === selectedId);
+  useEffect(() => {
+    if (selectedIndex < 0) return undefined;
     // After the row that was open has closed, which moves those below it.
-    if (index >= 0) setTimeout(() => void list.current?.scrollToIndex({ index, animated: true }), 50);
-  }
-  useImperativeHandle(ref, () => ({ showRow }));
+    const timer = setTimeout(
+      () => void list.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true }),
+      50,
+    );
+    return () => clearTimeout(timer);
+  }, [selectedIndex]);
+
+  useImperativeHandle(ref, () => ({
+    showRow: setSelectedId,
+    showHeader: () => selectedIndex < 0 && list.current?.scrollToOffset({ offset: 0, animated: true }),
+  }));
 
   function showPin(id: string): void {
     const again = id === selectedId;
@@ -76,7 +94,7 @@ export function RouteList<Row extends { id: string; apart?: boolean }>({
   const onRoute = (index: number): boolean => rows[index] !== undefined && !rows[index].apart;
   return (
     <MapAndList
-      share={mapShare}
+      {...mapRoom}
       map={{
         ref: map,
         label: mapLabel,
@@ -84,7 +102,7 @@ export function RouteList<Row extends { id: string; apart?: boolean }>({
         lines,
         fit,
         selectedId,
-        onSelect: showRow,
+        onSelect: setSelectedId,
         here: origin && !origin.label ? origin : undefined,
       }}
     >

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Glyph } from '@/components/ui/Glyph';
 import { Tap } from '@/components/ui/Tap';
 import { RADIUS, space, useColors } from '@/lib/theme';
 import { DISC } from './StopNumber';
@@ -51,6 +52,13 @@ export function RouteRow({
           <Tap role="button" aria-expanded={selected} onPress={onSelect} style={styles.summary}>
             {marker}
             <View style={styles.words}>{children}</View>
+            {!trailing && (
+              <Glyph
+                name={selected ? 'chevron-up' : 'chevron-down'}
+                color={colors.outline}
+                style={styles.chevron}
+              />
+            )}
           </Tap>
           {trailing}
         </View>
@@ -72,5 +80,6 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   summary: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.sm },
   words: { flex: 1, gap: 3, paddingTop: 2 },
+  chevron: { marginTop: space.xs, marginLeft: -space.sm },
   actions: { paddingLeft: TEXT_INSET, paddingRight: space.xs, paddingBottom: space.xs },
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/Layout';
 import { Fact } from '@/components/ui/Words';
 import { CallButton } from '@/components/winery/CallButton';
@@ -27,10 +27,10 @@ export function StopFacts({ winery, note }: { winery: WinerySummary; note?: stri
   );
 }
 
-/** The ways from a stop to its winery, for a ChipRow. */
+/** The ways from a stop to its winery. */
 export function WineryChips({ winery }: { winery: WinerySummary }): ReactElement {
   return (
-    <>
+    <ChipRow>
       <Chip
         role="button"
         label="Winery"
@@ -38,7 +38,7 @@ export function WineryChips({ winery }: { winery: WinerySummary }): ReactElement
         onPress={() => router.push(`/wineries/${winery.id}`)}
       />
       <Chip role="button" label="Directions" icon="directions" onPress={() => openDirections(winery)} />
-      <CallButton winery={winery} />
-    </>
+      <CallButton winery={winery} emphasis="plain" />
+    </ChipRow>
   );
 }

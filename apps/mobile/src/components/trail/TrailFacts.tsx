@@ -22,22 +22,32 @@ export function courseLines(trail: TrailListing): Point[][] {
   return trail.course?.lines.filter(Boolean).map(decodeLine) ?? [];
 }
 
-function describeCourse({ km, minutes, kinds }: Course, reader: DeviceReader): string | undefined {
+function describeCourse(
+  { km, minutes, kinds }: Course,
+  reader: DeviceReader,
+  timed: boolean,
+): string | undefined {
   if (km === 0) return undefined;
   const whole = kinds.every((kind) => kind === 'road' || kind === 'estimate');
   if (!whole) return `over ${formatDistance(km, reader)}`;
   return dotted(
     formatDistance(km, reader, kinds.includes('estimate')),
-    `${formatDuration(Math.ceil(minutes))} drive`,
+    timed && `${formatDuration(Math.ceil(minutes))} drive`,
   );
 }
 
-export function TrailLength({ trail }: { trail: TrailListing }): ReactElement {
+export function TrailLength({
+  trail,
+  timed = false,
+}: {
+  trail: TrailListing;
+  timed?: boolean;
+}): ReactElement {
   const reader = useReader();
   const { course } = trail;
   return (
     <Fact icon="map-marker-path">
-      {dotted(counted(trail.stops.length, 'stop'), course && describeCourse(course, reader))}
+      {dotted(counted(trail.stops.length, 'stop'), course && describeCourse(course, reader, timed))}
     </Fact>
   );
 }

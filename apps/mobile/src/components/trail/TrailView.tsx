@@ -5,7 +5,6 @@ import { DayCard } from '@/components/day/DayCard';
 import { PlanSheet } from '@/components/day/sheets/PlanSheet';
 import type { MapMarker } from '@/components/map/types';
 import { Action } from '@/components/ui/Action';
-import { ChipRow } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/Layout';
 import { Muted, Name } from '@/components/ui/Words';
 import { OpeningLine } from '@/components/winery/OpeningLine';
@@ -56,7 +55,7 @@ export function TrailView({ trail }: { trail: ShownTrail }): ReactElement {
       header={
         <View style={styles.header}>
           <View style={layout.tight}>
-            <TrailLength trail={trail} />
+            <TrailLength timed trail={trail} />
             <OpenCount trail={trail} />
           </View>
           {trail.description !== '' && <Muted>{trail.description}</Muted>}
@@ -69,11 +68,7 @@ export function TrailView({ trail }: { trail: ShownTrail }): ReactElement {
           {...place}
           marker={<StopNumber order={order} />}
           leg={before && trail.drives && <LegLine drive={ground.drive(before.id, winery.id)} />}
-          actions={
-            <ChipRow>
-              <WineryChips winery={winery} />
-            </ChipRow>
-          }
+          actions={<WineryChips winery={winery} />}
         >
           <Name>{winery.name}</Name>
           <OpeningLine winery={winery} />

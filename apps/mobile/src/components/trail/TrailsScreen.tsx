@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { MyDays } from '@/components/day/MyDays';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
-import { Card, layout } from '@/components/ui/Layout';
+import { Card } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
@@ -25,18 +25,18 @@ function TrailCard({ trail, origin }: { trail: TrailListing; origin: Point | nul
   const reader = useReader();
   return (
     <Tap role="link" onPress={() => router.push(`/trails/${trail.id}`)} style={styles.item}>
-      <Card style={layout.stack}>
+      <Card>
         <View style={styles.top}>
           <TrailShape trail={trail} />
           <View style={styles.facts}>
             <Name>{trail.name}</Name>
-            <OpenCount trail={trail} />
             <TrailLength trail={trail} />
             {origin && (
               <Fact icon="near-me">{`${formatDistance(kmToTrail(trail, origin), reader)} away`}</Fact>
             )}
           </View>
         </View>
+        <OpenCount trail={trail} />
         {trail.description !== '' && <Muted numberOfLines={2}>{trail.description}</Muted>}
       </Card>
     </Tap>
@@ -90,6 +90,6 @@ export function TrailsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
-  top: { flexDirection: 'row', gap: space.lg },
-  facts: { flex: 1, gap: 3 },
+  top: { flexDirection: 'row', gap: space.lg, marginBottom: space.xs },
+  facts: { flex: 1, justifyContent: 'center', gap: 3 },
 });

@@ -38,7 +38,7 @@ function describeWhen(
 }
 
 function Leg({ shown, visit: { leg, times, bookedAt } }: { shown: ShownDay; visit: Visit }): ReactElement {
-  const early = bookedAt && times && times.startsAt > times.arrivesAt;
+  const early = bookedAt && times && times.startsAt > times.arrivesAt && times.arrivesAt > shown.now;
   const remark = dotted(
     leg?.fromId === START_ID && `from ${shown.day.from?.label ?? 'your place'}`,
     early ? `${formatGap(times.arrivesAt, times.startsAt)} to spare` : undefined,

@@ -1,1 +1,0 @@
-export { useDays as usePlans } from './days';
