@@ -8,7 +8,8 @@ export function hoursAreOld(confirmedAt: string, now: number): boolean {
 }
 
 export interface UpkeepFacts extends Pick<Winery, 'status' | 'approximate' | 'hoursConfirmedAt'> {
-  takenDown: boolean;
+  /** A draft on purpose, such as one that its staff took down. */
+  withheld: boolean;
   hasHours: boolean;
   hasStaff: boolean;
   reported: boolean;
@@ -18,11 +19,11 @@ export interface UpkeepFacts extends Pick<Winery, 'status' | 'approximate' | 'ho
 export function needsOf(facts: UpkeepFacts, now: number): Need[] {
   const { status, hasHours, hoursConfirmedAt } = facts;
   if (status === 'hidden') return [];
-  // Of a winery that was taken down, only the people who are still waiting matter.
+  // Of a withheld winery, only the people who are still waiting matter.
   const needs: Partial<Record<Need, boolean>> = {
     reports: facts.reported,
     unansweredMessages: facts.unanswered,
-    ...(!facts.takenDown && {
+    ...(!facts.withheld && {
       noHours: !hasHours,
       unconfirmedHours: hasHours && !hoursConfirmedAt,
       oldHours: hasHours && hoursConfirmedAt != null && hoursAreOld(hoursConfirmedAt, now),

@@ -15,7 +15,7 @@ import type { Database, Tables, WineryRow } from '../database/tables';
 import { write } from '../database/write';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { withNeeds } from './winery-needs';
+import { isWithheld, withNeeds } from './winery-needs';
 
 type Wineries = SelectQueryBuilder<Tables, 'wineries', object>;
 type Condition = (winery: ExpressionBuilder<Tables, 'wineries'>) => Expression<SqlBool>;
@@ -23,9 +23,8 @@ type Condition = (winery: ExpressionBuilder<Tables, 'wineries'>) => Expression<S
 const ROWS_AT_A_TIME = 200;
 
 const isDraft: Condition = (winery) => winery.and({ status: 'draft', hidden: 0 });
-/** One that somebody took down is no longer the import's to publish. */
 const isImportedDraft: Condition = (winery) =>
-  winery.and([isDraft(winery), winery('importKey', 'is not', null), winery('takenDownAt', 'is', null)]);
+  winery.and([isDraft(winery), winery('importKey', 'is not', null), winery.not(isWithheld(winery))]);
 
 function managedBy(db: Database, caller: UserProfile): Wineries {
   const own = db.selectFrom('staff').select('wineryId').where('userId', '=', caller.id);

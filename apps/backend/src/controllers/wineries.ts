@@ -9,6 +9,7 @@ import {
 } from '@winery-guide/rules';
 import type { UserProfile, Winery } from '@winery-guide/schemas';
 import { stamp, write } from '../database/write';
+import { rememberDeleted } from '../import/known';
 import { conflict, notAllowed } from '../refusal';
 import type { Database, WineryRow } from '../database/tables';
 import type { Services } from '../services';
@@ -77,13 +78,15 @@ export async function updateWinery(
   return saved ?? updateWinery(services, caller, id, fields);
 }
 
-async function checkDecidesFate(db: Database, caller: UserProfile, id: string): Promise<void> {
-  if (!decidesFateOf(caller, statusOf(await wineryRow(db, id)))) throw notAllowed(HIDDEN_WINERY);
+async function wineryToDecide(db: Database, caller: UserProfile, id: string): Promise<WineryRow> {
+  const row = await wineryRow(db, id);
+  if (!decidesFateOf(caller, statusOf(row))) throw notAllowed(HIDDEN_WINERY);
+  return row;
 }
 
 export function deleteWinery(services: Services, id: string, caller: UserProfile): Promise<void> {
   return write(services, async ({ db, touch }) => {
-    await checkDecidesFate(db, caller, id);
+    await rememberDeleted(db, await wineryToDecide(db, caller, id));
     await db.deleteFrom('wineries').where('id', '=', id).execute();
     touch(id);
   });
@@ -97,7 +100,7 @@ export function changeStatus(
   change: StatusChange,
 ): Promise<Winery> {
   return write(services, async ({ db, touch }) => {
-    await checkDecidesFate(db, caller, id);
+    await wineryToDecide(db, caller, id);
     await db.updateTable('wineries').set(STATUS_CHANGES[change]()).where('id', '=', id).execute();
     touch(id);
     return loadProfile(db, id);

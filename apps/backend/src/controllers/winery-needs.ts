@@ -1,9 +1,16 @@
 import { hoursListed, needsOf } from '@winery-guide/rules';
 import type { ManagedWinery, Schedule } from '@winery-guide/schemas';
-import type { Database, WineryRow } from '../database/tables';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import type { Database, Tables, WineryRow } from '../database/tables';
 import { statusOf } from '../database/winery-content';
 
 const wineriesIn = (rows: { wineryId: string }[]): Set<string> => new Set(rows.map((row) => row.wineryId));
+
+/** A draft on purpose: somebody took it down, or its member list says that it has no tastings. */
+export function isWithheld(winery: ExpressionBuilder<Tables, 'wineries'>): Expression<SqlBool> {
+  const noTastings = winery.selectFrom('imports').select('wineryId').where('staysDraft', '=', 1);
+  return winery('status', '=', 'draft').and(winery('takenDownAt', 'is not', null).or('id', 'in', noTastings));
+}
 
 async function withHours(db: Database, ids: string[]): Promise<Set<string>> {
   const rooms = await db
@@ -43,7 +50,9 @@ export async function withNeeds(db: Database, rows: WineryRow[]): Promise<Manage
   if (rows.length === 0) return [];
   const ids = rows.map(({ id }) => id);
   const reports = db.selectFrom('reports').select('wineryId').where('messageId', 'is', null);
-  const [open, unanswered, staffed, reported] = await Promise.all([
+  const drafts = db.selectFrom('wineries').select('id as wineryId').where(isWithheld);
+  const [withheld, listingHours, unanswered, staffed, reported] = await Promise.all([
+    drafts.where('id', 'in', ids).execute().then(wineriesIn),
     withHours(db, ids),
     withUnanswered(db, ids),
     db.selectFrom('staff').select('wineryId').where('wineryId', 'in', ids).execute().then(wineriesIn),
@@ -55,8 +64,8 @@ export async function withNeeds(db: Database, rows: WineryRow[]): Promise<Manage
     const facts = {
       ...winery,
       approximate: row.approximate === 1,
-      takenDown: Boolean(row.takenDownAt),
-      hasHours: open.has(id),
+      withheld: withheld.has(id),
+      hasHours: listingHours.has(id),
       hasStaff: staffed.has(id),
       reported: reported.has(id),
       unanswered: unanswered.has(id),
