@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasStatus } from '@winery-guide/client';
+import { allPages, hasStatus } from '@winery-guide/client';
 import { visibleTrails } from '@winery-guide/rules';
-import type { TrailListing } from '@winery-guide/schemas';
 import { useMemo } from 'react';
 import {
   bare,
@@ -30,13 +29,7 @@ const trailKey = (id: string): StoredKey => ['trail', id];
 // An administrator is also sent drafts and hidden stops; these screens show what visitors see.
 async function loadTrails(): Promise<StoredTrails> {
   const stamp = nextStamp();
-  const listed: TrailListing[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api().trails.list({ cursor });
-    listed.push(...visibleTrails(page.items));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const listed = visibleTrails(await allPages((cursor) => api().trails.list({ cursor })));
   learn(stamp, { wineries: listed.flatMap(({ stops }) => stops.map(({ winery }) => winery)) });
   const before = (await restore<StoredTrails>(TRAILS_KEY))?.trails;
   askAfterDropped(stopIds(before), stopIds(listed));

@@ -79,5 +79,5 @@ export function useWinery(id: string): Loadable<ShownWinery> {
   );
   // Whether it is in the guide is for the one copy to say, which may know better than this screen's last try.
   const error = summary === null ? GONE : hasStatus(query.error, 404) ? null : query.error;
-  return { ...statusOf(query), data, error, dataUpdatedAt: sighting?.at ?? 0 };
+  return { ...statusOf(query), data, error, dataUpdatedAt: page ? query.dataUpdatedAt : (sighting?.at ?? 0) };
 }
