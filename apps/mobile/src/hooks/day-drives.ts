@@ -6,6 +6,8 @@ import { forget, storedQuery } from '@/lib/stored-query';
 import { api } from '@/stores/api';
 import type { Day } from '@/stores/days';
 
+const RETRY_MS = 15_000;
+
 const keyOf = (dayId: string): string[] => ['day-drives', dayId];
 
 export function forgetDayDrives(dayId: string): Promise<void> {
@@ -27,6 +29,9 @@ export function useDayDrives(
   const { data, isFetching, refetch } = useQuery({
     ...storedQuery(keyOf(id), () => api().drives.between(ids, from)),
     enabled: wanted,
+    // Roads seldom change, so a table that serves is asked for once each time the app starts.
+    staleTime: ({ state }) => (lacks(state.data) ? 0 : Infinity),
+    refetchInterval: ({ state }) => lacks(state.data) && RETRY_MS,
   });
 
   // The last table goes on serving the pairs that it has, until one for the day as it now is arrives.

@@ -31,6 +31,10 @@ it('names each value that it cannot read, and keeps the rest', () => {
   ]);
 });
 
+it('takes no date from the far end of the calendar', () => {
+  expect(read('/day?date=9999-12-31&stops=A').day.date).toBeUndefined();
+});
+
 it('refuses a link with no stops, or too many', () => {
   expect(read('/day?date=2027-06-05').refusal).toMatch(/names no winery/);
   expect(read(`/day?stops=${[...Array(101).keys()]}`).refusal).toBe('A day has at most 100 stops.');

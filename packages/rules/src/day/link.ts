@@ -34,6 +34,11 @@ export function dayLink({ date, start, stayMinutes, steps, trailId }: LinkedDay)
   return `/day?${given.map(([name, value]) => `${name}=${value}`).join('&')}`;
 }
 
+function readDate(text: string): string | undefined {
+  // Another century is a slip of the pen.
+  return text.startsWith('20') ? calendarDate.safeParse(text).data : undefined;
+}
+
 function readMinutes(text: string): number | undefined {
   const minutes = /^\d+$/.test(text) ? Number(text) : 0;
   return minutes >= STAY_MINUTES.least && minutes <= STAY_MINUTES.most ? minutes : undefined;
@@ -78,11 +83,7 @@ export function readDayLink(params: Params): LinkReading {
         }) ?? [],
     );
 
-  const date = read(
-    listed('date')[0],
-    'a date such as 2027-06-05',
-    (text) => calendarDate.safeParse(text).data,
-  );
+  const date = read(listed('date')[0], 'a date such as 2027-06-05', readDate);
   const start = read(listed('start')[0], 'a starting time', readTime);
   const stayMinutes = read(listed('stay')[0], `a stay of ${length}`, readMinutes) ?? STAY_MINUTES.usual;
   const trailId = read(listed('trail')[0], 'a trail', readId);

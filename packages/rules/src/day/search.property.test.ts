@@ -36,8 +36,10 @@ const keepsBookings = (day, ground) =>
 it('finds the order that exhaustive search does', () => {
   fc.assert(
     fc.property(days(6), ({ day, ground }) => {
-      const orders = [...sequences(day.steps.filter((step) => !isBreak(step)))]
-        .map((stops) => ({ ...day, steps: day.steps.map((step) => (isBreak(step) ? step : stops.shift())) }))
+      const staysPut = (step) =>
+        isBreak(step) || (!step.bookedAt && ground.wineries.get(step.id).rooms[0].closedDates.length > 0);
+      const orders = [...sequences(day.steps.filter((step) => !staysPut(step)))]
+        .map((stops) => ({ ...day, steps: day.steps.map((step) => (staysPut(step) ? step : stops.shift())) }))
         .filter((order) => keepsBookings(order, ground));
       fc.pre(orders.length > 0);
 

@@ -13,6 +13,7 @@ import {
   restOfDay,
   type Reader,
 } from '@winery-guide/rules';
+import { START_ID } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { IconAction } from '@/components/ui/Action';
 import type { ShownDay } from '@/hooks/days';
@@ -60,7 +61,11 @@ function occasionOf(shown: ShownDay, reader: Reader): Occasion | undefined {
   return {
     id: shown.day.id,
     title: titleOf(shown),
-    startsAt: new Date(Math.min(shown.rest.outset.at, times[0].arrivesAt)).toISOString(),
+    startsAt: new Date(
+      shown.rest.next?.leg?.fromId === START_ID
+        ? Math.min(shown.rest.outset.at, times[0].startsAt)
+        : times[0].startsAt,
+    ).toISOString(),
     endsAt: new Date(times.at(-1)!.endsAt).toISOString(),
     timezone,
     description: `${lines.join('\n')}\n\n${serverUrl()}${linkOf(shown)}`,

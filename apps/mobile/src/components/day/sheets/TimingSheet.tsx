@@ -1,4 +1,12 @@
-import { coarsePoint, localDate, soonestDate, withTiming, type DayTiming } from '@winery-guide/rules';
+import {
+  coarsePoint,
+  earliestStart,
+  localDate,
+  localTime,
+  soonestDate,
+  withTiming,
+  type DayTiming,
+} from '@winery-guide/rules';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -27,7 +35,15 @@ export function TimingSheet({ shown, onClose }: { shown: ShownDay; onClose(): vo
   const here = origin ? { ...coarsePoint(origin), label: origin.label } : undefined;
   const from = { firstStop: undefined, kept: day.from, here }[place];
   const moved = !here || here.lat !== day.from?.lat || here.lng !== day.from.lng;
-  const timing = { ...day, ...changes, from };
+  const today = localDate(ground.timezone, now);
+  const soonest = earliestStart(today, ground.timezone, now);
+  const movedToToday = changes.date === today && day.date !== today;
+  const timing = {
+    ...day,
+    start: movedToToday && day.start < localTime(ground.timezone, now) ? soonest : day.start,
+    ...changes,
+    from,
+  };
   const placeless = place === 'here' && !here;
 
   function save(): void {
@@ -43,11 +59,7 @@ export function TimingSheet({ shown, onClose }: { shown: ShownDay; onClose(): vo
       onClose={onClose}
       footer={<Action label="Save" emphasis="filled" disabled={placeless} onPress={save} />}
     >
-      <DateChoice
-        date={timing.date}
-        today={localDate(ground.timezone, now)}
-        onChange={(date) => change({ date })}
-      />
+      <DateChoice date={timing.date} today={today} onChange={(date) => change({ date })} />
       <View role="radiogroup" aria-label="Start from">
         <Text variant="titleMedium">Start from</Text>
         <ChipRow>
