@@ -33,6 +33,7 @@ describe('agreement with opening_hours over a year', { timeout: 60_000 }, () => 
     'Nov-Feb Sa 12:00-16:00; Mar-Oct We-Su 10:00-18:00',
     'Mo-Su 10:00-17:00; Tu[1,-1] off; Nov Th[4] off; easter off; Dec 24 10:00-14:00',
     'Apr-Sep Sa[2] 13:00-17:00',
+    'Apr-Oct Sa unknown; Sa[2] 19:00-22:00',
     'Jan-Apr: 10:00-11:00; May-Dec: 09:00-17:30',
     'Jun-Aug Fr-Su 12:00-18:00 || "by appointment"',
   ])('holds for %j', (osm) => {

@@ -50,7 +50,7 @@ function checkOrder(earlier: Clause, later: Clause): void {
 
   // A rule for Saturday cuts Friday's night short at midnight. Whether the writer meant that is anyone's guess.
   const meetsNight = (day: number): boolean =>
-    weekdaysOf(later).some((other) => other === (day + 1) % 7 || (other === day && later.season));
+    weekdaysOf(later).some((other) => other === (day + 1) % 7 || other === day);
   const runsOn = earlier.spans.some(({ end }) => end > MINUTES_A_DAY);
   if (runsOn && !(adds(later) && later.status === 'open') && weekdaysOf(earlier).some(meetsNight)) {
     refuse("hours past midnight clash with the next day's");

@@ -11,6 +11,7 @@ type Part = MovingSeason & { key: string };
 
 const receivesVisitors = ({ open, byAppointment }: Omit<DayHours, 'day'>): boolean =>
   Boolean(open ?? byAppointment);
+const isClosed = (day: DayHours): boolean => !receivesVisitors(day) && !day.inDoubt;
 const moves = ({ from, to }: MovingSeason): boolean => from.kind !== 'date' || to.kind !== 'date';
 
 /** Neighbouring parts of the year with the same week become one, also across New Year. */
@@ -40,7 +41,7 @@ function weekAndSeasons(
       ? parts.reduce((days, part) => days + (part.key === key ? lengthOf(part) : 0), 0)
       : 0;
   // A closed season would beat the monthly days in it, which a closed week does not.
-  const closed = opensMonthly ? parts.find(({ hours }) => !hours.some(receivesVisitors)) : undefined;
+  const closed = opensMonthly ? parts.find(({ hours }) => hours.every(isClosed)) : undefined;
   const usual = closed ?? parts.reduce((best, part) => (weightOf(part) > weightOf(best) ? part : best));
   const others = parts.filter(({ key }) => key !== usual.key);
   return {

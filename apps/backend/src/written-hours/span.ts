@@ -1,4 +1,4 @@
-import { readTimeRange, timeOfMinutes } from '@winery-guide/rules';
+import { looksLikeSlip, readTimeRange, timeOfMinutes } from '@winery-guide/rules';
 import { MINUTES_A_DAY, minutesOf } from '@winery-guide/schemas';
 import { quoted } from '../quoted';
 import { refuse } from './unreadable';
@@ -30,8 +30,12 @@ export function spanBetween(open: string, close: string): Span {
 export function readSpan(from: string, to: string): Span {
   const plain = (time: string): string => time.replace(/^12(?::00)? ?(?=noon|mid)/, '');
   const [reading, another] = readTimeRange(plain(from), plain(to));
-  if (reading && !another) return spanBetween(reading.open, reading.close);
-  return refuse(`${quoted(`${from}-${to}`)} ${reading ? 'needs am and pm' : 'is not a range of times'}`);
+  const fault = (cause: string): never => refuse(`${quoted(`${from}-${to}`)} ${cause}`);
+  if (!reading) return fault('is not a range of times');
+  if (another) return fault('needs am and pm');
+  return looksLikeSlip(reading)
+    ? fault('looks like an am/pm slip')
+    : spanBetween(reading.open, reading.close);
 }
 
 export function overlap(some: Span[], others: Span[]): boolean {

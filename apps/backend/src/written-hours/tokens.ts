@@ -1,1 +1,0 @@
-export { EVERY_DAY, WEEKDAYS } from './weekdays';
