@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { placeApproximatePins } from '../controllers/pin-placement';
 import { write } from '../database/write';
 import { showProgress, type Progress } from '../import/progress';
 import { Extract } from '../roads/region/extract';
@@ -24,6 +25,7 @@ export async function addRegion(
       `${file} has no roads within ${CLOSE_KM} km of the guide's wineries. Is it of the right place?`,
     );
   const replaced = await write(services, ({ db }) => storeRegion(db, basename(file), region, wineries));
+  const { exact, onStreet } = await placeApproximatePins(services);
 
   const countOf = (...layers: Layer[]): number =>
     region.tiles.reduce((total, { layer, count }) => total + (layers.includes(layer) ? count : 0), 0);
@@ -33,6 +35,7 @@ export async function addRegion(
     `Stretches of road: ${countOf(...STREET_LAYERS)}`,
     `House numbers: ${countOf('houses')}`,
     `Lakes, ponds and rivers: ${countOf('water')}`,
+    `Approximate pins moved: ${exact} to their doors, ${onStreet} to their streets`,
     ...replaced.map((name) => `It replaces the earlier ${name}.`),
   ];
 }

@@ -1,35 +1,86 @@
-import { courseOf, distanceKm, driveTables, stopAt, type Drive, type Pinned } from '@winery-guide/rules';
-import type { Course, Drives, Point } from '@winery-guide/schemas';
+import { courseOf, driveTables, NO_DRIVE, stopAt, type DriveStop, type Pinned } from '@winery-guide/rules';
+import type { Course, Drives } from '@winery-guide/schemas';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/tables';
+import { regionStamp } from './region/stored';
+import { RouterThread } from './thread';
 
-function estimate(from: Point, to: Point): Drive {
-  const km = distanceKm(from, to);
-  return { kind: 'estimate', minutes: km * 1.6, km: km * 1.3 };
-}
+/** About 8 MB. */
+const PAIRS_KEPT = 80_000;
+/** A course's leg, with its line and key, takes as much room as this many of a table's pairs. */
+const PAIRS_A_LEG = 2;
 
-/** Finds the drives between wineries. */
+/** The drives between wineries, on the stored regions' streets or else the bundle's main roads. */
 export class Roads {
-  readonly db: Database;
+  private readonly db: Database;
+  private readonly thread: RouterThread;
+  private readonly kept = new LRUCache<string, Promise<unknown>>({ maxSize: PAIRS_KEPT });
 
   constructor(db: Database) {
     this.db = db;
+    this.thread = new RouterThread(db);
   }
 
-  async between(wineries: readonly Pinned[]): Promise<Drives> {
-    const rows = wineries.map((from) => wineries.map((to) => estimate(from, to)));
-    return {
-      ...driveTables(wineries.map(stopAt), rows),
-      lines: { stretches: [], trees: wineries.map(() => []) },
-    };
+  /** For any stops that a caller names. It is not kept, since one of them may be where the caller is. */
+  table(stops: readonly DriveStop[], withLines: boolean): Promise<Drives> {
+    return this.onCurrentRoads((stamp) => {
+      this.thread.refuseIfBusy(stops.length ** 2);
+      return this.findTable(stops, withLines, stamp);
+    });
   }
 
-  async along(wineries: readonly Pinned[]): Promise<Course> {
-    return courseOf(
-      wineries
-        .slice(1)
-        .map((to, index) => ({ drive: estimate(wineries[index]!, to), line: [wineries[index]!, to] })),
+  /** A trail's table, with lines. */
+  between(wineries: readonly Pinned[]): Promise<Drives> {
+    const stops = wineries.map(stopAt);
+    return this.keep('table', stops, stops.length ** 2, (stamp) => this.findTable(stops, true, stamp));
+  }
+
+  along(wineries: readonly Pinned[]): Promise<Course> {
+    const stops = wineries.map(stopAt);
+    const points = stops.map(({ point }) => point!);
+    return this.keep('course', stops, stops.length * PAIRS_A_LEG, async (stamp) =>
+      courseOf(await this.thread.run(stops.length, (router) => router.course(points, stamp !== ''))),
     );
   }
 
-  async close(): Promise<void> {}
+  close(): Promise<void> {
+    return this.thread.close();
+  }
+
+  private async findTable(stops: readonly DriveStop[], withLines: boolean, stamp: string): Promise<Drives> {
+    const seen = [...stops.keys()].filter((index) => stops[index]!.point);
+    const pairs = seen.flatMap((from) => seen.map((to): [number, number] => [from, to]));
+    const question = { stops: stops.map(({ point }) => point), pairs, withLines };
+    const { drives, lines } = await this.thread.run(pairs.length, (router) =>
+      router.table(question, stamp !== ''),
+    );
+    const rows = stops.map(() => stops.map(() => NO_DRIVE));
+    pairs.forEach(([from, to], index) => (rows[from]![to] = drives[index]!));
+    return { ...driveTables(stops, rows), lines };
+  }
+
+  /** The key holds the pins and the regions, so that a change to either finds nothing kept. */
+  private keep<T>(
+    kind: string,
+    stops: DriveStop[],
+    pairs: number,
+    find: (stamp: string) => Promise<T>,
+  ): Promise<T> {
+    return this.onCurrentRoads((stamp) => {
+      const key = JSON.stringify([kind, stamp, stops]);
+      let finding = this.kept.get(key) as Promise<T> | undefined;
+      if (!finding) {
+        this.kept.set(key, (finding = find(stamp)), { size: pairs + 1 });
+        finding.catch(() => this.kept.delete(key));
+      }
+      return finding;
+    });
+  }
+
+  /** Starts again if a region was replaced meanwhile, which may have taken roads from under the search. */
+  private async onCurrentRoads<T>(find: (stamp: string) => Promise<T>): Promise<T> {
+    const stamp = await regionStamp(this.db);
+    const found = await find(stamp);
+    return stamp === '' || stamp === (await regionStamp(this.db)) ? found : this.onCurrentRoads(find);
+  }
 }

@@ -10,7 +10,13 @@ export function decodeLine(line: string): Point[] {
   return polyline.decode(line).map(([lat, lng]) => ({ lat, lng }));
 }
 
-function lineAt({ stretches, trees }: DriveLines, from: number, to: number): Point[] {
+/** The line of a known drive, by the indexes of its stops. */
+export function lineAt(
+  { stretches, trees }: DriveLines,
+  points: Drives['points'],
+  from: number,
+  to: number,
+): Point[] {
   const arrivals = new Map<number, { start: number; line: string; backwards: boolean }>();
   for (const index of trees[from]!) {
     const backwards = index < 0;
@@ -21,6 +27,7 @@ function lineAt({ stretches, trees }: DriveLines, from: number, to: number): Poi
   const pieces: Point[][] = [];
   for (let step = arrivals.get(trees.length + to); step; step = arrivals.get(step.start))
     pieces.unshift(step.backwards ? decodeLine(step.line).reverse() : decodeLine(step.line));
+  if (pieces.length === 0) return [points[from]!, points[to]!];
   return pieces.flatMap((piece, index) => piece.slice(index > 0 ? 1 : 0));
 }
 
@@ -28,7 +35,5 @@ function lineAt({ stretches, trees }: DriveLines, from: number, to: number): Poi
 export function driveLine(drives: Drives, fromId: string, toId: string): Point[] | undefined {
   const { lines, points, wineryIds } = drives;
   if (!lines || driveBetween(drives, fromId, toId)?.minutes == null) return undefined;
-  const [from, to] = [wineryIds.indexOf(fromId), wineryIds.indexOf(toId)];
-  const line = lineAt(lines, from, to);
-  return line.length > 0 ? line : [points[from]!, points[to]!];
+  return lineAt(lines, points, wineryIds.indexOf(fromId), wineryIds.indexOf(toId));
 }

@@ -2,7 +2,7 @@ import type { Tags } from './extract';
 
 const KMH_A_MPH = 1.609;
 /** Bends and junctions keep a car below the limit. */
-const SHARE_OF_LIMIT = 0.92;
+const SHARE_OF_LIMIT = 0.95;
 const UNPAVED = ['unpaved', 'gravel', 'fine_gravel', 'compacted', 'dirt', 'earth', 'ground', 'grass', 'sand'];
 const UNPAVED_KMH = 40;
 

@@ -1,14 +1,12 @@
+import { Readable } from 'node:stream';
 import { setImmediate as letReadersIn } from 'node:timers/promises';
 import { inBatches } from '../../database/batches';
 import type { Database } from '../../database/tables';
 import type { Box } from '../tiles/box';
 import type { Layer, Layers } from '../tiles/features';
-import { featuresOf, type TileLabel } from '../tiles/tile';
+import { featuresOf, type StoredTile, type TileData, type TileSource } from '../tiles/tile';
 
 const TILES_AT_A_TIME = 8;
-
-/** What an id names never changes. */
-export type StoredTile = TileLabel & { id: string; regionId: string };
 
 /** Changes whenever a region is stored, and is empty while there is none. */
 export async function regionStamp(db: Database): Promise<string> {
@@ -30,10 +28,7 @@ export function tilesIn(db: Database, layer: Layer, box: Box): Promise<StoredTil
 }
 
 /** Lets other requests in between tiles. One whose region has been replaced meanwhile is left out. */
-export async function* tileData(
-  db: Database,
-  ids: readonly string[],
-): AsyncGenerator<{ id: string; data: Uint8Array }> {
+export async function* tileData(db: Database, ids: readonly string[]): AsyncGenerator<TileData> {
   for (const batch of inBatches(ids, TILES_AT_A_TIME)) {
     yield* await db.selectFrom('regionTiles').select(['id', 'data']).where('id', 'in', batch).execute();
     await letReadersIn();
@@ -48,4 +43,11 @@ export async function* featuresIn<L extends Layer>(
 ): AsyncGenerator<Layers[L][]> {
   const ids = (await tilesIn(db, layer, box)).map(({ id }) => id);
   for await (const { data } of tileData(db, ids)) yield featuresOf<L>(data);
+}
+
+export function regionSource(db: Database): TileSource {
+  return {
+    tilesIn: (layer, box) => tilesIn(db, layer, box),
+    read: (ids) => Readable.from(tileData(db, ids)).toArray(),
+  };
 }

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, RADIANS } from '@winery-guide/rules';
+import { EARTH_RADIUS_KM, RADIANS } from '@winery-guide/rules/distance';
 import type { Point } from '@winery-guide/schemas';
 
 export const KM_A_DEGREE = EARTH_RADIUS_KM * RADIANS;

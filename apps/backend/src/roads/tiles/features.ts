@@ -50,6 +50,8 @@ export interface Layers {
   roads: Street;
   streets: Street;
   lanes: Street;
+  /** The bundle's main roads again, in few enough pieces to search a continent. */
+  overview: Street;
   houses: House;
   wineries: NamedWinery;
   water: Water;

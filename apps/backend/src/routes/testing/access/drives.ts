@@ -1,1 +1,5 @@
-export const drives = () => ({});
+import { EVERYONE } from './who';
+
+export const drives = () => ({
+  'GET /drives': { may: EVERYONE, query: '?wineryIds=unknown' },
+});

@@ -1,0 +1,94 @@
+import { distanceKm } from '@winery-guide/rules/distance';
+import type { Point } from '@winery-guide/schemas';
+import { between } from '../tiles/geometry';
+import { cornersNear, grazes } from './corners';
+import { belongsAshore, footingOf } from './landing';
+import { doorways, overland } from './overland';
+import type { Entrance, RoadMap } from './road-map';
+import type { Shores } from './shores';
+
+const ROAD_WITHIN_KM = 8;
+const REMOTE_ROAD_WITHIN_KM = 80;
+const ROADSIDE_KM = 0.5;
+const WATERSIDE_KM = 3;
+const LONGEST_HOP_KM = 100;
+const MOST_ENTRANCES = 8;
+
+/** How a stop is joined to the map. */
+export interface Setting {
+  /** Where lines overland start. A stop in the map's water has none, unless its shore is clear. */
+  landing: Point | undefined;
+  /** To the nearest road that it can reach, or Infinity. */
+  roadKm: number;
+}
+
+/** Guesses at the lanes between stops and main roads, knowing only that they keep off the water. */
+export class Countryside {
+  private readonly map: RoadMap;
+  private readonly shores: Shores;
+
+  constructor(map: RoadMap, shores: Shores) {
+    this.map = map;
+    this.shores = shores;
+  }
+
+  join(stop: number, pin: Point): Setting {
+    const footing = footingOf(pin, this.shores);
+    // The map's roads are truer than its shores, so a stop in the water is on the shore of the road beside it.
+    const [roadside] = footing.wet ? this.map.entrancesNear(pin, ROADSIDE_KM) : [];
+    const landing = roadside ? undefined : footing.landing;
+    const entrances = roadside ? [roadside] : landing ? this.entrancesOf(landing) : [];
+    if (landing && entrances.length === 0) entrances.push(...this.remoteEntranceOf(landing));
+    for (const entrance of entrances)
+      this.map.add(doorways(stop, [pin, landing ?? pin, entrance.point]), entrance);
+    return { landing, roadKm: entrances[0]?.km ?? Infinity };
+  }
+
+  /** Adds ways round the water near the stops that have no road close by. */
+  goRoundWater(pins: readonly (Point | undefined)[], settings: Map<number, Setting>): void {
+    const stranded = [...settings.values()].flatMap(({ landing, roadKm }) =>
+      landing && roadKm > ROAD_WITHIN_KM ? landing : [],
+    );
+    const corners = cornersNear(stranded, this.shores);
+    const isHop = (a: Point, b: Point): boolean =>
+      distanceKm(a, b) <= LONGEST_HOP_KM && this.shores.isDry(a, b);
+    corners.forEach((corner, index) => {
+      const { point, tip } = corner;
+      for (const other of corners.slice(index + 1))
+        if (grazes(tip, other) && grazes(other.tip, corner) && isHop(point, other.point))
+          this.map.add([overland([point, other.point], 'roundWater')]);
+      for (const [stop, { landing }] of settings)
+        if (landing && grazes(landing, corner) && isHop(landing, point))
+          this.map.add(doorways(stop, [pins[stop]!, landing, point], 'roundWater'));
+      const [entrance] = this.entrancesOf(point);
+      if (entrance) this.map.add([overland([point, entrance.point], 'roundWater')], entrance);
+    });
+  }
+
+  private entrancesOf(from: Point): Entrance[] {
+    const reached = this.map
+      .entrancesNear(from, ROAD_WITHIN_KM)
+      .filter(
+        ({ point }, rank) => this.shores.isDry(from, point) || (rank === 0 && this.isOnOwnShore(from, point)),
+      );
+    // Beside water that may be misdrawn, a road much farther than the nearest may be across it.
+    const farthestKm =
+      reached[0] && this.shores.anyWithin(from, WATERSIDE_KM) ? reached[0].km * 1.5 + ROADSIDE_KM : Infinity;
+    return reached.filter(({ km }) => km <= farthestKm).slice(0, MOST_ENTRANCES);
+  }
+
+  private remoteEntranceOf(from: Point): Entrance[] {
+    const entrance = this.map
+      .entrancesNear(from, REMOTE_ROAD_WITHIN_KM)
+      .find(({ point }) => this.shores.isDry(from, point));
+    return entrance ? [entrance] : [];
+  }
+
+  /** For a shore road that the map has drawn in the water. */
+  private isOnOwnShore(from: Point, road: Point): boolean {
+    const [edge, another] = this.shores.edgesBetween(from, road);
+    return (
+      edge?.inwards === true && !another && belongsAshore(road, between(from, road, edge.share), this.shores)
+    );
+  }
+}
