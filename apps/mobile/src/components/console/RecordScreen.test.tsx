@@ -68,6 +68,11 @@ test.each([
     {
       name: 'Barn',
       hours: everyDay('00:00', '00:00', { breakStart: '03:00', breakEnd: '04:00' }).reverse(),
+      seasons: [],
+      movingSeasons: [],
+      dateHours: [],
+      holidays: [],
+      monthlyDays: [],
       feeCents: 0,
       currency: 'EUR',
     },

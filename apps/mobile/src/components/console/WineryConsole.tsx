@@ -8,10 +8,11 @@ import { changeStatus, deleteWinery } from '@/hooks/managed-wineries';
 import { sectionGuides } from '@/components/form/fields/sections';
 import { space } from '@/lib/theme';
 import { useUser } from '@/stores/session';
+import { HoursCard } from './attention/HoursCard';
 import { HideAction, useIsAdmin } from './Hiding';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ReportsRow } from './reports/ReportsRow';
-import { HoursCard, StatusCard } from './StatusCard';
+import { StatusCard } from './StatusCard';
 import { WineryFrame } from './WineryFrame';
 import { WriteAction, deletion } from './WriteAction';
 
@@ -120,8 +121,10 @@ export function WineryConsole(): ReactElement {
     <WineryFrame>
       {(winery) => (
         <ScrollView>
-          <StatusCard winery={winery} />
-          <HoursCard winery={winery} />
+          <View style={styles.cards}>
+            <StatusCard winery={winery} />
+            <HoursCard winery={winery} />
+          </View>
           <Menu winery={winery} />
           <Withdrawing winery={winery} />
         </ScrollView>
@@ -130,4 +133,7 @@ export function WineryConsole(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ withdrawing: { padding: space.lg, gap: space.xs } });
+const styles = StyleSheet.create({
+  cards: { padding: space.lg, paddingTop: space.xs, gap: space.md },
+  withdrawing: { padding: space.lg, gap: space.xs },
+});

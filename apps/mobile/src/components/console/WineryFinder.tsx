@@ -78,7 +78,7 @@ export function WineryFilters({ filter, onChange }: Props): ReactElement {
           question={{
             title: `Publish ${counted(drafts, 'imported draft')}?`,
             message:
-              'Visitors will see them. Drafts made in the app, and wineries that were taken down or hidden, stay as they are.',
+              'Visitors will see them. Drafts made in the app, and wineries that were taken down, are hidden or have no tastings, stay as they are.',
             action: 'Publish all',
           }}
           write={publishImported}
