@@ -7,6 +7,7 @@ export * from './edits';
 export * from './ground';
 export * from './legs';
 export * from './link';
+export * from './link-reading';
 export { MOST_STOPS_ORDERED_EXACTLY } from './order';
 export * from './plan';
 export { toggleTick } from './progress';

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { dayLink, readDayLink } from './link';
+import { dayLink } from './link';
+import { readDayLink } from './link-reading';
 
 const read = (link) => readDayLink(Object.fromEntries(new URL(link, 'https://guide.example').searchParams));
 

@@ -7,8 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useShownDay } from '@/hooks/days';
 import { useReader } from '@/stores/clock';
 import { useDays, type Day } from '@/stores/days';
+import { CalendarButton } from './CalendarButton';
 import { DayView } from './DayView';
-import { CalendarButton, shareDay } from './sharing';
+import { shareDay } from './sharing';
 import { dayName } from './wording';
 
 export function NoDay({ title, message }: { title: string; message: string }): ReactElement {

@@ -1,16 +1,4 @@
-import {
-  MOST_BREAKS,
-  MOST_STOPS_ORDERED_EXACTLY,
-  bestOrder,
-  fittingOf,
-  formatDuration,
-  isBreak,
-  restOfDay,
-  totalsOf,
-  visitsOf,
-  withBreak,
-  type RestOfDay,
-} from '@winery-guide/rules';
+import { MOST_BREAKS, isBreak, visitsOf, withBreak } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -18,28 +6,9 @@ import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { layout } from '@/components/ui/Layout';
 import { Tap } from '@/components/ui/Tap';
 import type { ShownDay } from '@/hooks/days';
-import { notify } from '@/lib/notices';
 import { RADIUS, space, useColors } from '@/lib/theme';
-import { counted } from '@/lib/wording';
 import { saveDay } from '@/stores/days';
-import { saveWithUndo } from './acts';
-
-function describeGain(rest: RestOfDay, better: RestOfDay): string {
-  const more = fittingOf(better) - fittingOf(rest);
-  const saved = totalsOf(rest).driveMinutes - totalsOf(better).driveMinutes;
-  if (more > 0) return `Reordered to fit ${counted(more, 'more stop')}.`;
-  return saved > 0
-    ? `Reordered to save ${formatDuration(saved)} of driving.`
-    : 'Reordered to suit the times better.';
-}
-
-export function takeBestOrder(shown: ShownDay): void {
-  const { day, ground, now, rest } = shown;
-  const best = bestOrder(day, ground, now);
-  const sure = visitsOf(rest).length <= MOST_STOPS_ORDERED_EXACTLY && totalsOf(rest).unknownDrives === 0;
-  if (best !== day) saveWithUndo(day, best, describeGain(rest, restOfDay(best, ground, now)));
-  else notify(sure ? 'This is already the best order.' : 'No better order was found.');
-}
+import { takeBestOrder } from './acts';
 
 function Tool({
   icon,

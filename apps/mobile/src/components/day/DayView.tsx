@@ -1,23 +1,21 @@
-import { PARKING_MINUTES, routeLines, visitsOf } from '@winery-guide/rules';
+import { routeLines, visitsOf } from '@winery-guide/rules';
 import { START_ID } from '@winery-guide/schemas';
-import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RouteList, type RouteListHandle } from '@/components/trail/RouteList';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
-import { layout } from '@/components/ui/Layout';
-import { Fact, Muted } from '@/components/ui/Words';
-import { deleteDay, type ShownDay } from '@/hooks/days';
-import { goBack } from '@/lib/navigation';
+import { Fact } from '@/components/ui/Words';
+import { type ShownDay } from '@/hooks/days';
 import { space } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
-import { ask } from '@/stores/question';
+import { Changes } from './Changes';
 import { DayBar } from './DayBar';
-import { Changes, Lateness } from './DayNotices';
+import { DayFooter, DeleteDay } from './DayFooter';
 import { DayTools } from './DayTools';
 import { DayTotals } from './DayTotals';
 import { FitLine } from './FitLine';
+import { Lateness } from './Lateness';
 import { DayRow } from './rows/DayRow';
 import { markersOf, rowsOf } from './rows/rows';
 import { AddStopsSheet } from './sheets/AddStopsSheet';
@@ -27,18 +25,8 @@ import { TimingSheet } from './sheets/TimingSheet';
 const MAP_SHARE = 0.28;
 const HEIGHT_FOR_MAP_AND_BAR = 660;
 
-function DeleteDay({ id }: { id: string }): ReactElement {
-  async function confirm(): Promise<void> {
-    const message = 'Its stops, times and ticks will be removed from this device.';
-    if (!(await ask({ title: 'Delete this day?', message, action: 'Delete', destructive: true }))) return;
-    goBack();
-    deleteDay(id);
-  }
-  return <Action label="Delete this day" emphasis="danger" onPress={confirm} />;
-}
-
 export function DayView({ shown }: { shown: ShownDay }): ReactElement {
-  const { day, ground, rest, trail } = shown;
+  const { day, ground, rest } = shown;
   const reader = useReader();
   const list = useRef<RouteListHandle>(null);
   const [sheet, setSheet] = useState<'timing' | 'stops' | { stopId: string }>();
@@ -90,23 +78,7 @@ export function DayView({ shown }: { shown: ShownDay }): ReactElement {
           renderRow={(row, place) => (
             <DayRow shown={shown} row={row} place={place} onEdit={() => setSheet({ stopId: row.id })} />
           )}
-          footer={
-            <View style={styles.footer}>
-              {rest.next && (
-                <Muted variant="bodySmall" style={layout.centered}>
-                  {`Times allow ${PARKING_MINUTES} minutes to park, and nothing for traffic. On the day, tick off each stop as you leave it.`}
-                </Muted>
-              )}
-              {trail && (
-                <Action
-                  label={`See ${trail.name}`}
-                  icon="map-marker-path"
-                  onPress={() => router.push(`/trails/${trail.id}`)}
-                />
-              )}
-              <DeleteDay id={day.id} />
-            </View>
-          }
+          footer={<DayFooter shown={shown} />}
         >
           <DayBar
             shown={shown}
@@ -124,5 +96,4 @@ export function DayView({ shown }: { shown: ShownDay }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs, gap: space.sm },
-  footer: { padding: space.lg, gap: space.xs },
 });

@@ -1,18 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import {
-  MINUTE_MS,
-  NOT_STARTED,
-  dayLink,
-  doorToDoorMinutes,
-  formatDate,
-  formatTime,
-  formatZonedTime,
-  instantAt,
-  isBreak,
-  localTime,
-  restOfDay,
-  type Reader,
-} from '@winery-guide/rules';
+import { formatTime, formatZonedTime, type Reader } from '@winery-guide/rules';
 import { START_ID } from '@winery-guide/schemas';
 import type { ReactElement } from 'react';
 import { IconAction } from '@/components/ui/Action';
@@ -20,30 +7,10 @@ import type { ShownDay } from '@/hooks/days';
 import { addToCalendar } from '@/lib/device/calendar';
 import type { Occasion } from '@/lib/device/calendar-entry';
 import { serverUrl } from '@/lib/device/server-url';
-import { shareLink } from '@/lib/device/share';
 import { dotted } from '@/lib/wording';
 import { useReader } from '@/stores/clock';
-import { saveDay } from '@/stores/days';
+import { linkOf, titleOf } from './sharing';
 import { breakName } from './wording';
-
-function linkOf({ day, ground }: ShownDay): string {
-  const steps = day.steps.filter(
-    (step) => isBreak(step) || (ground.wineries.has(step.id) && !day.skipped.includes(step.id)),
-  );
-  // The link does not say where the visitor starts from, so its day begins at the first stop.
-  const { next } = restOfDay({ ...day, ...NOT_STARTED, steps }, ground, 0);
-  const setOut = instantAt(ground.timezone, day.date, day.start);
-  const start = localTime(ground.timezone, setOut + doorToDoorMinutes(next?.leg?.drive) * MINUTE_MS);
-  return dayLink({ ...day, start, steps });
-}
-
-const titleOf = ({ trail }: ShownDay): string => (trail ? `A day on ${trail.name}` : 'A day of wine tasting');
-
-export function shareDay(shown: ShownDay, reader: Reader): Promise<void> {
-  const link = linkOf(shown);
-  saveDay({ ...shown.day, link });
-  return shareLink(`${titleOf(shown)}, ${formatDate(shown.day.date, 'weekdayMonthDay', reader)}`, link);
-}
 
 /** One entry for the whole day, with its stops and its link in the notes. */
 function occasionOf(shown: ShownDay, reader: Reader): Occasion | undefined {
