@@ -3,6 +3,7 @@
 // Room for all of them from the start: pages never written cost no memory, while outgrown buffers do.
 const EXPECTED_ITEMS = 2 ** 18;
 const EXPECTED_TEXT_BYTES = 16;
+const LAST_ASCII = 0x7f;
 
 export class IntegerList {
   private values = new Int32Array(EXPECTED_ITEMS);
@@ -42,48 +43,58 @@ export class TextList {
     return this.bytes.toString('utf8', this.ends.get(index - 1), this.ends.get(index));
   }
 
-  startsWith(index: number, beginning: Buffer): boolean {
+  /** Compares in place as far as the text is ASCII, since most comparisons fail within a letter or two. */
+  startsWith(index: number, beginning: string): boolean {
     const start = this.ends.get(index - 1);
-    const fits = start + beginning.length <= this.ends.get(index);
-    return fits && beginning.every((byte, at) => this.bytes[start + at] === byte);
+    if (start + beginning.length > this.ends.get(index)) return false;
+    for (let at = 0; at < beginning.length; at++) {
+      const code = beginning.charCodeAt(at);
+      if (code > LAST_ASCII) return this.get(index).startsWith(beginning);
+      if (code !== this.bytes[start + at]) return false;
+    }
+    return true;
   }
 }
 
-const BUCKETS = 2 ** 18;
+const EXPECTED_BEGINNINGS = 2 ** 14;
 const NO_ENTRY = -1;
 const SHORTEST_BEGINNING = 3;
 
 /** FNV-1a. */
-function bucketOf(key: string): number {
+function hashOf(key: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < key.length; index++) hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);
-  return (hash >>> 0) % BUCKETS;
+  return hash >>> 1;
 }
 
 /** Numbers entries as they come, and links those whose texts hash alike. */
 class Chains {
-  private readonly lastInBucket = new Int32Array(BUCKETS).fill(NO_ENTRY);
+  private readonly lastInBucket: Int32Array;
   private readonly previous = new IntegerList();
 
+  constructor(buckets: number) {
+    this.lastInBucket = new Int32Array(buckets).fill(NO_ENTRY);
+  }
+
   add(text: string): void {
-    const bucket = bucketOf(text);
-    this.previous.push(this.lastInBucket[bucket] ?? NO_ENTRY);
+    const bucket = hashOf(text) % this.lastInBucket.length;
+    this.previous.push(this.lastInBucket[bucket]!);
     this.lastInBucket[bucket] = this.previous.length - 1;
   }
 
-  /** Every entry of this text, and a few of others. */
-  entries(text: string): number[] {
+  /** Other texts may share the bucket, so each entry has to be checked. */
+  entries(text: string, fits: (entry: number) => boolean): number[] {
     const found: number[] = [];
-    let entry = this.lastInBucket[bucketOf(text)] ?? NO_ENTRY;
-    for (; entry !== NO_ENTRY; entry = this.previous.get(entry)) found.push(entry);
+    let entry = this.lastInBucket[hashOf(text) % this.lastInBucket.length]!;
+    for (; entry !== NO_ENTRY; entry = this.previous.get(entry)) if (fits(entry)) found.push(entry);
     return found.reverse();
   }
 }
 
 /** Maps a key to every integer added under it, in the order added. */
 export class TextIndex {
-  private readonly byKey = new Chains();
-  private readonly byBeginning = new Chains();
+  private readonly byKey = new Chains(EXPECTED_ITEMS);
+  private readonly byBeginning = new Chains(EXPECTED_BEGINNINGS);
   private readonly keys = new TextList();
   private readonly values = new IntegerList();
 
@@ -95,17 +106,18 @@ export class TextIndex {
   }
 
   get(key: string): number[] {
-    const entries = this.byKey.entries(key).filter((entry) => this.keys.get(entry) === key);
+    const entries = this.byKey.entries(
+      key,
+      (entry) => this.keys.startsWith(entry, key) && this.keys.get(entry) === key,
+    );
     return entries.map((entry) => this.values.get(entry));
   }
 
   /** Finds nothing for one or two letters. */
   beginningWith(beginning: string): number[] {
     if (beginning.length < SHORTEST_BEGINNING) return [];
-    const bytes = Buffer.from(beginning);
     return this.byBeginning
-      .entries(beginning.slice(0, SHORTEST_BEGINNING))
-      .filter((entry) => this.keys.startsWith(entry, bytes))
+      .entries(beginning.slice(0, SHORTEST_BEGINNING), (entry) => this.keys.startsWith(entry, beginning))
       .map((entry) => this.values.get(entry));
   }
 }

@@ -1,5 +1,5 @@
 import { FIT, inSameArea } from '@winery-guide/rules';
-import { candidatesFor, type Candidate } from './candidates';
+import { candidatesAsTyped, candidatesMistyped, type Candidate } from './candidates';
 import type { GuidePlaces } from './guide-places';
 import { kindOf } from './labels';
 import type { WineriesAround } from './winery-density';
@@ -8,25 +8,40 @@ export type Match = Candidate & WineriesAround & { wineries: number };
 
 /** A winery close by counts for this many that are only in reach. */
 const CLOSE_WEIGHT = 10;
+const MOST_WEIGHED = 100;
 const CITY_POPULATION = 100_000;
 /** As in "the Finger Lakes region" and "Okanagan Valley". */
 const ASIDES = /^the |( (ava|area|region|valley|wineries|wine( country| trail)?))+$/gi;
 
-function matchesFor(guide: GuidePlaces, typed: string): Match[] {
-  const weighed = (text: string): Match[] =>
-    candidatesFor(guide, text).map(({ place, fit }) => ({
+/** Counts the wineries around the likeliest few. One letter fits hundreds of places, and so does "San José". */
+function weighed({ density }: GuidePlaces, candidates: Candidate[]): Match[] {
+  return candidates
+    .map(({ place, fit }) => ({
       place,
       fit,
       wineries: place.wineries ?? 0,
-      ...guide.density.around(place),
-    }));
-  const matches = weighed(typed);
-  const bare = typed.replace(ASIDES, '');
-  if (bare === typed || matches.some(({ fit }) => fit < FIT.slip)) return matches;
-  return [
-    ...matches,
-    ...weighed(bare).filter(({ place, nearby }) => nearby > 0 || kindOf(place) === 'wineRegion'),
-  ];
+      near: Number(density.isInWineCountry(place)),
+    }))
+    .sort(
+      (a, b) =>
+        b.near - a.near ||
+        a.fit - b.fit ||
+        b.wineries - a.wineries ||
+        b.place.population - a.place.population,
+    )
+    .slice(0, MOST_WEIGHED)
+    .map(({ place, fit, wineries }) => ({ place, fit, wineries, ...density.around(place) }));
+}
+
+function matchesFor(guide: GuidePlaces, typed: string): Match[] {
+  const matches = weighed(guide, candidatesAsTyped(guide, typed));
+  if (matches.some(({ wineries, nearby, fit }) => wineries > 0 || (nearby > 0 && fit === FIT.exact)))
+    return matches;
+  matches.push(...weighed(guide, candidatesMistyped(guide, typed, matches.length === 0)));
+  if (matches.length > 0) return matches;
+  return weighed(guide, candidatesAsTyped(guide, typed.replace(ASIDES, ''))).filter(
+    ({ place, nearby }) => nearby > 0 || kindOf(place) === 'wineRegion' || kindOf(place) === 'lake',
+  );
 }
 
 function mostWineriesCloseFirst(a: Match, b: Match): number {

@@ -1,16 +1,16 @@
-import { distanceKm, EARTH_RADIUS_KM, meanPoint, RADIANS } from '@winery-guide/rules';
+import { distanceKm, meanPoint, RADIANS } from '@winery-guide/rules';
 import { LIMITS, type Point } from '@winery-guide/schemas';
 import KDBush from 'kdbush';
 import { LRUCache } from 'lru-cache';
+import { boxAround, KM_A_DEGREE } from '../roads/tiles/box';
 import { greatest } from './greatest';
 
 const CLOSE_KM = 25;
-const NEARBY_DEGREES = LIMITS.nearbyKm / (EARTH_RADIUS_KM * RADIANS);
 const RECENT_POINTS = 5000;
 
 export interface WineriesAround {
   close: number;
-  /** As many as Explore would list. */
+  /** Within Explore's reach. */
   nearby: number;
 }
 
@@ -41,20 +41,18 @@ export class WineryDensity {
   /** Rough, and quick enough to ask of thousands of towns. */
   readonly isInWineCountry = ({ lat, lng }: Point): boolean => this.cells.has(cellOf(lat, lng));
 
-  around(point: Point): WineriesAround {
-    return this.recent.memo(`${point.lat},${point.lng}`, { context: point });
+  around({ lat, lng }: Point): WineriesAround {
+    return this.recent.memo(`${lat},${lng}`, { context: { lat, lng } });
   }
 
-  private count({ lat, lng }: Point): WineriesAround {
-    const across = NEARBY_DEGREES / Math.cos(lat * RADIANS);
+  /** On a flat map, which is as good as the globe over 100 km and several times quicker. */
+  private count(point: Point): WineriesAround {
+    const { west, south, east, north } = boxAround(point, LIMITS.nearbyKm);
+    const narrowing = Math.cos(point.lat * RADIANS);
     const counts = { close: 0, nearby: 0 };
-    for (const index of this.tree.range(
-      lng - across,
-      lat - NEARBY_DEGREES,
-      lng + across,
-      lat + NEARBY_DEGREES,
-    )) {
-      const km = distanceKm({ lat, lng }, this.wineries[index]!);
+    for (const index of this.tree.range(west, south, east, north)) {
+      const { lat, lng } = this.wineries[index]!;
+      const km = KM_A_DEGREE * Math.sqrt((lat - point.lat) ** 2 + ((lng - point.lng) * narrowing) ** 2);
       if (km <= CLOSE_KM) counts.close++;
       if (km <= LIMITS.nearbyKm) counts.nearby++;
     }

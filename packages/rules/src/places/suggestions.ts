@@ -21,7 +21,7 @@ function mostWineriesFirst(a: PlaceSuggestion, b: PlaceSuggestion): number {
   return b.wineries - a.wineries || (a.label < b.label ? -1 : 1);
 }
 
-export function mainTowns<T extends PlaceSuggestion>(places: readonly T[]): T[] {
+function mainTowns(places: readonly PlaceSuggestion[]): PlaceSuggestion[] {
   const towns = places.filter(({ kind }) => kind === 'town');
   return towns.sort(mostWineriesFirst).slice(0, MOST_SUGGESTIONS);
 }
@@ -32,8 +32,9 @@ export function suggesterOf(places: readonly PlaceSuggestion[]): (typed: string)
   for (const place of places) names.add(place, [place.label]);
   return (typed) => {
     if (typed.trim() === '') return mainTowns(places);
-    const found = names.find(typed);
-    return (found.length > 0 ? found : names.find(typed.replace(STATE_AT_END, '')))
+    const tries = [typed, typed.replace(STATE_AT_END, '')];
+    const found = [...tries.map((text) => names.asTyped(text)), ...tries.map((text) => names.mistyped(text))];
+    return (found.find(({ length }) => length > 0) ?? [])
       .filter(({ place }) => place.kind !== 'postalCode' || /\d/.test(typed))
       .sort((a, b) => a.fit - b.fit || mostWineriesFirst(a.place, b.place))
       .slice(0, MOST_SUGGESTIONS)
