@@ -4,7 +4,7 @@ import { readBytes } from '../import/files/read-bytes';
 import { ImportError } from '../import/import-error';
 import { importList } from '../import/import-list';
 import { showProgress } from '../import/progress';
-import { howToMap, reportOf, type ReportOptions } from '../import/report';
+import { reportOf, type ReportOptions } from '../import/report';
 import { readSheet, type Sheet } from '../import/sheet';
 import { quoted } from '../quoted';
 import { openServices } from '../services';
@@ -27,7 +27,7 @@ function refusalOf({ problem, columns }: Sheet): ImportError {
   const seen = columns.map(({ heading }) => JSON.stringify(heading)).join(', ');
   return new ImportError(
     `${problem}\nThe headings are: ${seen}.\n` +
-      `Say what a column holds with --column HEADING=FIELD, such as ${howToMap(columns[0]!, 'name')}. The field "ignore" leaves one out.`,
+      `Say what a column holds with --column HEADING=FIELD, such as --column "Estate=name". The field "ignore" leaves one out.`,
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ListField } from '@winery-guide/schemas';
 import type { Column } from './columns/columns';
-import type { Cells } from './sheet';
+import type { Cells } from './cells';
 
 const FIELDS: ListField[] = ['name', 'address', 'town', 'room'];
 /** Below this share of cells in capitals, those that are so were meant to be. */
-const SHARE_IN_CAPITALS = 0.8;
+const SHARE_IN_CAPITALS = 0.6;
 
 const SMALL_WORD = /^(?:and|of|the|on|in|at|to|by|for|de|du|des|di|del|von|et|al)$/;
 const SHORTENED_WORD = /^(?:st|mt|ft|rd|dr|ln|ct|pl|sq|rt|hwy|pkwy|blvd|trl|bldg|jr|sr|mr|mrs|mc|ltd)$/;

@@ -1,5 +1,5 @@
 import { emailAddress } from '@winery-guide/schemas';
-import type { Cells } from './sheet';
+import type { Cells } from './cells';
 
 export const EMAIL =
   /(?<![^\s<(,;:])(?:mailto:|https?:\/\/)?([\p{L}\d._%+'-]{1,64}@[\p{L}\d.-]{1,200}\.\p{L}{2,24})\/?/iu;

@@ -1,6 +1,6 @@
 import { readLatLng, readPoint } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
-import type { Cells } from './sheet';
+import type { Cells } from './cells';
 
 /** A row's coordinates: undefined when it gives none, null when they cannot be read. */
 export function readCoordinates({ lat, lng, coordinates }: Cells): Point | null | undefined {

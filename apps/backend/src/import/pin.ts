@@ -17,7 +17,8 @@ import { readCoordinates } from './coordinates';
 import { quoted } from '../quoted';
 import { isYes } from './hours/access';
 import { markOf } from './update/marks';
-import type { Cells, Row } from './sheet';
+import type { Cells } from './cells';
+import type { Row } from './sheet';
 
 export interface Pin extends Pick<Winery, 'lat' | 'lng' | 'approximate' | 'town' | 'postalCode'> {
   country: string | undefined;

@@ -7,7 +7,8 @@ import { isPoBoxAlone } from './identity';
 import { isScientific } from './numbers';
 import type { Pin } from './pin';
 import type { Remark } from './room';
-import type { Cells, Row } from './sheet';
+import type { Cells } from './cells';
+import type { Row } from './sheet';
 
 type TextField = 'name' | 'description' | 'address' | 'town' | 'postalCode' | 'phone' | 'website' | 'email';
 

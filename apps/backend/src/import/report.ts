@@ -44,7 +44,7 @@ function remarksOn(wanted: ListRemark['topic'], rows: ListRow[], all: boolean): 
   return left > 0 ? [...lines, `More ${TOPICS[wanted]}, which --all lists: ${left}.`] : lines;
 }
 
-export function howToMap({ heading }: Pick<ListColumn, 'heading'>, field: string): string {
+function howToMap({ heading }: ListColumn, field: string): string {
   return `--column ${JSON.stringify(`${heading}=${field}`)}`;
 }
 

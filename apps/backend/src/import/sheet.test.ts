@@ -26,6 +26,7 @@ describe('a file as spreadsheets save it', () => {
     ['other headings', CLEAN.replace('name,town,hours', 'Winery Name*, Physical CITY ,openingHours')],
     ['a repeated header', `${CLEAN}name,town,hours\n`],
     ['stray spaces', 'name,town,hours\n Viña\u00a0 Peña ,Lodi\u200b,Sat 10am–5pm'],
+    ['full-width letters', CLEAN.replace('Lodi', 'Ｌｏｄｉ')],
     ['colour codes', CLEAN.replace('Lodi', '\x1b[32mLodi\x1b[0m')],
   ])('reads %s', async (_, file) => {
     expect(await cellsOf(file)).toEqual([CELLS]);

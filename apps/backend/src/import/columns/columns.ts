@@ -5,6 +5,7 @@ import { saysNothing } from '../files/cell-text';
 import type { Table } from '../files/table';
 import { isFlag, isNo } from '../hours/access';
 import { guessField } from './guess';
+import { withWeekSpelledOut } from './headings';
 
 export interface Column extends ListColumn {
   position: number;
@@ -37,9 +38,10 @@ function filledCells({ rows }: Table, position: number): string[] {
 
 function guessedColumns(table: Table): Ranked[] {
   const width = table.rows.reduce((most, { values }) => Math.max(most, values.length), table.headings.length);
+  const headings = withWeekSpelledOut(table.headings);
   const labels = new Set<string>();
   return Array.from({ length: width }, (_, position): Ranked => {
-    const written = shortened(table.headings[position]?.replace(/\s+/g, ' ') ?? '', LONGEST_LABEL);
+    const written = shortened(headings[position]?.replace(/\s+/g, ' ') ?? '', LONGEST_LABEL);
     let heading = written || `Column ${lettersOf(position)}`;
     for (let nth = 2; labels.has(heading.toLowerCase()); nth++) heading = `${written} (${nth})`;
     labels.add(heading.toLowerCase());
@@ -62,16 +64,15 @@ function mayRepeat({ field, basis }: Column): boolean {
   );
 }
 
-/** Leaves each field to its surest column, and gives a heading that two columns share with equal right. */
-function settleRivals(columns: Ranked[]): string | undefined {
+/** Leaves each field to its surest column, and gives one that has its rival's very heading. */
+function settleRivals(columns: Ranked[]): Ranked | undefined {
   const winners = new Map<ListField, Ranked>();
-  let shared: string | undefined;
+  let shared: Ranked | undefined;
   for (const column of columns.filter((one) => !mayRepeat(one)).toSorted((a, b) => a.rank - b.rank)) {
     const winner = winners.get(column.field);
     if (!winner) winners.set(column.field, column);
     else Object.assign(column, { field: 'ignore', basis: 'none' });
-    if (winner?.basis === 'heading' && foldText(winner.written) === foldText(column.written))
-      shared = column.written;
+    if (winner?.basis === 'heading' && foldText(winner.written) === foldText(column.written)) shared = column;
   }
   return shared;
 }
@@ -91,7 +92,10 @@ export function understandColumns(
     else problems.push(`No column is called ${quoted(heading)}.`);
   }
   const shared = settleRivals(columns);
-  if (shared) problems.push(`The file has two columns called ${quoted(shared)}.`);
+  if (shared)
+    problems.push(
+      `The file has two columns called ${quoted(shared.written)}. Say what the second, ${quoted(shared.heading)}, holds.`,
+    );
   const has = (wanted: ListField): boolean => columns.some(({ field }) => field === wanted);
   if (!has('name')) problems.push('Found no column with the wineries’ names.');
   if (!PLACE_FIELDS.some(has))

@@ -1,11 +1,11 @@
 import { readTime } from '@winery-guide/rules';
 import { EMAIL } from '../contact';
 import { accessInWords, isNo, isYes } from '../hours/access';
-import { isDayWord, isJoiningWord, isSeasonWord, mentionsDays, wordsOf } from '../hours/day-words';
+import { isDayWord, isJoiningWord, mentionsDays, mentionsSeason, wordsOf } from '../hours/day-words';
 
 const LONGEST_JUDGED = 300;
 const TIME_RANGE =
-  /(?:(?<![\d/-])\d{1,2}(?:[:.]\d\d)? ?(?:[ap]\.?m?\.?)?|noon) ?(?:[-–—]|to|till?|until) ?(?:\d{1,2}(?![\d/-])|noon|midnight)/i;
+  /(?:(?<![\d/:-])\d{1,2}(?:[:.]\d\d)? ?(?:[ap]\.?m?\.?)?|noon) ?(?:[-–—]|to|till?|until) ?(?:\d{1,2}(?![\d/-])|noon|midnight)/i;
 
 function namesOnlyDays(cell: string): boolean {
   const words = wordsOf(cell);
@@ -49,7 +49,7 @@ export function contentOf(cells: string[]): Content | undefined {
 }
 
 const LIMITING_WORDS =
-  /\b(?:appointments?|appts?|reservations?|rsvp|bookings? (?:required|essential|only)|closed|closes|seasonal(?:ly)?|(?:call|phone|ring|book) (?:ahead|first|before)|not open|no (?:public|tastings?|visit\w*|walk)|(?:members|club|summer|winter|harvest|events?|trade|invitation) only|reopen\w*|temporar\w+|private$)\b/i;
+  /\b(?:appointments?|appts?|reservations?|rsvp|bookings? (?:required|essential)|closed|closes|shut|renovat\w+|seasonal(?:ly)?|hours|only|opening|(?:call|phone|ring|book) (?:ahead|first|before)|not open|no (?:public|tastings?|visit\w*|walk)|\d\d?\/\d\d?(?:\/\d+)? ?(?:[-–]|to) ?\d\d?\/\d\d?|reopen\w*|temporar\w+|private$)\b/i;
 
 /** Whether a cell that nobody has mapped might mean that a room is shut during its listed hours. */
 export function mightLimitHours(cell: string): boolean {
@@ -58,9 +58,5 @@ export function mightLimitHours(cell: string): boolean {
   if (kind === 'email' || kind === 'website') return false;
   if (kind === 'access') return accessInWords(cell) !== 'public';
   if (kind === 'days' || (kind === 'hours' && /\d ?[ap]\.?m|:\d\d/i.test(cell))) return true;
-  const words = wordsOf(cell).filter((word) => !isJoiningWord(word) && !/^\d/.test(word));
-  const namesSeason = words.some(
-    (word, at) => isSeasonWord(word) && isSeasonWord(words[at + 1] ?? words[0]!),
-  );
-  return namesSeason || LIMITING_WORDS.test(cell) || mentionsDays(cell);
+  return LIMITING_WORDS.test(cell) || mentionsDays(cell) || mentionsSeason(cell);
 }

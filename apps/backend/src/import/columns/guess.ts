@@ -1,7 +1,7 @@
 import type { ListColumn, ListField } from '@winery-guide/schemas';
-import { accessInWords, isFlag, isNo } from '../hours/access';
+import { accessInWords, isFlag, isNo, readAccess } from '../hours/access';
 import { wordsOf } from '../hours/day-words';
-import { contentOf, type Content } from './contents';
+import { contentOf, mightLimitHours, type Content } from './contents';
 import { meaningOf, type Meaning } from './headings';
 
 export type Guess = Meaning & Pick<ListColumn, 'basis'>;
@@ -62,8 +62,16 @@ function fieldByContent(
 /** Whether the cells rule out what the heading says, as links do under "Reservations". */
 function belies(field: ListField, cells: string[], content: Content | undefined): boolean {
   if (field === 'status') return !cells.every((cell) => /^(?:draft|published|hidden)$/i.test(cell));
+  if (/.(?:Open|Close)$|periodHours/.test(field))
+    return content === 'yesNo' && !cells.every((cell) => cell === '0');
   if (field === 'name') return content === 'yesNo' || content === 'access' || content === 'hours';
-  return isFlag(field) && (content === 'website' || content === 'phone' || content === 'email');
+  return (
+    isFlag(field) &&
+    cells.length > 0 &&
+    content !== 'days' &&
+    content !== 'hours' &&
+    !cells.some((cell) => readAccess(field, cell))
+  );
 }
 
 /** What a column holds, by its heading and some of its filled cells. */
@@ -80,7 +88,7 @@ export function guessField(heading: string, cells: string[]): Guess | undefined 
 }
 
 const LIMITING_HEADING =
-  /\b(?:hours?|days?|open|opens|clos(?:e[ds]?|ing|ures?)|season\w*|year round|months|appointments?|appts?|reserv\w+|bookings?|rsvp|walk ?ins?|public|private|visit\w*|availability|restrict\w+|access$|active|operating)\b|^(?:\w+ )?status$/;
+  /\b(?:hours?|days?|open|opens|clos(?:e[ds]?|ing|ures?)|season\w*|year round|months|appointments?|appts?|reserv\w+|bookings?|rsvp|walk ?ins?|public|private|visit\w*|availability|restrict\w+|access$|active|operating|only)\b|^(?:(?:\w+ )?status|dates|from|until|start|end)$/;
 const HARMLESS_HEADING =
   /\b(?:recommended|encouraged|suggested|wheelchair|disabled|ada|handicap\w*|geocod\w+|dues|payment|membership|since|founded)\b/;
 
@@ -89,5 +97,7 @@ export function headingMightLimitHours(heading: string, cells: string[]): boolea
   const phrase = wordsOf(heading).join(' ');
   const content = contentOf(cells);
   const speaksForItself = ['website', 'email', 'phone'].includes(content ?? '') || cells.every(accessInWords);
-  return LIMITING_HEADING.test(phrase) && !HARMLESS_HEADING.test(phrase) && !speaksForItself;
+  const asksOfTastings = content === 'yesNo' && /tasting/.test(phrase) && !/free|fee|outdoor/.test(phrase);
+  const limiting = LIMITING_HEADING.test(phrase) || asksOfTastings || mightLimitHours(phrase);
+  return limiting && !HARMLESS_HEADING.test(phrase) && !speaksForItself;
 }

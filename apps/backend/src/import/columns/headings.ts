@@ -1,11 +1,12 @@
-import { listFieldSchema, type ListField } from '@winery-guide/schemas';
+import { DAY_FIELDS, listFieldSchema, type ListField } from '@winery-guide/schemas';
+import { flagAskedBy } from '../hours/access';
 import { isDayWord, isJoiningWord, isSeasonWord, weekdayOf, wordsOf } from '../hours/day-words';
 
 type Headings = Partial<Record<ListField, string>>;
 
 /** Each field's headings, surest first: beside "Winery", a "Name" is a person's. */
 const PLAIN_HEADINGS: Headings = {
-  name: 'winery name, winery, name of winery, business name, company name, vineyard name, location name, dba, dba name, trade name, name, business, company, vineyard, tasting room name, tasting room, member name, member, producer, wineries',
+  name: 'winery name, winery, name of winery, business name, company name, vineyard name, location name, place name, dba, dba name, trade name, name, business, company, vineyard, tasting room name, tasting room, member name, member, producer, wineries',
   address:
     'address, street address, physical address, winery address, tasting room address, street, address 1, address line 1, street 1, street address 1, addr, addr 1, full address',
   address2: 'address 2, address line 2, street 2, street address 2, addr 2, suite, unit',
@@ -13,8 +14,8 @@ const PLAIN_HEADINGS: Headings = {
   state: 'state, province, state province, st',
   country: 'country, country code',
   postalCode: 'postal code, zip, zip code, post code, postal, zip postal code, zip postal, zip 4',
-  lat: 'lat, latitude',
-  lng: 'lng, longitude, lon, long',
+  lat: 'lat, latitude, y',
+  lng: 'lng, longitude, lon, long, x',
   coordinates: 'coordinates, lat lng, lat lon, lat long, latitude longitude, gps',
   phone: 'phone, phone number, phone no, telephone, telephone number, tel, business phone',
   website: 'website, web, url, web address, website url, homepage, www',
@@ -29,19 +30,12 @@ const PLAIN_HEADINGS: Headings = {
 /** A row's cells may read like these, so they are no sign of a header. */
 const OTHER_HEADINGS: Headings = {
   days: 'days, open days, days open, opening days, operating days, days of operation, days of week, days of the week, day',
-  closedDays: 'closed days, days closed, closed on, closed, closures',
+  closedDays: 'closed days, days closed, closed on, closed, closures, holiday closures, holidays closed',
   season: 'season, open season, months, months open, open months',
   open: 'open, opens, opens at, open time, opening, opening time, time open',
   close: 'close, closes, closes at, close time, closing, closing time, time close',
   hoursNote: 'hours note, hours notes, notes on hours',
-  visits:
-    'visits, visiting, visitors, public, open to public, open to the public, tasting, tastings, tastings offered, offers tastings, has tasting room, cellar door, tours and tasting, tours and tastings',
-  appointment:
-    'appointment, appointments, appt, appointment only, appt only, by appointment, by appt, by appointment only, by appt only, appointment required, appointments required, appt required, appointment needed, requires appointment, reservation, reservations, reservation required, reservations required, reservation only, reservations only, by reservation only, reservation needed, requires reservation, booking required, bookings required',
-  walkIns:
-    'walk ins, walk in, walk ins welcome, walk ins accepted, walk ins allowed, accepts walk ins, no appointment needed, no appointment necessary, no reservation needed, no reservation required',
-  noTastings:
-    'no tastings, no tasting room, not open to public, closed to public, permanently closed, temporarily closed',
+  visits: 'visits, visiting, visitors',
   room: 'room, room name',
 };
 
@@ -87,7 +81,11 @@ export function periodIn(heading: string): string {
 /** "Monday Hours", "Fri Open", "close_sat", or "Summer Hours". */
 function hoursFieldOf(allWords: string[]): ListField | undefined {
   const words = allWords.filter((word) => !HOURS_WORD.test(word));
-  const phrase = words.join(' ').replace(/^(open|clos)\w* (.+)/, '$2 $1');
+  const phrase = words
+    .join(' ')
+    .replace(/ (?:from|start)$/, ' open')
+    .replace(/ (?:to|until|end)$/, ' close')
+    .replace(/^(open|clos)\w* (.+)/, '$2 $1');
   const [, dayWord = '', edge] = /^(\w+?) ?(?:(open|clos)\w*)?$/.exec(phrase) ?? [];
   const day = dayWord.length > 1 ? weekdayOf(dayWord) : undefined;
   const saysHours = allWords.includes('hours');
@@ -106,8 +104,25 @@ export function meaningOf(heading: string): Meaning | undefined {
   const words = wordsOf(heading.replace(/\(.*\)/, '')).join(' ');
   const exact = MEANINGS.get(words.replaceAll(' ', ''));
   const meaning = exact ?? MEANINGS.get(words.replace(WHOSE, '').replaceAll(' ', ''));
-  if (!meaning || (meaning.field === 'hours' && /\(.*\p{L}/u.test(heading))) return undefined;
+  if (!meaning) {
+    const flag = flagAskedBy(words.replace(/^is /, ''));
+    return flag && { field: flag, rank: 0 };
+  }
+  if (meaning.field === 'hours' && /\(.*\p{L}/u.test(heading)) return undefined;
   return exact ?? { field: meaning.field, rank: LAST_RANK + meaning.rank };
+}
+
+const WEEKS_OF_INITIALS = ['m t w t f s s', 's m t w t f s', 'm t w r f s s'];
+
+/** The headings with "M, T, W, Th, F, S, S" spelled out, since only their order tells which day each is. */
+export function withWeekSpelledOut(headings: string[]): string[] {
+  const initials = headings.map((heading) => (heading.length <= 2 ? heading.charAt(0).toLowerCase() : '-'));
+  const start = initials.findIndex((_, at) =>
+    WEEKS_OF_INITIALS.includes(initials.slice(at, at + 7).join(' ')),
+  );
+  const first = initials[start] === 'm' ? 1 : 0;
+  const week = [...DAY_FIELDS, ...DAY_FIELDS].slice(first, first + 7);
+  return start < 0 ? headings : headings.toSpliced(start, 7, ...week);
 }
 
 /** How much a row looks like a header. */

@@ -42,6 +42,16 @@ function headerOf(grid: Grid): { grid: Grid; index: number; known: number; width
   return { grid, index, known, width: widths[index] ?? 0 };
 }
 
+const isSecondHeaderRow = (values: string[]): boolean =>
+  filledIn(values) > 1 && values.every((value) => /^(?:opens?|closes?|from|to|)$/i.test(value));
+
+/** "Friday" across "Open" and "Close", as merged cells have it. */
+function joinedHeadings(upper: string[], lower: string[]): string[] {
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, at) =>
+    lower[at] ? `${upper[at] || upper[at - 1] || ''} ${lower[at]}`.trim() : (upper[at] ?? ''),
+  );
+}
+
 /** Finds the list in a CSV file or a workbook. */
 export async function readTable(bytes: Buffer): Promise<Table> {
   const headers = (await gridsOf(bytes)).map(headerOf).filter(({ width }) => width > 0);
@@ -54,10 +64,13 @@ export async function readTable(bytes: Buffer): Promise<Table> {
     throw new ImportError('This is neither text nor a workbook. Save it as CSV UTF-8 or xlsx.');
 
   const all = header.grid.rows();
-  const headings = all[header.index]!.values.map(tidy);
+  const [upper = [], lower = []] = all
+    .slice(header.index, header.index + 2)
+    .map(({ values }) => values.map(tidy));
+  const headings = isSecondHeaderRow(lower) ? joinedHeadings(upper, lower) : upper;
   const referenceAt = headings.indexOf(REFERENCE_HEADING);
   const rows = all
-    .slice(header.index + 1)
+    .slice(header.index + (headings === upper ? 1 : 2))
     // What the guide wrote itself comes back as it was.
     .map(({ line, values }) => ({
       line,

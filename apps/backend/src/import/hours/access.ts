@@ -25,15 +25,15 @@ const NO_VISITS = whole(
   'no (?:public )?(?:tours? (?:or |and )?)?(?:tastings?|tasting room|cellar door|visits|visitors|access)(?: (?:or |and )?tours?)?',
   '(?:not open|closed)(?: to (?:the )?public| permanently| temporarily| until further notice| yet)?',
   '(?:permanently|temporarily) closed|inactive|out of business|(?:coming|opening) soon',
-  '(?:\\w+ )?(?:production|storage|events?|online|wholesale|trade|sales) only',
+  '(?:\\w+ )?(?:production|grower|storage|events?|online|wholesale|trade|sales) only',
 );
 const BY_APPOINTMENT = whole(
-  `(?:(?:private|tastings?|tours?|visits?|open|only|by|on|upon|with|prior|advance) )*${BOOKING}(?: is| are)?(?: only| required| needed| necessary| essential)?`,
+  `(?:(?:private|all|tastings?|room|tours?|visits?|open|only|by|on|upon|with|prior|advance|requires?|needs?|are|is) )*${BOOKING}(?: is| are)?(?: only| required| reqd?| needed| necessary| essential)?`,
   'private(?: tastings?)?(?: only)?|required|mandatory|essential|no walk ?ins',
 );
 const PUBLIC = whole(
-  '(?:open(?: to (?:the )?public)?|public(?: tastings?| tasting room)?|active)',
-  '(?:walk|drop) ?ins?(?: are)?(?: welcomed?| ok| accepted| only)?',
+  '(?:open(?: to (?:the )?public)?|public(?: tastings?| tasting room)?|active|operational)',
+  '(?:accepts? |allows? )?(?:walk|drop) ?ins?(?: are)?(?: welcomed?| ok| accepted| allowed| only)?',
   `no ${BOOKING}(?: is| are)?(?: needed| required| necessary)?|(?:${BOOKING} )?not (?:needed|required|necessary)`,
 );
 const ADVICE = whole(
@@ -41,7 +41,9 @@ const ADVICE = whole(
   `(?:${BOOKING} )?(?:required |needed |recommended |only )*for (?:large )?(?:groups|parties)(?: of| over)?(?: \\d+)?`,
 );
 /** Says that there is a tasting room, and nothing of who may enter it. */
-const HAS_TASTINGS = whole('(?:tastings?|tasting room|cellar door)(?: only)?');
+const HAS_TASTINGS = whole(
+  '(?:has (?:a )?|offers? |on ?site |wine )*(?:tastings?|tasting room|cellar door)(?: only| open| offered| available| on ?site)?',
+);
 const ASIDE = whole('yes|production|events?|tours?|retail|winery|more');
 
 function phrasesOf(cell: string): string[] {
@@ -66,6 +68,27 @@ export function accessInWords(cell: string): Access | undefined {
 export function readAccess(field: FlagField, cell: string): Access | undefined {
   const [yes, no] = ANSWERS[field];
   return isYes(cell) ? yes : isNo(cell) ? no : accessInWords(cell);
+}
+
+/** The flag that a heading such as "Appt. Req'd?" or "Walk-ins welcome" asks about. */
+export function flagAskedBy(heading: string): FlagField | undefined {
+  const access = adviceIn(heading) ? undefined : accessInWords(heading);
+  if (access === 'public')
+    return mentionsBooking(heading) || /walk|drop/i.test(heading) ? 'walkIns' : 'visits';
+  if (/tour/i.test(heading) && !/tasting/i.test(heading)) return undefined;
+  return access === 'appointment' ? access : access === 'none' ? 'noTastings' : undefined;
+}
+
+/** A part of a name, tags or a description that by itself shuts the door, such as "(Closed)". */
+export function limitSaidIn(text: string): string | undefined {
+  const firm = /only|required|closed|no tasting|not open/i;
+  if (!firm.test(text)) return undefined;
+  return text
+    .split(/[.,;:!|()[\]*\n]| [-–—] /)
+    .map((part) =>
+      part.trim().replace(/^(?:we are|(?:our|the) (?:tasting room|winery) is)(?: now| currently)? /i, ''),
+    )
+    .find((part) => firm.test(part) && ['appointment', 'noTastings'].includes(flagAskedBy(part) ?? ''));
 }
 
 /** "Reservations recommended" leaves a room public, and is worth passing on. */

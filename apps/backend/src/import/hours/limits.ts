@@ -2,7 +2,7 @@ import { quoted } from '../../quoted';
 import type { Column } from '../columns/columns';
 import { mightLimitHours } from '../columns/contents';
 import { headingMightLimitHours } from '../columns/guess';
-import { saysNothing } from '../files/cell-text';
+import { saysNothing, saysUnknown } from '../files/cell-text';
 import { ACCESSES, adviceIn, isFlag, isNo, readAccess, type Access, type FlagField } from './access';
 
 /** What the columns around a row's hours say of them. */
@@ -35,7 +35,7 @@ export function limitsReader(columns: Column[]): (values: string[]) => Limits {
     if (unsure[0]) limits.doubt = `the column ${quoted(unsure[0].heading)} might limit them`;
     for (const column of flags) {
       const cell = values[column.position] ?? '';
-      if (saysNothing(cell) && !isNo(cell)) {
+      if (saysNothing(cell) && !isNo(cell) && !saysUnknown(cell)) {
         if (ticked.has(column)) limits.doubt ??= `${quoted(column.heading)} is empty`;
         continue;
       }

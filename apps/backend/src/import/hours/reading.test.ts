@@ -43,6 +43,8 @@ describe('lists in real layouts', () => {
 it.each([
   ['Hours', '10-5', 'Daily 10 AM – 5 PM'],
   ['Days,Open,Close', 'Thu-Sat,1030,17:00:00', 'Thu–Sat 10:30 AM – 5 PM'],
+  ['Sat Open,Sat Close', '11.0,1.7E+01', 'Sat 11 AM – 5 PM'],
+  ['Hours', 'Sat 11-5<br>Sun 11-5', 'Sat–Sun 11 AM – 5 PM'],
   ['Days,Hours', 'Fri-Sun,Daily 11-5', 'Fri–Sun 11 AM – 5 PM'],
   ['Days,Hours', 'Fri-Sun,Fri 12-7; Sat-Sun 11-5', 'Fri 12 PM – 7 PM; Sat–Sun 11 AM – 5 PM'],
   ['Days,Hours', 'By Appointment,By Appointment', 'Daily by appointment'],
@@ -61,6 +63,14 @@ it.each([
   ],
   ['Hours,Season', 'Sat 11-5,Year-round', 'Sat 11 AM – 5 PM'],
   ['Hours,Reservations', 'Sat 11-5,Recommended', 'Sat 11 AM – 5 PM'],
+  ["Hours,Appt. Req'd?", 'Sat 11-5,Y', 'Sat by appointment 11 AM – 5 PM'],
+  ['M,T,W,Th,F,S,S', ',,,,12-7,11-5,', 'Fri 12 PM – 7 PM; Sat 11 AM – 5 PM'],
+  ['Hours,Description', 'Sat 11-5,Tours by appointment only.', 'Sat 11 AM – 5 PM'],
+  [
+    'Hours,Contact,Joined,Saved',
+    '10-5,April,"Monday, May 3, 2021",2021-05-03T10:30:00-07:00',
+    'Daily 10 AM – 5 PM',
+  ],
   ['Hours,Walk-ins', 'Sat 11-5,No', 'Sat by appointment 11 AM – 5 PM'],
   ['Hours,Visits', '2 days a month,Appt only', 'Daily by appointment'],
   ['Hours,Dogs,Region,Notes', '10-5,Yes,Spring Mountain,We pour in the sun', 'Daily 10 AM – 5 PM'],
@@ -78,6 +88,8 @@ it.each([
   ['Hours,Hours Note', 'Daily 10-5,Closed until further notice'],
   ['Mon Open,Mon Close', '0:00,0:00'],
   ['Fri,Sat', 'TBD,11-5'],
+  ['Fri,Sat', '#REF!,11-5'],
+  ['Hours,Appointment Required', 'Sat 11-5,?'],
   ['Fri,Sat', '5-Nov,6-Oct'],
   ['Hours,Visits', 'Sat 11-5,Club members'],
   ['Hours,Visits', 'Sat 11-5; Mon-Fri 9-5,PUBLIC/APPT'],
@@ -85,9 +97,23 @@ it.each([
   ['Hours,Status', 'Sat 11-5,Dormant'],
   ['Hours,Seasonal', 'Sat 11-5,Y'],
   ['Hours,Extra', 'Sat 11-5,May-Oct'],
+  ['Hours,Tastings Available', 'Daily 10-5,No'],
+  ['Hours,Members Only', 'Daily 10-5,Yes'],
+  ['Hours,Call Ahead', 'Daily 10-5,x'],
+  ['Hours,Closed Mondays', 'Daily 10-5,Yes'],
+  ['Hours,Open Sundays', 'Daily 10-5,No'],
+  ['Hours,Runs', 'Daily 10-5,5/1 - 10/31'],
+  ['Hours,Comments', 'Daily 10-5,Shut for renovation'],
+  ['Hours,Tags', 'Daily 10-5,appointment only'],
+  ['Hours,Description', 'Daily 10-5,Our tasting room is temporarily closed.'],
   ['Hours,Dark', '11-5,Tue'],
 ])('leaves %s of %s unread', async (headings, row) => {
   expect(await hoursOf(headings, [row])).toEqual(['']);
+});
+
+it('reads a header of two rows', async () => {
+  const plan = await planOf('name,town,Fri,,Sat,\n,,Open,Close,Open,Close\nA,Napa,12,7,11,5');
+  expect(inWords(plan)).toEqual(['Fri 12 PM – 7 PM; Sat 11 AM – 5 PM']);
 });
 
 it('takes an unticked box for a doubt', async () => {

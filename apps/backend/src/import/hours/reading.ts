@@ -3,8 +3,8 @@ import type { Hours, Schedule } from '@winery-guide/schemas';
 import { quoted } from '../../quoted';
 import { readHours } from '../../written-hours/read-hours';
 import { EVERY_DAY } from '../../written-hours/weekdays';
-import type { Row } from '../sheet';
 import { mentionsBooking } from './access';
+import type { WrittenHours } from './gather';
 
 export interface RowHours {
   schedule: Schedule;
@@ -53,7 +53,7 @@ function agreesWithDays(
 }
 
 function readText(
-  { text, days, access, doubt }: Row['hours'],
+  { text, days, access, doubt }: WrittenHours,
   country: string | undefined,
 ): RowHours | string {
   if (doubt) return doubt;
@@ -74,7 +74,7 @@ function readText(
 }
 
 /** A row's hours: exactly, or else as a note. A wrong "Open now" is worse than none. */
-export function readRowHours(hours: Row['hours'], country: string | undefined): RowHours {
+export function readRowHours(hours: WrittenHours, country: string | undefined): RowHours {
   const { text, access, advice } = hours;
   if (access === 'none') return { schedule: NO_HOURS, note: 'No tastings' };
   const otherwise = access === 'appointment' ? BY_APPOINTMENT : NO_HOURS;

@@ -1,7 +1,8 @@
 import { DAY_FIELDS, type DayField } from '@winery-guide/schemas';
 import { readHours } from '../../written-hours/read-hours';
 import { mightLimitHours } from '../columns/contents';
-import type { Cells } from '../sheet';
+import { plainNumber } from '../numbers';
+import type { Cells } from '../cells';
 import { isNo, isYes, mentionsBooking } from './access';
 import { isDayWord, wordsOf } from './day-words';
 
@@ -22,9 +23,11 @@ const nameOf = (day: DayField): string => day[0]!.toUpperCase() + day.slice(1);
 /** Keeps a cell's clauses under the days or season that are put before it. */
 const asOneClause = (cell: string): string => cell.replace(/,? ?[;\n]\s*/g, ', ');
 
-/** "10:30:00" and "1030" as "10:30". */
+/** "10:30:00" and "1030" as "10:30", and "17.0" as "17". */
 const clockOf = (cell: string): string =>
-  cell.replace(/(?<=:\d\d):00/, '').replace(/^(\d\d?)([0-5]\d)$/, '$1:$2');
+  plainNumber(cell)
+    .replace(/(?<=:\d\d):00|[.,]0$/, '')
+    .replace(/^(\d\d?)([0-5]\d)$/, '$1:$2');
 
 function rangeOf(open = '', close = ''): string {
   // "Closed" stands in both cells. So does 0:00 on a closed day, which as a range would be all day.
@@ -64,9 +67,10 @@ export function sentenceOf(cells: Cells, periods: [period: string, cell: string]
   const clauses = [
     ...[cells.hours, rangeOf(cells.open, cells.close)].flatMap((times) => (times ? withDays(times) : [])),
     ...periods.map(([period, cell]) => `${period}: ${asOneClause(withDays(cell, period))}`),
-    ...byDay.flatMap(({ day, cell }) =>
-      cell && !isYes(cell) && !isNo(cell) ? `${day}: ${asOneClause(cell)}` : [],
-    ),
+    ...byDay.flatMap(({ day, cell }) => {
+      if (!cell || isYes(cell) || (isNo(cell) && ticked.length > 0)) return [];
+      return `${day}: ${isNo(cell) ? 'closed' : asOneClause(cell)}`;
+    }),
   ];
   if (clauses.length === 0 && days) clauses.push(days);
   if (closed) clauses.push(`closed ${asOneClause(cells.closedDays!.replace(/^closed:? /i, ''))}`);
