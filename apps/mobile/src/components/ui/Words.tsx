@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   name: { fontSize: 18, lineHeight: 24, flexShrink: 1 },
   fact: { flexDirection: 'row', gap: 6, flexShrink: 1 },
   factIcon: { paddingTop: 2 },
-  factText: { flexShrink: 1 },
+  factText: { flexShrink: 1, minWidth: 0 },
   tag: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: 6, overflow: 'hidden' },
 });
