@@ -1,12 +1,6 @@
-import {
-  TEST_PASSWORD,
-  everyDay,
-  inviteStaff,
-  publishWinery,
-  registerVisitor,
-} from '@winery-guide/client/testing';
+import { everyDay, inviteStaff, publishWinery, registerVisitor } from '@winery-guide/client/testing';
 import { openMailbox } from '../apps/backend/src/testing/mailbox';
-import { chip, fill, saveForm } from './testing/console';
+import { chip, fill, registerAndAccept, saveForm } from './testing/console';
 import {
   button,
   expect,
@@ -94,16 +88,7 @@ test('from an empty guide, a list is uploaded, all are invited, and nothing is l
     await page.evaluate(() => localStorage.clear());
     await visit(page, invitationTo('heron@example.org'));
     await expect(text(page, 'You are invited to the staff of Heron Bend')).toBeVisible();
-    await button(page, 'Create an account').click();
-    await fill(page, {
-      'E-mail': 'heron@example.org',
-      Password: TEST_PASSWORD,
-      Month: '3',
-      Day: '9',
-      Year: '1980',
-    });
-    await button(page, 'Create account').click();
-    await button(page, 'Accept invitation').click();
+    await registerAndAccept(page, 'heron@example.org');
     await link(page, /Heron Bend/).click();
     await expect(text(page, 'Hours not confirmed by the winery')).toBeVisible();
     await inspect(page, 'upkeep-console');

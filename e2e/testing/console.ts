@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { TEST_PASSWORD } from '@winery-guide/client/testing';
 import { box, button, link } from './app';
 
 export const chip = (page: Page, name: string, role: 'radio' | 'checkbox' = 'checkbox') =>
@@ -18,4 +19,12 @@ export async function saveForm(page: Page) {
 export async function startRecord(page: Page, section: string, noun: string) {
   await link(page, new RegExp(`^${section}`)).click();
   await button(page, `Add ${noun}`).click();
+}
+
+/** From an invitation's page, as a guest. */
+export async function registerAndAccept(page: Page, email: string) {
+  await button(page, 'Create an account').click();
+  await fill(page, { 'E-mail': email, Password: TEST_PASSWORD, Month: '3', Day: '9', Year: '1980' });
+  await button(page, 'Create account').click();
+  await button(page, 'Accept invitation').click();
 }

@@ -8,8 +8,14 @@ const wineriesIn = (rows: { wineryId: string }[]): Set<string> => new Set(rows.m
 
 /** A draft on purpose: somebody took it down, or its member list says that it has no tastings. */
 export function isWithheld(winery: ExpressionBuilder<Tables, 'wineries'>): Expression<SqlBool> {
-  const noTastings = winery.selectFrom('imports').select('wineryId').where('staysDraft', '=', 1);
-  return winery('status', '=', 'draft').and(winery('takenDownAt', 'is not', null).or('id', 'in', noTastings));
+  const noTastings = winery
+    .selectFrom('imports')
+    .select('wineryId')
+    .whereRef('wineryId', '=', 'wineries.id')
+    .where('staysDraft', '=', 1);
+  return winery('status', '=', 'draft').and(
+    winery('takenDownAt', 'is not', null).or(winery.exists(noTastings)),
+  );
 }
 
 async function withHours(db: Database, ids: string[]): Promise<Set<string>> {

@@ -19,7 +19,7 @@ async function upgradedAfter(statements) {
 
 it('publishes no older imported draft that its staff may have taken down', async () => {
   const { admin, guest } = await upgradedAfter(`
-    update wineries set status = 'draft', hidden = 0, importKey = id;
+    update wineries set status = 'draft', hidden = 0, importKey = (select max(importKey) from wineries);
     delete from stops; delete from favorites; delete from threads`);
   await admin.wineries.publishMany({ importedDrafts: true });
   // Fixture Cellars has staff.

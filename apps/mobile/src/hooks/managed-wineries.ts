@@ -8,6 +8,7 @@ import type {
   WineryDetail,
   WineryInput,
 } from '@winery-guide/schemas';
+import { PERSONAL } from '@/lib/query-client';
 import { api } from '@/stores/api';
 import { useSession } from '@/stores/session';
 import { CONSOLE, useConsolePages } from './console';
@@ -16,8 +17,9 @@ export function useManagedWineries(filter: ManagedQuery): UseInfiniteQueryResult
   return useConsolePages(['wineries', filter], (cursor) => api().wineries.managed({ ...filter, cursor }));
 }
 
+/** Outside the console's key, so that no save waits while a large guide is counted. */
 export function useManagedCounts(): UseQueryResult<ManagedCounts> {
-  return useQuery({ queryKey: [...CONSOLE, 'counts'], queryFn: () => api().wineries.managedCounts() });
+  return useQuery({ queryKey: [PERSONAL, 'managed-counts'], queryFn: () => api().wineries.managedCounts() });
 }
 
 export async function loadWineryAfter(id: string, filter: ManagedQuery): Promise<ManagedWinery | undefined> {

@@ -14,7 +14,6 @@ import { PendingRow } from './invites/PendingRow';
 import { LinkCard } from './LinkCard';
 import { FullWidth, Members } from './Members';
 import { WineryFrame } from './WineryFrame';
-import { WriteAction } from './WriteAction';
 
 function Invited({ wineryId }: { wineryId: string }): ReactElement | null {
   const pending = usePendingInvites().data?.filter(({ wineries }) =>
