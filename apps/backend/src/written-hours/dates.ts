@@ -20,7 +20,7 @@ export const DAY_NUMBER = String.raw`\d{1,2}(?:st|nd|rd|th)?(?![\da-z]|[:.]\d| ?
 export const LONE_DAY_NUMBER = String.raw`${DAY_NUMBER}(?!${TO}(?:\d|noon|midnight))`;
 
 export const ONE_DAY = `(?:${HOLIDAY_NAME}|${MONTH} ${OSM_NTH_WEEKDAYS}|${MONTH} ?${LONE_DAY_NUMBER}|${DAY_NUMBER} (?:of )?${MONTH})`;
-export const RANGE_END = `(?:(?:memorial|labou?r|columbus|victoria) day weekend|${ONE_DAY}|${MONTH})`;
+export const RANGE_END = `(?:${HOLIDAY_NAME} weekend(?!s)|${ONE_DAY}|${MONTH})`;
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
 
@@ -55,14 +55,22 @@ export function readDay(text: string, country: string): YearlyDay | undefined {
     : yearlyDaySchema.safeParse({ kind: 'weekday', month: monthIn(text), ...only }).data;
 }
 
+/** A holiday's weekend runs from it to the nearest Saturday and Sunday. A fixed date has no certain one. */
+function weekendOf(holiday: YearlyDay): YearlyRange | undefined {
+  if (holiday.kind === 'date' || holiday.kind === 'listed') return undefined;
+  const { offset = 0 } = holiday;
+  const weekday = (('weekday' in holiday ? holiday.weekday : 0) + offset + 7) % 7;
+  const toSunday = weekday < 4 ? -weekday : 7 - weekday;
+  const moved = (days: number): YearlyDay =>
+    days === 0 ? holiday : { ...holiday, name: `${holiday.name} weekend`, offset: offset + days };
+  return { from: moved(Math.min(0, toSunday - 1)), to: moved(Math.max(0, toSunday)) };
+}
+
 function readEnd(text: string, end: keyof YearlyRange, country: string): YearlyDay | undefined {
   const month = monthNumberOf(text.replace('.', ''));
   if (month) return wholeMonths(month, month)[end];
   const day = readDay(text.replace(/ weekend$/, ''), country);
-  // A Monday holiday's weekend starts on the Saturday.
-  return day && end === 'from' && text.endsWith(' weekend')
-    ? { ...day, name: `${day.name} weekend`, offset: -2 }
-    : day;
+  return day && text.endsWith(' weekend') ? weekendOf(day)?.[end] : day;
 }
 
 /** From two matches of RANGE_END. */

@@ -1,3 +1,4 @@
+import { openingAt } from '@winery-guide/rules';
 import { describe, expect, it } from 'vitest';
 import { readHours } from './read-hours';
 import { WEEKDAYS } from './weekdays';
@@ -183,4 +184,14 @@ describe('hours as people write them', () => {
     ]);
     expect(readHours(typed, 'AU').unread).toContain('Thanksgiving');
   });
+});
+
+it.each([
+  ['2027-03-26', 'closed'],
+  ['2027-03-27', 'open'],
+  ['2027-11-28', 'open'],
+  ['2027-11-29', 'closed'],
+])('runs a season through the whole of a holiday’s weekend: %s is %s', (date, state) => {
+  const { schedule } = readHours('Easter weekend through Thanksgiving weekend, daily 11-5');
+  expect(openingAt({ timezone: 'UTC', rooms: [schedule] }, Date.parse(`${date}T12:00Z`)).state).toBe(state);
 });
