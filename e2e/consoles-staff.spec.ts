@@ -137,6 +137,36 @@ test('“Closed today” is one tap, and can be undone', async ({ page, guide })
   expect(await state()).toBe('open');
 });
 
+test('hours pasted as a sentence are right on holidays years later', async ({ page, guide }) => {
+  const winery = await publishWinery(guide.admin.api);
+  await visit(page, `/manage/${winery.id}/rooms/new`, { as: await staffOf(guide, winery) });
+  await button(page, 'Paste your hours').click();
+  await fill(page, { 'Your hours, as you write them': 'Daily 12-4. Closed Thanksgiving' });
+  await button(page, 'Read them').click();
+  await expect(text(page, /Closed on Thanksgiving/)).toBeVisible();
+  await inspect(page, 'hours-pasted');
+  await button(page, 'Use these hours').click();
+  await expect(text(page, '12 PM – 4 PM')).toHaveCount(7);
+  await inspect(page, 'hours-form');
+  await saveForm(page);
+
+  await page.clock.setFixedTime('2031-11-27T13:00-05:00');
+  await page.goto('/');
+  await expect(link(page, /Test Cellars/)).toContainText(/Opens at 12 PM.* tomorrow/);
+  await page.clock.setFixedTime('2031-12-25T13:00-05:00');
+  await page.reload();
+  await expect(link(page, /Test Cellars/)).toContainText(/Open now.*Christmas Day: hours may differ/);
+});
+
+test('the calendar shows all of a month that touches six weeks', async ({ page, guide }) => {
+  const winery = await draftWinery(guide.admin.api);
+  await page.setViewportSize({ width: 360, height: 1000 });
+  await visit(page, `/manage/${winery.id}/events/new`, { as: guide.admin });
+  await fill(page, { Date: 'May 1, 2027' });
+  await button(page, 'Date: pick from a calendar').click();
+  await expect(page.getByTestId('react-native-paper-dates-day-2027-4-31')).toBeInViewport({ ratio: 1 });
+});
+
 test('typing outlives a lost network and another editor’s save', async ({ page, guide, context }) => {
   const { api } = guide.admin;
   const winery = await draftWinery(api, { wines: [RIESLING] });

@@ -1,9 +1,7 @@
 import { dayInYear, dayOfDate, partsOfDay, weekdayOf } from '@winery-guide/rules';
-import { LAST, yearlyDaySchema, type YearlyDay } from '@winery-guide/schemas';
+import { LAST, MOST_LISTED_DATES, yearlyDaySchema, type YearlyDay } from '@winery-guide/schemas';
 
-const LISTED_DATES = 15;
-
-/** The plainest rule that gives a holiday's dates in every one of the years, or else the first of those dates. */
+/** The plainest rule that gives a holiday's dates in every one of the years, or else a list of the dates. */
 export function ruleFor(dates: string[], years: number[]): YearlyDay {
   const days = dates.map(dayOfDate);
   const [first = 0] = days;
@@ -23,5 +21,5 @@ export function ruleFor(dates: string[], years: number[]): YearlyDay {
   const fits = (rule: YearlyDay): boolean =>
     days.length === years.length && years.every((each, index) => dayInYear(rule, each) === days[index]);
   const rule = candidates.flatMap((candidate) => yearlyDaySchema.safeParse(candidate).data ?? []).find(fits);
-  return rule ?? { kind: 'listed', dates: dates.slice(0, LISTED_DATES) };
+  return rule ?? { kind: 'listed', dates: dates.slice(0, MOST_LISTED_DATES) };
 }

@@ -5,8 +5,9 @@ import {
   describeHours,
   formatDateNear,
   formatTime,
-  localDate,
   hoursOn,
+  localDate,
+  zoneClock,
 } from '@winery-guide/rules';
 import type { DateChange, WineryDetail } from '@winery-guide/schemas';
 import { useState, type ReactElement } from 'react';
@@ -48,7 +49,8 @@ export function ClosedToday({ winery }: { winery: WineryDetail }): ReactElement 
   const { id, rooms, timezone } = winery;
   const [now, reader, online] = [useNow(), useReader(), useOnline()];
   const [sheet, setSheet] = useState<'early' | 'date'>();
-  if (rooms.length === 0) return null;
+  // A phone that lacks the zone could close the wrong day.
+  if (rooms.length === 0 || !zoneClock(timezone).isKnown) return null;
 
   const today = localDate(timezone, now);
   // After midnight, it is still last night's hours that would be cut short.

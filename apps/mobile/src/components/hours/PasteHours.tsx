@@ -42,12 +42,7 @@ export function PasteHours({ wineryId, today, onUse }: Props): ReactElement {
   }
 
   const footer = read ? (
-    <>
-      <Muted variant="bodySmall">
-        These replace the form’s usual hours, seasons and days of the month. Its holidays and dates stay.
-      </Muted>
-      <Action label="Use these hours" emphasis="filled" onPress={() => accept(read)} />
-    </>
+    <Action label="Use these hours" emphasis="filled" onPress={() => accept(read)} />
   ) : (
     <Action label="Read them" emphasis="filled" disabled={!text.trim()} busy={isFetching} onPress={ask} />
   );
@@ -75,6 +70,10 @@ export function PasteHours({ wineryId, today, onUse }: Props): ReactElement {
               <YearOfHours room={read} today={today} withWeek />
               <ComingDates room={read} today={today} />
               {read.hoursNote ? <Fact icon="information-outline">{read.hoursNote}</Fact> : null}
+              <Muted variant="bodySmall">
+                These replace the form’s usual hours, seasons and days of the month. Its holidays and dates
+                stay.
+              </Muted>
             </View>
           )}
         </Sheet>

@@ -16,12 +16,12 @@ import { Fact } from '@/components/ui/Words';
 import { useReader } from '@/stores/clock';
 import { describeWeek, grouped } from './describe-week';
 
-/** A line for each set of hours, the soonest first: "Thanksgiving, Christmas Day: Closed". */
+/** A line for each set of hours, the soonest first: "Closed on Thanksgiving, Christmas Day". */
 function describeHolidays(holidays: HolidayHours[], today: string, reader: Reader): string {
   const next = ({ on }: HolidayHours): string => nextDateOf(on, today) ?? '';
   const soonestFirst = [...holidays].sort((a, b) => (next(a) < next(b) ? -1 : 1));
   return grouped(soonestFirst, (day) => describeHours(day, reader))
-    .map(([hours, days]) => `${days.map(({ on }) => nameYearlyDay(on, reader)).join(', ')}: ${hours}`)
+    .map(([hours, days]) => `${hours} on ${days.map(({ on }) => nameYearlyDay(on, reader)).join(', ')}`)
     .join('\n');
 }
 
