@@ -1,6 +1,6 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-const onHermes = (platform: string) => ({
+const onHermes = (platform: string): TestProjectConfiguration => ({
   test: {
     name: platform,
     testTimeout: 60_000,

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
-import { minutesUntil } from './minutes';
+import { LAST, minutesUntil } from './minutes';
 import { calendarDate, listOf, requiredText } from './primitives';
-import { LAST, monthAndDay, monthNumber, weekdayNumber, yearlyDaySchema } from './yearly-day';
+import { monthAndDay, monthNumber, weekdayNumber, yearlyDaySchema } from './yearly-day';
 
 const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 export const clockTime = z.string().regex(CLOCK_TIME, 'Enter a time as HH:mm');

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { scheduleSchema } from './hours';
-import { faultsByField } from './primitives';
+import { faults, week } from './testing/faults';
 
-const hours = Array.from({ length: 7 }, (_, day) => ({ day }));
+const hours = week();
 const easter = { kind: 'easter' };
 
 it.each([
@@ -16,5 +16,5 @@ it.each([
   [{ dateHours: [{ date: '2027-07-04', open: '10:00' }] }, 'dateHours.0.close'],
   [{ dateHours: Array(2).fill({ date: '2027-07-04' }) }, 'dateHours'],
 ])('refuses fault %# on its field', (part, field) => {
-  expect(Object.keys(faultsByField(scheduleSchema.safeParse({ hours, ...part }).error))).toEqual([field]);
+  expect(Object.keys(faults(scheduleSchema, { hours, ...part }))).toEqual([field]);
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { LAST } from './minutes';
 import { calendarDate, listOf, requiredText } from './primitives';
 
-export const LAST = -1;
 export const MOST_LISTED_DATES = 40;
 const MOST_OFFSET_DAYS = 70;
 

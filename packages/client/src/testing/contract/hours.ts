@@ -86,12 +86,12 @@ export function hours(it: It) {
     const { id } = await api.sections.create(home, 'rooms', { ...ROOM, ...newer });
     const save = (room: object) =>
       api.sections.update(home, 'rooms', id, { ...ROOM, hours: plainWeek, ...room });
-    await api.hours.setEarlyClosing(home, inDays(1), '15:00');
+    await api.hours.setDateHours(home, inDays(1), { open: '10:00', close: '15:00' });
 
     expect(await save({ name: 'Barn' })).toMatchObject({
       ...newer,
       dateHours: [{ close: '15:00' }],
-      dateChanges: [{ closesAt: '15:00' }],
+      dateChanges: [{ hours: { close: '15:00' } }],
     });
     const cleared = await save({ holidays: [], dateHours: [] });
     expect([cleared.hours, cleared.holidays, cleared.dateChanges]).toEqual([plainWeek, [], undefined]);
