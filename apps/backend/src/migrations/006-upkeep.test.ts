@@ -7,19 +7,22 @@ import { databaseFile } from '../database/sqlite';
 import { databaseForTest } from '../testing/command';
 import { guideForTest } from '../testing/fixture';
 
-/** Opens the database of release 0.1.0, as these statements left it. */
+const ALL_IMPORTED = `update wineries
+  set importKey = json_object('name', name, 'address', address, 'town', town, 'lat', lat, 'lng', lng)`;
+
+/** Opens the database of release 0.1.0, its wineries imported, as these statements left it. */
 async function upgradedAfter(statements) {
   const env = await databaseForTest('');
   mkdirSync(env.DATA_DIR);
   const file = databaseFile(env.DATA_DIR);
   writeFileSync(file, gunzipSync(readFileSync(new URL('testing/releases/0.1.0.db.gz', import.meta.url))));
-  new Sqlite(file).exec(statements).close();
+  new Sqlite(file).exec(ALL_IMPORTED).exec(statements).close();
   return guideForTest(env);
 }
 
 it('publishes no older imported draft that its staff may have taken down', async () => {
   const { admin, guest } = await upgradedAfter(`
-    update wineries set status = 'draft', hidden = 0, importKey = (select max(importKey) from wineries);
+    update wineries set status = 'draft', hidden = 0;
     delete from stops; delete from favorites; delete from threads`);
   await admin.wineries.publishMany({ importedDrafts: true });
   // Fixture Cellars has staff.
