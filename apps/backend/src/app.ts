@@ -20,6 +20,7 @@ import { reminderRoutes } from './routes/reminders';
 import { routesOn, type Routes } from './routes/route';
 import { sectionRoutes } from './routes/sections';
 import { threadRoutes } from './routes/threads';
+import { tileRoutes } from './routes/tiles';
 import { trailRoutes } from './routes/trails';
 import { webApp } from './routes/web';
 import { wineryRoutes } from './routes/wineries';
@@ -29,7 +30,7 @@ const ROUTES_BY_TAG: Record<string, Routes[]> = {
   Wineries: [wineryRoutes, managedWineryRoutes],
   Sections: [sectionRoutes],
   Trails: [trailRoutes],
-  Places: [pinRoutes, placeRoutes],
+  Places: [pinRoutes, placeRoutes, tileRoutes],
   Accounts: [authRoutes],
   Favourites: [favoriteRoutes],
   Messages: [threadRoutes],
