@@ -34,8 +34,9 @@ export function importKeyOf({ name, address, town, lat, lng, approximate, looked
   return JSON.stringify({ name, address, town, lat, lng, approximate, lookedUp });
 }
 
-export function identityInKey(importKey: string): Identity {
-  return JSON.parse(importKey) as Identity;
+/** Nothing for a winery without a key, or with one that no import wrote. */
+export function identityInKey(importKey: string | null): Identity | undefined {
+  return importKey?.startsWith('{"name":') ? (JSON.parse(importKey) as Identity) : undefined;
 }
 
 export function nameKey(name: string): string {

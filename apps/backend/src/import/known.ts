@@ -16,7 +16,8 @@ type IdentityRow = Pick<WineryRow, (typeof IDENTITY_COLUMNS)[number]>;
 
 function identitiesOf(row: IdentityRow): Identity[] {
   const now = { ...row, approximate: row.approximate === 1 };
-  return row.importKey ? [now, identityInKey(row.importKey)] : [now];
+  const asListed = identityInKey(row.importKey);
+  return asListed ? [now, asListed] : [now];
 }
 
 /** Keeps a winery's name and place after it is deleted, so that no list brings it back. */

@@ -6,7 +6,7 @@ import { markOf } from '../update/marks';
 export const hoursCellOf = (schedule: Schedule): string => hoursInWords(schedule).join('; ');
 
 /** The schedule as JSON, unless it is a plain week that its words give back as it is. */
-export function exactHoursOf(room: Schedule): string {
+export function exactHoursOf(room: Schedule, words: string): string {
   const { hours, seasons, movingSeasons, monthlyDays, holidays, closedDates, dateHours } = room;
   const more = Object.entries({
     seasons,
@@ -17,7 +17,6 @@ export function exactHoursOf(room: Schedule): string {
     dateHours,
   }).filter(([, list]) => list?.length);
   if (more.length === 0) {
-    const words = hoursCellOf(room);
     if (words === '') return '';
     const reading = readHours(words);
     const readBack = 'schedule' in reading && { ...reading.schedule, hoursNote: reading.note };

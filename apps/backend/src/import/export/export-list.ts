@@ -27,11 +27,12 @@ type Cells = Partial<Record<keyof typeof COLUMNS, Value>>;
 
 function roomCells(room: TastingRoom): Cells {
   const { name, hoursNote, feeCents, currency, feeNote } = room;
+  const hours = hoursCellOf(room);
   const fee = feeCents == null ? undefined : feeCents / 100;
   return {
     room: name,
-    hours: hoursCellOf(room),
-    exactHours: exactHoursOf(room),
+    hours,
+    exactHours: exactHoursOf(room, hours),
     hoursNote,
     fee,
     currency,

@@ -1,5 +1,6 @@
 import { allSeasons } from '@winery-guide/rules';
 import type { Hours, Schedule } from '@winery-guide/schemas';
+import { LRUCache } from 'lru-cache';
 import { quoted } from '../../quoted';
 import { readHours } from '../../written-hours/read-hours';
 import { EVERY_DAY } from '../../written-hours/weekdays';
@@ -21,12 +22,14 @@ const BY_APPOINTMENT: Schedule = {
 /** A spreadsheet makes "5-Nov" of 11-5. */
 const TURNED_INTO_DATE = /(?:^|: )(\d{4}-\d\d-\d\d|\d\d?-[A-Z][a-z]{2}|\d\d?\/\d\d?\/\d{4})(?:;|$)/;
 
-/** The same days and times, at none of which the room counts as open. */
-function onlyByAppointment(schedule: Schedule): Schedule {
-  return JSON.parse(JSON.stringify(schedule), (_, value: Hours | null) =>
-    value?.open ? { ...value, byAppointment: true } : value,
-  ) as Schedule;
-}
+/** The same days and times, at none of which the room counts as open. Rows with the same hours share one. */
+const onlyByAppointment = new LRUCache<Schedule, Schedule>({
+  max: 2000,
+  memoMethod: (schedule) =>
+    JSON.parse(JSON.stringify(schedule), (_, value: Hours | null) =>
+      value?.open ? { ...value, byAppointment: true } : value,
+    ) as Schedule,
+});
 
 function weekdaysWith(schedule: Schedule, has: (hours: Hours) => unknown): number[] {
   const weeks = [schedule, ...allSeasons(schedule)].flatMap(({ hours }) => hours);
@@ -69,7 +72,7 @@ function readText(
     return `they do not fit the days ${quoted(days)}`;
   return {
     ...reading,
-    schedule: access === 'appointment' ? onlyByAppointment(reading.schedule) : reading.schedule,
+    schedule: access === 'appointment' ? onlyByAppointment.memo(reading.schedule) : reading.schedule,
   };
 }
 

@@ -40,6 +40,7 @@ export function baselinesOfFirstRelease(wineries: OldWinery[], rooms: RecordRow[
   const all = new Map<string, Baselines>();
   for (const winery of wineries) {
     const row = identityInKey(winery.importKey);
+    if (!row) continue;
     const rest = unedited.has(winery.id) && { ...winery, tags: JSON.parse(winery.tags), status: undefined };
     const profile = { ...rest, ...row, address: oneLine(row.address, ', ') };
     all.set(winery.id, { [FIRST_RELEASE]: { [winery.id]: marksOf(profile, PROFILE_PARTS) } });

@@ -41,12 +41,22 @@ function canonical(value: unknown): string {
   if (typeof value === 'number') return String(Math.round(value * 1e5));
   if (!value) return '';
   if (typeof value !== 'object') return String(value).replace(/[\s\p{Cc}]+/gu, ' ');
-  const parts = Array.isArray(value)
-    ? value.map(canonical)
-    : Object.entries(value).map(([key, inner]) => canonical(inner).replace(/^(?=.)/, `${key}:`));
-  const whole = parts.filter(Boolean).sort().join();
+  return Array.isArray(value) ? grouped(value.map(canonical)) : fieldsOf(value, Object.keys(value));
+}
+
+function fieldsOf(record: object, fields: readonly string[]): string {
+  return grouped(
+    fields.map((field) => {
+      const text = canonical((record as Record<string, unknown>)[field]);
+      return text && `${field}:${text}`;
+    }),
+  );
+}
+
+function grouped(texts: string[]): string {
+  const filled = texts.filter(Boolean);
   // A closed day is as good as none.
-  return /^(?:day:\d+)?$/.test(whole) ? '' : `(${whole})`;
+  return filled.every((text) => /^day:\d+$/.test(text)) ? '' : `(${filled.sort().join()})`;
 }
 
 export function partOf<T extends Values>(values: T, part: Part): Partial<T> {
@@ -54,12 +64,16 @@ export function partOf<T extends Values>(values: T, part: Part): Partial<T> {
 }
 
 export function markOf(values: Values, part: Part): string {
-  const text = part === 'fee' && values.feeCents == null ? '' : canonical(partOf(values, part));
+  const text = part === 'fee' && values.feeCents == null ? '' : fieldsOf(values, PARTS[part]);
   return text && shortHash(text);
 }
 
 /** The marks of those parts that are not blank. */
 export function marksOf(values: Values, parts: Partial<typeof PARTS>): Marks {
-  const marks = (Object.keys(parts) as Part[]).map((part) => [part, markOf(values, part)]);
-  return Object.fromEntries(marks.filter(([, mark]) => mark));
+  const marks: Marks = {};
+  for (const part of Object.keys(parts) as Part[]) {
+    const mark = markOf(values, part);
+    if (mark) marks[part] = mark;
+  }
+  return marks;
 }
