@@ -5,6 +5,7 @@ export * from './guide';
 export * from './hours';
 export * from './limits';
 export * from './managed';
+export * from './map-tiles';
 export * from './member-list';
 export * from './messages';
 export * from './minutes';
