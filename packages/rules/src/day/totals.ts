@@ -8,6 +8,7 @@ export interface DayTotals {
   /** Of the drives ahead that are known. */
   driveMinutes: number;
   km: number;
+  estimated: boolean;
   unknownDrives: number;
   /** Undefined when nothing is ahead, or a drive is not known. */
   endsAt: number | undefined;
@@ -44,6 +45,7 @@ export function totalsOf(rest: RestOfDay): DayTotals {
   return {
     driveMinutes: drives.reduce((total, drive) => total + minutesAtTheWheel(drive), 0),
     km: drives.reduce((total, { km }) => total + km, 0),
+    estimated: drives.some(({ kind }) => kind === 'estimate'),
     unknownDrives,
     endsAt: unknownDrives > 0 ? undefined : rest.ahead.flatMap(({ times }) => times ?? []).at(-1)?.endsAt,
     fees: byCurrency(listed),

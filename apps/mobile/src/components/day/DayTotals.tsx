@@ -16,13 +16,13 @@ import { useReader } from '@/stores/clock';
 
 export function DayTotals({ rest, ground }: { rest: RestOfDay; ground: Ground }): ReactElement {
   const reader = useReader();
-  const { endsAt, driveMinutes, km, unknownDrives, fees, unlistedFees } = totalsOf(rest);
+  const { endsAt, driveMinutes, km, estimated, unknownDrives, fees, unlistedFees } = totalsOf(rest);
   const feeTotal = fees.map((fee) => formatMoney(fee, reader.locale)).join(' + ');
   const totals = [
     ['Finish', endsAt === undefined ? 'Unknown' : formatZonedTime(ground.timezone, endsAt, reader)],
-    unknownDrives > 0
-      ? ['Driving', 'Unknown']
-      : [`${formatDistance(km, reader)} to drive`, formatDuration(driveMinutes)],
+    unknownDrives > 0 || driveMinutes === 0
+      ? ['Driving', unknownDrives > 0 ? 'Unknown' : 'None']
+      : [`Driving ${formatDistance(km, reader, estimated)}`, formatDuration(driveMinutes)],
     feeTotal
       ? [unlistedFees > 0 ? `Fees, ${unlistedFees} not listed` : 'Fees a person', feeTotal]
       : ['Fees', 'Not listed'],

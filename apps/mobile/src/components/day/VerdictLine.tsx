@@ -33,13 +33,21 @@ export const VERDICTS: Record<
   untimed: { icon: 'clock-outline', tone: 'unknown', ink: 'onSurfaceVariant' },
 };
 
+const SHORT_WAIT_MS = SHORT_WAIT_MINUTES * MINUTE_MS;
+
+function waitOf({ verdict, times, leg }: Visit): number {
+  const wait = verdict === 'open' && times ? times.startsAt - times.arrivesAt : 0;
+  // Nobody stands for hours at the day's first door: they set out later.
+  return leg || wait <= SHORT_WAIT_MS ? wait : 0;
+}
+
 export function describeVerdict(visit: Visit, date: string, reader: Reader): string {
   const { winery, verdict, current, closesAt, bookedAt } = visit;
   const { arrivesAt = 0, startsAt = 0, endsAt = 0 } = visit.times ?? {};
   const time = (instant = 0): string => formatZonedTime(winery.timezone, instant, reader);
   switch (verdict) {
     case 'open':
-      return startsAt > arrivesAt
+      return waitOf(visit) > 0
         ? `Opens at ${time(startsAt)} · ${formatGap(arrivesAt, startsAt)} wait`
         : `Open ${current ? 'now' : 'then'} · Closes at ${time(closesAt)}`;
     case 'closesDuring':
@@ -76,15 +84,12 @@ export function HolidayLine({ winery, date }: { winery: WineryHours; date: strin
 /** What the visitor will find at a stop. */
 export function VerdictLine({ visit, date }: { visit: Visit; date: string }): ReactElement {
   const colors = useColors();
-  const { verdict, times, winery } = visit;
-  const wait = verdict === 'open' && times ? times.startsAt - times.arrivesAt : 0;
+  const { verdict, winery } = visit;
+  const wait = waitOf(visit);
   const { icon, ink } = VERDICTS[verdict];
   return (
     <>
-      <Fact
-        icon={wait > 0 ? 'clock-outline' : icon}
-        color={colors[wait > SHORT_WAIT_MINUTES * MINUTE_MS ? 'caution' : ink]}
-      >
+      <Fact icon={wait > 0 ? 'clock-outline' : icon} color={colors[wait > SHORT_WAIT_MS ? 'caution' : ink]}>
         {describeVerdict(visit, date, useReader())}
       </Fact>
       <HolidayLine winery={winery} date={date} />

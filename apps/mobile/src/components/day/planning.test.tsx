@@ -120,7 +120,7 @@ test('a day from nothing may start from the visitor’s place, which its link le
   await press('When');
   await press('Where I am', 'radio');
   await press('Save');
-  expect(screen.getByText('22 min · 14 mi · from your place')).toBeOnTheScreen();
+  expect(screen.getByText('22 min · 14 mi · from your place at 10 AM')).toBeOnTheScreen();
   await press('Share');
   expect(share.mock.lastCall[0].message).toBe(
     `A day of wine tasting, Sun, Jun 6\nhttps://guide.example.com/day?date=2027-06-06&start=10:25&stay=45&stops=${wineries[0].id}`,

@@ -34,9 +34,12 @@ export function Leg({
   shown: ShownDay;
   visit: Visit;
 }): ReactElement {
+  const reader = useReader();
+  const { at } = shown.rest.outset;
+  const setsOut = at > shown.now ? ` at ${formatZonedTime(shown.ground.timezone, at, reader)}` : '';
   const early = bookedAt && times && times.startsAt > times.arrivesAt && times.arrivesAt > shown.now;
   const remark = dotted(
-    leg?.fromId === START_ID && `from ${shown.day.from?.label ?? 'your place'}`,
+    leg?.fromId === START_ID && `from ${shown.day.from?.label ?? 'your place'}${setsOut}`,
     early ? `${formatGap(times.arrivesAt, times.startsAt)} to spare` : undefined,
   );
   return <LegLine drive={leg?.drive} finding={shown.findingDrives} remark={remark} />;

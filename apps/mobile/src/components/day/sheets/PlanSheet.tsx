@@ -4,6 +4,7 @@ import {
   formatDuration,
   formatTime,
   formatZonedTime,
+  hoursListed,
   localDate,
   restOfDay,
   seeWineries,
@@ -37,6 +38,8 @@ import { TimingFields } from './TimingFields';
 function describeProposal(count: number, { stops, drives }: ShownTrail): string {
   if (count === Math.min(PROPOSED_STOPS, stops.length))
     return 'Open for your whole visit, with the least driving.';
+  if (!stops.some(({ winery }) => hoursListed(winery)))
+    return 'No stop lists its hours, so choose your own and call ahead.';
   if (!drives) return 'This trail’s drives are not on your device yet, so choose your own stops.';
   const fitting = count === 0 ? 'No stop lists' : `Only ${counted(count, 'stop lists', 'stops list')}`;
   return `${fitting} hours that fit. Try another day, or choose others and call ahead.`;
@@ -129,7 +132,7 @@ export function PlanSheet({ trail, ground, onClose }: Props): ReactElement {
       </View>
       <View>
         <Text role="heading" aria-level={3} variant="titleMedium">
-          {lastProposed ? 'Your stops' : 'Suggested stops'}
+          {lastProposed || chosen.length === 0 ? 'Your stops' : 'Suggested stops'}
         </Text>
         <Muted style={styles.lead}>
           {lastProposed ? 'We put them in the best order.' : describeProposal(proposed.length, trail)}

@@ -4,7 +4,6 @@ import {
   proposeDate,
   seeWineries,
   stopIdsOf,
-  unhurriedStart,
   usualTiming,
   withStops,
 } from '@winery-guide/rules';
@@ -46,7 +45,7 @@ export function WhichDaySheet({ winery, days, onClose }: Props): ReactElement {
   function add(): void {
     const plan = { ...usualTiming(newDate, timezone, now), steps: [{ id: winery.id }] };
     if (day) saveDay(withStops(day, [winery], ground, now));
-    else addDay({ ...plan, start: unhurriedStart(plan, ground, now), seen: seeWineries([winery], newDate) });
+    else addDay({ ...plan, seen: seeWineries([winery], newDate) });
     hapticTick();
     onClose();
   }
