@@ -104,7 +104,7 @@ test('a couple plan a day, send it to the other phone, and finish it offline, la
     await inspect(page, 'day-booking');
     await button(page, 'Save').click();
     await button(page, 'Add break').click();
-    await button(page, 'Best order').click();
+    await button(page, 'Reorder to fit').click();
     await expect(stop(page, 'Yew')).toContainText(/2 PM – 2:45 PM.*Booked at 2 PM/);
     await expect(stop(page, 'Lunch break')).toContainText(/Leave by 1:\d\d PM/);
     await expect(text(page, '4 open for your whole visit · 1 booked')).toBeVisible();

@@ -18,6 +18,7 @@ export interface Walked {
   clock: number;
   timed: boolean;
   taken: number;
+  paused: number;
 }
 
 export interface DayWalk extends Walk<Walked> {
@@ -37,8 +38,8 @@ function waitCost({ bookedAt }: Door, minutes: number): number {
 }
 
 /**
- * A day's stops for the search, which takes them by the rules of `timeline`. `pauses[n]` is the time
- * spent in breaks after the first n stops, whichever those are.
+ * A day's stops for the search, which takes them by the rules of `timeline`. `pauses[n]` is all the time
+ * spent in breaks before place n, whichever stop takes it, and also before stop n wherever it goes, if booked.
  */
 export function dayWalk(
   stops: readonly DayStep[],
@@ -60,7 +61,12 @@ export function dayWalk(
   function extend(from: Walked, stop: number): Walked {
     const door = doors[stop]!;
     const leg = legs[from.at]![stop]!;
-    const clock = from.clock + pauses[from.taken]!;
+    const paused = Math.max(
+      from.paused,
+      pauses[from.taken]!,
+      door.bookedAt === undefined ? 0 : pauses[stop]!,
+    );
+    const clock = from.clock + paused - from.paused;
     const timed = from.timed && leg.known;
     const { verdict, startsAt, endsAt } = meet(door, clock + leg.time, timed);
     const cost = from.cost + (fits(verdict) ? 0 : missCost(door, startsAt));
@@ -68,10 +74,10 @@ export function dayWalk(
     if (verdict === 'closed') {
       // Passing a stop by saves its drive, which must be no reason to arrive after it has closed.
       const lost = door.spans.length > 0 ? COST.lostStop : 0;
-      return { cost: cost + lost, at: from.at, clock, timed: from.timed, taken };
+      return { cost: cost + lost, at: from.at, clock, timed: from.timed, taken, paused };
     }
     const waiting = timed ? waitCost(door, (startsAt - clock - leg.time) / MINUTE_MS) : 0;
-    return { cost: cost + leg.cost + waiting, at: stop, clock: endsAt, timed, taken };
+    return { cost: cost + leg.cost + waiting, at: stop, clock: endsAt, timed, taken, paused };
   }
 
   const shortestDrives = stops.map((_, stop) =>
@@ -96,7 +102,7 @@ export function dayWalk(
 
   return {
     stops: stops.length,
-    start: { cost: 0, at: stops.length, clock: outset.at, timed: true, taken: 0 },
+    start: { cost: 0, at: stops.length, clock: outset.at, timed: true, taken: 0, paused: 0 },
     extend,
     least,
     gap: (from, to) => legs[from]![to]!.cost,

@@ -1,4 +1,5 @@
 import type { WinerySummary } from '@winery-guide/schemas';
+import { MINUTE_MS } from '../time/calendar';
 import { instantAt } from '../time/zone-clock';
 import { seeAll, seeWineries, type WatchedDay } from './changes';
 import type { Ground } from './ground';
@@ -15,7 +16,8 @@ import { standingOf } from './progress';
 import { replan, restOfDay } from './rest-of-day';
 import { threatsOf } from './threats';
 
-const LUNCHTIME = '12:30';
+const BREAK_TIMES = { first: '12:30', further: '15:30' };
+const NEAR_ITS_TIME_MS = 90 * MINUTE_MS;
 
 /** The day with these steps ahead, in this order, after those that are behind the visitor. */
 export function withStepsAhead<D extends DayOut>(day: D, ahead: DayStep[], ground: Ground, now: number): D {
@@ -79,20 +81,26 @@ export function withStepMoved<D extends DayOut>(
   return withStepsAhead(day, steps, ground, now);
 }
 
-/** Adds a break where it threatens the fewest stops, and there nearest to lunchtime. */
+/** Adds lunch, or after that an afternoon break: near its time, and there where it threatens the fewest stops. */
 export function withBreak<D extends DayOut>(day: D, ground: Ground, now: number): D {
   let number = 1;
   while (day.ticks[breakId(number)] || day.steps.some(({ id }) => id === breakId(number))) number++;
   const pause = { id: breakId(number), minutes: USUAL_BREAK_MINUTES };
   const steps = stepsAhead(day, ground, now);
-  const lunchtime = instantAt(ground.timezone, day.date, LUNCHTIME);
+  const wanted = instantAt(
+    ground.timezone,
+    day.date,
+    BREAK_TIMES[day.steps.some(isBreak) ? 'further' : 'first'],
+  );
 
   const options = [...steps.keys(), steps.length].map((place) => {
     const option = withStepsAhead(day, [...steps.slice(0, place), pause, ...steps.slice(place)], ground, now);
     const rest = restOfDay(option, ground, now);
     const entry = rest.ahead.find(({ step }) => step === pause);
+    const offset = Math.abs((entry?.times?.startsAt ?? 0) - wanted);
+    // A break that would be over already is not shown, so any other place is better.
     const threats = entry ? threatsOf(rest).length : steps.length + 1;
-    return { option, threats, offset: Math.abs((entry?.times?.startsAt ?? 0) - lunchtime) };
+    return { option, far: Number(offset > NEAR_ITS_TIME_MS), threats, offset };
   });
-  return options.sort((a, b) => a.threats - b.threats || a.offset - b.offset)[0]!.option;
+  return options.sort((a, b) => a.far - b.far || a.threats - b.threats || a.offset - b.offset)[0]!.option;
 }

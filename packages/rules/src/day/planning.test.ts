@@ -60,9 +60,21 @@ describe('changing the order', () => {
     ]);
   });
 
-  it('puts a break at lunchtime, unless that would cost a booking', () => {
+  it('puts a break at lunchtime, on the side of a booking that does not cost it', () => {
     expect(lines(withBreak(dayOf('A B C D'), four(), EVE), four())[3]).toBe('break 12:45');
     expect(lines(withBreak(dayOf('A B C D@13:00'), four(), EVE), four())[4]).toBe('break 13:45');
+  });
+
+  it('keeps lunch before an afternoon booking when it brings that forward', () => {
+    const best = bestOrder(withBreak(dayOf('A B C D@13:45'), four(), EVE), four(), EVE);
+    expect(lines(best, four())).toEqual([
+      'A 10:00 open',
+      'B 11:00 open',
+      'break 11:45',
+      'D 13:45 booked',
+      'C 14:45 open',
+    ]);
+    expect(bestOrder(best, four(), EVE)).toBe(best);
   });
 });
 

@@ -46,7 +46,7 @@ export function RouteRow({
         </View>
       )}
       <View style={[styles.card, selected && { backgroundColor: colors.surfaceVariant }]}>
-        {above && <View style={[rail, styles.railAbove]} />}
+        {(above || leg) && <View style={[rail, styles.railAbove]} />}
         {below && <View style={[rail, styles.railBelow]} />}
         <View style={styles.top}>
           <Tap role="button" aria-expanded={selected} onPress={onSelect} style={styles.summary}>
