@@ -26,7 +26,7 @@ export interface DayWalk extends Walk<Walked> {
 }
 
 function missCost({ bookedAt, spans }: Door, startsAt: number): number {
-  if (bookedAt !== undefined) return COST.missedStop + ((startsAt - bookedAt) / MINUTE_MS) * COST.minuteLate;
+  if (bookedAt !== undefined) return (1 + (startsAt - bookedAt) / MINUTE_MS) * COST.minuteLate;
   // A stop without hours fits in no order. Charging for it would only hide how good a part of an order is.
   return spans.length > 0 ? COST.missedStop : 0;
 }

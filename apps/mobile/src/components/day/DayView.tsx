@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RouteList, type RouteListHandle } from '@/components/trail/RouteList';
 import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
-import { Fact } from '@/components/ui/Words';
+import { Muted } from '@/components/ui/Words';
 import { type ShownDay } from '@/hooks/days';
 import { space } from '@/lib/theme';
 import { useReader } from '@/stores/clock';
@@ -69,10 +69,10 @@ export function DayView({ shown }: { shown: ShownDay }): ReactElement {
               <Lateness shown={shown} onAppear={() => list.current?.showHeader()} />
               {rest.next && <DayTotals rest={rest} ground={ground} />}
               <FitLine rest={rest} />
-              {rest.next && visitsOf(rest).some(({ overdue }) => overdue) && (
-                <Fact icon="update">Times run from now. Tick off any stop that you have left.</Fact>
-              )}
               {rest.phase !== 'over' && <DayTools shown={shown} onOpen={setSheet} />}
+              {rest.next && visitsOf(rest).some(({ overdue }) => overdue) && (
+                <Muted variant="bodySmall">Times run from now. Tick off any stop you have left.</Muted>
+              )}
             </View>
           }
           renderRow={(row, place) => (

@@ -27,19 +27,21 @@ function describeThreat(
     : `${name} closes at ${closing}, ${verdict === 'closesDuring' ? 'during your visit' : 'before you would get there'}.`;
 }
 
+function offerToReorder({ day, ground, now, rest }: ShownDay, threat: Visit): string | undefined {
+  // This runs every minute, so a longer search waits for the Best order button.
+  if (visitsOf(rest).length > MOST_STOPS_ORDERED_EXACTLY) return undefined;
+  const [remaining] = threatsOf(restOfDay(bestOrder(day, ground, now), ground, now));
+  if (!remaining) return 'Reorder to fit';
+  return threat.bookedAt && !remaining.bookedAt ? 'Reorder to keep it' : undefined;
+}
+
 /** Warns of the booking or closing time that is under threat, and offers a way out. */
 export function Lateness({ shown, onAppear }: { shown: ShownDay; onAppear(): void }): ReactElement | null {
   const reader = useReader();
   const { day, ground, now, rest } = shown;
-  const { threat, toSkip, orderHelps } = useMemo(() => {
-    const [threat] = threatsOf(rest);
-    const searchable = threat && visitsOf(rest).length <= MOST_STOPS_ORDERED_EXACTLY;
-    return {
-      threat,
-      toSkip: stopToSkip(day, ground, now),
-      orderHelps: searchable && threatsOf(restOfDay(bestOrder(day, ground, now), ground, now)).length === 0,
-    };
-  }, [day, ground, now, rest]);
+  const [threat] = threatsOf(rest);
+  const toSkip = useMemo(() => stopToSkip(day, ground, now), [day, ground, now]);
+  const reorder = useMemo(() => threat && offerToReorder(shown, threat), [shown, threat]);
 
   const appear = useEffectEvent(onAppear);
   const threatenedId = threat?.step.id;
@@ -50,7 +52,7 @@ export function Lateness({ shown, onAppear }: { shown: ShownDay; onAppear(): voi
   if (!threat) return null;
   return (
     <Notice icon="clock-alert-outline" lines={[describeThreat(threat, reader)]}>
-      {orderHelps && <Answer label="Reorder to fit" onPress={() => takeBestOrder(shown)} />}
+      {reorder && <Answer label={reorder} onPress={() => takeBestOrder(shown)} />}
       {toSkip && <Answer label={`Skip ${toSkip.winery.name}`} onPress={() => skip(shown, toSkip)} />}
     </Notice>
   );

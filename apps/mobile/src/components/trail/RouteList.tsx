@@ -87,8 +87,8 @@ export function RouteList<Row extends { id: string; apart?: boolean }>({
     const again = id === selectedId;
     const marker = markers.find((each) => each.id === id);
     setSelectedId(again ? null : id);
-    if (again) map.current?.fitTo(fit);
-    else if (marker) map.current?.moveTo(marker, STOP_ZOOM);
+    if (marker && !again) map.current?.moveTo(marker, STOP_ZOOM);
+    else map.current?.fitTo(fit);
   }
 
   const onRoute = (index: number): boolean => rows[index] !== undefined && !rows[index].apart;
