@@ -12,6 +12,7 @@ describe('in an empty guide', () => {
   it.each([
     [{ town: 'Geneva' }, /^Is that Genève, Switzerland or Geneva, IL or Geneva, NY\?/],
     [{ town: 'Dresden', address: '1 Lake Rd' }, /^Is that Dresden, Germany or /],
+    [{ town: 'Zell (Mosel)' }, /^Is that Zell/],
     [{ town: 'Geneva', postalCode: '14465' }, /Geneva, NY/],
   ])('asks which town %j means', async (address, question) => {
     await expect(create(address)).rejects.toMatchObject(asks(question));
@@ -58,6 +59,7 @@ describe('in a guide of the Finger Lakes', () => {
   it('takes the one namesake in reach, and a hamlet that only the guide knows', async () => {
     expect((await create({ town: 'Geneva' })).lat).toBeCloseTo(42.87, 1);
     expect(await create({ town: 'Valois' })).toMatchObject({ ...valois, approximate: true });
+    expect(await create({ address: '1 Lake Rd', town: 'Valois', postalCode: '94558' })).toMatchObject(valois);
   });
 
   it('asks before a name alone puts a winery far from the rest', async () => {

@@ -1,8 +1,9 @@
 import { FIT } from '@winery-guide/rules';
 import { MOST_SUGGESTIONS, type Place, type PlaceSuggestion } from '@winery-guide/schemas';
+import { rankedWhenTyped } from './best-match';
 import type { GuidePlaces, KnownPlace } from './guide-places';
 import { kindOf, placeAt } from './labels';
-import { rankedWhenTyped, rankedWhileTyping } from './ranking';
+import { rankedWhileTyping } from './matches';
 
 /** Two places that read the same would be no choice at all. */
 function firstFew<T>(

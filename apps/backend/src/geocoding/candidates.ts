@@ -97,6 +97,9 @@ export function candidatesAsTyped(guide: GuidePlaces, typed: string): Candidate[
 /** Those that it is a slip for: the guide's own or, if `anywhere` and it has none, the world's. */
 export function candidatesMistyped(guide: GuidePlaces, typed: string, anywhere: boolean): Candidate[] {
   const readings = readingsOf(typed);
-  const own = firstFound(guide, readings, mistypedInGuide);
+  const own = [
+    ...firstFound(guide, readings, mistypedInGuide),
+    ...fitting(guide.codesBeside(typed), FIT.slip),
+  ];
   return own.length === 0 && anywhere ? firstFound(guide, readings, mistypedAnywhere) : own;
 }

@@ -9,8 +9,6 @@ import { greatest } from './greatest';
 import { IntegerList, TextIndex, TextList } from './packed';
 import { timezoneAt } from './timezone';
 
-export { SAME_AREA_KM } from '@winery-guide/rules';
-
 const TOWNS_ALONG_A_BORDER = 20;
 const RECENT_NAMES = 500;
 const UNITS_A_DEGREE = 1e5;

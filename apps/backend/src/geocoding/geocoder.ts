@@ -8,6 +8,7 @@ import {
 } from '@winery-guide/schemas';
 import { PublishedWineries } from '../catalog/published';
 import type { Database } from '../database/tables';
+import { placesMeant, suggestionsFor } from './answers';
 import { followGuide } from './follow-guide';
 import type { Locality } from './geonames';
 import type { GuidePlaces } from './guide-places';
@@ -15,7 +16,6 @@ import { placeAt } from './labels';
 import { loadGazetteer } from './load';
 import { locateAddress, type Address, type NearestWineryKm } from './locate';
 import { nominatimSearch, type FoundAddress } from './nominatim';
-import { placesMeant, suggestionsFor } from './answers';
 import { findDoor } from './streets/find-door';
 import { StreetMap } from './streets/street-map';
 import { Township } from './streets/township';

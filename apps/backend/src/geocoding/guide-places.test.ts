@@ -1,7 +1,7 @@
 import { distanceKm } from '@winery-guide/rules';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { addWineries } from '../database/winery-rows';
-import { guideForFile } from '../testing/fixture';
+import { guideForFile, guideForTest } from '../testing/fixture';
 import { sampleWinery } from '../testing/samples';
 
 const guide = guideForFile();
@@ -76,6 +76,17 @@ describe('a typed place', () => {
   it('is never half a postal code', async () => {
     await expect(guide.guest.places.geocode('9457')).rejects.toMatchObject({ status: 404 });
   });
+});
+
+it('takes no postal code for an American one in a guide of German wineries', async () => {
+  const { services, guest, admin } = await guideForTest();
+  await addWineries(services, [sampleWinery({ town: 'Mainz', postalCode: '55129', lat: 49.95, lng: 8.27 })]);
+  expect((await guest.places.geocode('55116')).label).toBe('55129 Mainz, Germany');
+  await expect(guest.places.geocode('10115')).rejects.toMatchObject({ status: 404 });
+  await expect(admin.wineries.create({ name: 'Neu', postalCode: '55116' })).rejects.toMatchObject({
+    status: 422,
+  });
+  expect((await guest.places.geocode('NY 10115')).label).toBe('New York, NY 10115');
 });
 
 describe('suggestions', () => {

@@ -19,6 +19,8 @@ import { viewpointOf, WineryDensity } from './winery-density';
 export type KnownPlace = (Locality | District) & { wineries?: number };
 type OwnLocality = Locality & { wineries: number };
 
+const POSTAL_AREA_DIGITS = 3;
+
 /** The towns, postal codes and districts that published wineries are in. */
 export class GuidePlaces {
   readonly gazetteer: Gazetteer;
@@ -26,6 +28,8 @@ export class GuidePlaces {
   readonly names = new PlaceNames<KnownPlace>();
   /** Those with the most wineries first. */
   readonly towns: OwnLocality[] = [];
+  /** Those outside the US, of which the gazetteer knows none. */
+  readonly codesAbroad: OwnLocality[] = [];
   readonly states: (District & KnownPlace)[] = [];
   private readonly localities = new Map<string, OwnLocality[]>();
 
@@ -59,12 +63,25 @@ export class GuidePlaces {
     return this.localities.get(placeKey(name)) ?? [];
   }
 
+  /** In a guide of German wineries, five digits alone are no ZIP code. */
+  hasOwnFiveDigitCodes(): boolean {
+    const inUs = this.states.some(({ areas }) => areas[0]!.country === 'US');
+    return !inUs && this.codesAbroad.some(({ zip }) => zip?.length === 5);
+  }
+
+  /** For a whole postal code that no winery has: those that begin alike, and so lie near it. */
+  codesBeside(typed: string): OwnLocality[] {
+    const beginning = typed.slice(0, POSTAL_AREA_DIGITS);
+    return this.codesAbroad.filter(({ zip }) => zip?.length === typed.length && zip.startsWith(beginning));
+  }
+
   private addLocality(group: PlaceGroup): void {
     const written = group.postalCode ?? group.town;
     const locality = { ...this.localityOf(group), wineries: group.wineries.length };
     this.localities.set(placeKey(written), [...this.called(written), locality]);
     this.names.add(locality, group.postalCode ? [written] : [written, locality.name]);
     if (!group.postalCode) this.towns.push(locality);
+    else if (locality.country !== 'US') this.codesAbroad.push(locality);
   }
 
   /** The gazetteer's, if it has this one. Otherwise it lies amid its wineries. */

@@ -70,12 +70,15 @@ export function locate(
     }
 
     // Five digits are also a postal code in France, Italy or Spain, and four in Australia.
-    const american =
-      zip && (area !== undefined || (!zip.lostZero && (americanStreet || reading.towns.length === 0)));
-    const codes = american ? [...ownCodes, zip] : ownCodes;
+    const alone = reading.towns.length === 0 && (ownCodes.length > 0 || !guide?.hasOwnFiveDigitCodes());
+    const american = zip && (area !== undefined || (!zip.lostZero && (americanStreet || alone)));
+    const codes = american
+      ? [...ownCodes, zip]
+      : ownCodes.filter(({ country }) => country !== 'US' || towns.length === 0);
     if (codes.length > 0 && !(area?.region && towns.length > 0)) {
       if (reading.towns.length === 0) return codes;
-      codesAlone ??= codes;
+      // The town is probably a hamlet by that code. But if the guide has one of the name, the code may be wrong.
+      codesAlone ??= [...codes, ...towns.filter((town) => 'wineries' in town)];
       continue;
     }
     if (towns.length === 0) continue;

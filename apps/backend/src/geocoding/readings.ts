@@ -16,6 +16,7 @@ type Part = string[];
 
 const LONGEST_NAME_WORDS = 6;
 const MOST_WORDS = 40;
+const IN_BRACKETS = /\([^()]*\)/;
 // As folded: 14841, 14841 9617, l0s 1j0, 5050 280.
 const POSTAL_CODE_AT_END = /(?:^| )(\d{4,5} \d{3,4}|[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]|\d{4,9})$/;
 
@@ -31,7 +32,7 @@ function* townReadings(parts: Part[], known: Omit<Reading, 'towns'>): Generator<
   const last = parts.at(-1) ?? [];
   const [town, within] = parts.slice(-2).map((part) => part.join(' '));
   if (town && within && !/\d/.test(town + within)) {
-    // "Zell (Mosel)" is one name.
+    // "Neustadt (Hessen)" is one name.
     yield { ...known, towns: [`${town} ${within}`] };
     yield { ...known, towns: [town], within };
   }
@@ -78,12 +79,23 @@ function* readingsOfParts(parts: Part[], known: Omit<Reading, 'towns'>): Generat
   if (!previous || /^\d+\w* \D/.test(previous)) yield* townReadings(parts, known);
 }
 
-/** The ways to read a town, postal code or whole address, likeliest first. */
-export function readingsOf(query: string): Reading[] {
+function readingsOfText(query: string): Reading[] {
   const parts = query
     .split(/[,;\n()]/)
     .map(foldText)
     .filter(Boolean)
     .map((part) => part.split(' '));
   return parts.flat().length > MOST_WORDS ? [] : [...readingsOfParts(parts, {})];
+}
+
+/** The ways to read a town, postal code or whole address, likeliest first. */
+export function readingsOf(query: string): Reading[] {
+  const [aside] = IN_BRACKETS.exec(query) ?? [];
+  if (!aside) return readingsOfText(query);
+  // It may be a state or part of the name, but is never the town: "Zell (Mosel)" is not in Mosul.
+  const heeded = readingsOfText(query).map((reading) => ({
+    ...reading,
+    towns: reading.towns.filter((town) => town !== foldText(aside)),
+  }));
+  return [...heeded, ...readingsOfText(query.replace(aside, ''))];
 }

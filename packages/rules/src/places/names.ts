@@ -4,6 +4,8 @@ import { lengthMistypedAs, mayBeMistyped, withoutDoubles } from './slips';
 const LONG_WORDS = new Map(
   Object.entries({ st: 'saint', ste: 'sainte', sta: 'santa', mt: 'mount', ft: 'fort' }),
 );
+/** Most of the gazetteer's quarter of a million names have nothing to fold or spell out. */
+const PLAIN_NAME = new RegExp(`^(?!.*\\b(?:${[...LONG_WORDS.keys()].join('|')})\\b)[a-z -]*$`, 'i');
 
 /** How typed text fits a place's name, best first. */
 export const FIT = { exact: 0, firstWords: 1, beginning: 2, laterWords: 3, slip: 4, slipInBeginning: 5 };
@@ -27,14 +29,13 @@ function fullWordsOf(name: string): string[] {
 
 /** Without spaces, since sources and people disagree on "La Fayette" and "Mc Minnville". */
 export function placeKey(name: string): string {
-  // Most of the gazetteer's quarter of a million names need no folding.
-  return /^[A-Za-z]{4,}$/.test(name) ? name.toLowerCase() : fullWordsOf(name).join('');
+  return PLAIN_NAME.test(name) ? name.toLowerCase().replace(/[ -]/g, '') : fullWordsOf(name).join('');
 }
 
 /** Finds places by what someone has typed so far. */
 export class PlaceNames<T> {
   private readonly tailsByInitial = new Map<string, Tail<T>[]>();
-  private readonly undoubled: { place: T; key: string }[] = [];
+  private readonly wholes: { place: T; key: string; undoubled: string }[] = [];
 
   add(place: T, names: string[]): void {
     for (const words of [...new Set(names)].map(fullWordsOf)) {
@@ -47,7 +48,7 @@ export class PlaceNames<T> {
         };
         if (!this.tailsByInitial.get(word[0]!)?.push(tail)) this.tailsByInitial.set(word[0]!, [tail]);
       });
-      this.undoubled.push({ place, key: withoutDoubles(words.join('')) });
+      this.wholes.push({ place, key: words.join(''), undoubled: withoutDoubles(words.join('')) });
     }
   }
 
@@ -63,13 +64,18 @@ export class PlaceNames<T> {
   }
 
   mistyped(typed: string): Fitting<T>[] {
-    const slipped = withoutDoubles(placeKey(typed));
-    const forgiving = mayBeMistyped(slipped);
-    return bestFits(this.undoubled, ({ key }) => {
-      const length = forgiving ? lengthMistypedAs(slipped, key) : key === slipped && key.length;
-      return length ? (length === key.length ? FIT.slip : FIT.slipInBeginning) : undefined;
-    });
+    const fitOf = fitWithSlip(placeKey(typed));
+    const undoubledFitOf = fitWithSlip(withoutDoubles(placeKey(typed)));
+    return bestFits(this.wholes, ({ key, undoubled }) => fitOf(key) ?? undoubledFitOf(undoubled));
   }
+}
+
+function fitWithSlip(typed: string): (key: string) => number | undefined {
+  if (!mayBeMistyped(typed)) return (key) => (key === typed ? FIT.slip : undefined);
+  return (key) => {
+    const length = lengthMistypedAs(typed, key);
+    return length === 0 ? undefined : length === key.length ? FIT.slip : FIT.slipInBeginning;
+  };
 }
 
 function bestFits<Name extends { place: unknown }>(

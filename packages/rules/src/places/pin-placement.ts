@@ -59,7 +59,10 @@ function likelyTowns<Town extends PossibleTown>({ towns, nearestWineryKm }: Surr
 function inTown<Town extends PossibleTown>(surroundings: Surroundings<Town>): PinDecision<Town> {
   const { labelOf, nearestWineryKm } = surroundings;
   const ask = (question: string): PinDecision<never> => ({
-    fault: { field: 'town', message: `${question} Add the state or country, or place the pin.` },
+    fault: {
+      field: 'town',
+      message: `${question} Add the state or country, check the postal code, or place the pin.`,
+    },
   });
   const [town, ...others] = likelyTowns(surroundings);
   if (!town) return { town };

@@ -1,5 +1,5 @@
 /** A shorter name is one letter away from too many others. */
-const FORGIVABLE = /^\D{5,24}$/;
+const FORGIVABLE = /^\D{5,}$/;
 
 /** Every text that is one wrong, missing, extra or swapped character away. */
 export function oneSlipFrom(key: string, characters: string): string[] {

@@ -3,7 +3,7 @@ import type { Point } from '@winery-guide/schemas';
 import type { House } from '../../roads/tiles/features';
 import type { Township } from './township';
 
-const ONE_PROPERTY_KM = 0.4;
+const ONE_PROPERTY_KM = 0.2;
 /** Houses farther apart than this are on different streets of one name. */
 const NEIGHBOURS_KM = 5;
 const NEAR_NUMBERS = 40;

@@ -4,7 +4,7 @@ import { featuresIn, regionStamp, tileData, tilesIn } from '../../roads/region/s
 import type { Box } from '../../roads/tiles/box';
 import { STREET_LAYERS, type House, type NamedWinery, type Street } from '../../roads/tiles/features';
 import { featuresOf } from '../../roads/tiles/tile';
-import { streetKeysOf, streetsMeant } from './street-names';
+import { onStreets, streetKeysOf, streetsMeant } from './street-names';
 
 const LAYERS = [...STREET_LAYERS, 'houses'] as const;
 const RECENT_TILES = 5000;
@@ -31,15 +31,10 @@ export class StreetMap {
   /** The stretches and houses of every street in the box that goes by this key. */
   async streetIn(box: Box, written: string): Promise<{ stretches: Street[]; houses: House[] }> {
     const tiles = written ? await this.keysIn(box) : [];
-    const meant = new Set(streetsMeant(written, [...new Set(tiles.flatMap(({ keys }) => keys))]));
-    const isMeant = (keys: string[]): boolean => keys.some((key) => meant.has(key));
+    const meant = streetsMeant(written, [...new Set(tiles.flatMap(({ keys }) => keys))]);
+    const ids = tiles.filter(({ keys }) => meant.some((key) => keys.includes(key))).map(({ id }) => id);
     const features: (Street | House)[] = [];
-    for await (const { data } of tileData(
-      this.db,
-      tiles.filter(({ keys }) => isMeant(keys)).map(({ id }) => id),
-    )) {
-      features.push(...namedIn(data).filter((feature) => isMeant(streetKeysOf([feature]))));
-    }
+    for await (const { data } of tileData(this.db, ids)) features.push(...onStreets(meant, namedIn(data)));
     return {
       stretches: features.filter((feature) => 'line' in feature).filter(({ sealed }) => !sealed),
       houses: features.filter((feature) => 'number' in feature),

@@ -17,6 +17,13 @@ export function streetKeysOf(features: (Street | House)[]): string[] {
   return [...new Set(features.flatMap(streetNamesOf))].map((name) => readStreet(name).key);
 }
 
+export function onStreets<T extends Street | House>(keys: string[], features: T[]): T[] {
+  const names = [...new Set(features.flatMap(streetNamesOf))].filter((name) =>
+    keys.includes(readStreet(name).key),
+  );
+  return features.filter((feature) => streetNamesOf(feature).some((name) => names.includes(name)));
+}
+
 /** The same for "Lake Shore" and "Lakeshore", and for "Schloß Mühle" and "Schloss Muehle". */
 function spelt(key: string): string {
   return key.replace(/ |(?<=[aou])e/g, '').replaceAll('ß', 'ss');

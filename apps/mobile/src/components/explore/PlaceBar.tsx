@@ -29,7 +29,7 @@ export function PlaceBar({ origin, onChange }: { origin: Origin; onChange(): voi
           <Muted>Or</Muted>
           {namesakes.map((namesake) => (
             <Chip
-              key={`${namesake.lat},${namesake.lng}`}
+              key={namesake.label}
               role="button"
               label={namesake.label}
               onPress={() => choosePlace(namesake)}

@@ -59,7 +59,7 @@ export function PlaceForm({ onDone }: { onDone?(): void }): ReactElement {
   return (
     <View
       style={[layout.tight, { minHeight: tallest }]}
-      onLayout={({ nativeEvent }) => setTallest(Math.floor(nativeEvent.layout.height))}
+      onLayout={({ nativeEvent }) => setTallest(Math.max(tallest, Math.floor(nativeEvent.layout.height)))}
     >
       <TextBox
         label="Town or postal code"
