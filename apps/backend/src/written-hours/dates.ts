@@ -58,7 +58,7 @@ export function readDay(text: string, country: string): YearlyDay | undefined {
 /** A holiday's weekend runs from it to the nearest Saturday and Sunday. A fixed date has no certain one. */
 function weekendOf(holiday: YearlyDay): YearlyRange | undefined {
   if (holiday.kind === 'date' || holiday.kind === 'listed') return undefined;
-  const { offset = 0 } = holiday;
+  const offset = holiday.offset ?? 0;
   const weekday = (('weekday' in holiday ? holiday.weekday : 0) + offset + 7) % 7;
   const toSunday = weekday < 4 ? -weekday : 7 - weekday;
   const moved = (days: number): YearlyDay =>

@@ -1,4 +1,4 @@
-import { dayInYear, partsOfDay } from '@winery-guide/rules';
+import { dayInYear, partsOfDay, SAMPLE_YEARS } from '@winery-guide/rules';
 import { LIMITS, type YearlyDay } from '@winery-guide/schemas';
 import { LRUCache } from 'lru-cache';
 import type { YearlyRange } from './dates';
@@ -6,8 +6,6 @@ import { refuse } from './unreadable';
 
 const LEAP_YEAR = 2024;
 const YEAR_DAYS = 366;
-/** The calendar takes every shape in 28 years. */
-const SAMPLE_YEARS = Array.from({ length: 28 }, (_, index) => LEAP_YEAR + index);
 const MOST_CUTS = 4 * LIMITS.seasonsPerRoom;
 
 const NEW_YEAR: YearlyDay = { kind: 'date', date: '01-01' };
