@@ -6,12 +6,15 @@ export const NO_ANSWER = 0;
 export class ApiError extends Error {
   readonly status: number;
   readonly fields: Record<string, string>;
+  /** How long the server asked the caller to wait. */
+  readonly waitMs: number | undefined;
 
-  constructor(status: number, { message, fields = {} }: ErrorBody) {
+  constructor(status: number, { message, fields = {} }: ErrorBody, waitMs?: number) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.fields = fields;
+    this.waitMs = waitMs;
   }
 
   static noAnswer(): ApiError {

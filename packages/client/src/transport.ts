@@ -38,10 +38,11 @@ export function bearerHeaders(token: string | null): Record<string, string> | un
 
 function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error) || !error.response || error.response.status < 400) return ApiError.noAnswer();
-  const { status, data } = error.response;
+  const { status, data, headers } = error.response;
   return new ApiError(
     status,
     errorSchema.safeParse(data).data ?? { message: `The server answered ${status}.` },
+    Number(headers['retry-after']) * 1000 || undefined,
   );
 }
 

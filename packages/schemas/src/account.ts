@@ -2,15 +2,19 @@ import * as z from 'zod';
 import { calendarDate, emailAddress, requiredText, text } from './primitives';
 
 const newPassword = z.string('Required').min(8, 'At least 8 characters').max(128, 'At most 128 characters');
+const displayName = text(80);
 export const linkToken = requiredText(200);
 
 export const registrationSchema = z.object({
   email: emailAddress,
   password: newPassword,
   birthDate: calendarDate,
-  displayName: text(80).nullish(),
+  displayName: displayName.nullish(),
 });
 export type Registration = z.input<typeof registrationSchema>;
+
+export const accountInputSchema = z.object({ displayName: displayName.nullable() });
+export type AccountInput = z.input<typeof accountInputSchema>;
 
 export const credentialsSchema = z.object({
   email: emailAddress,
@@ -20,7 +24,12 @@ export type Credentials = z.input<typeof credentialsSchema>;
 
 export const emailOnlySchema = z.object({ email: emailAddress });
 
-export const passwordResetSchema = z.object({ token: linkToken, password: newPassword });
+export const resetLinkSchema = z.object({ token: linkToken });
+
+export const resetStandingSchema = z.object({ usable: z.boolean() });
+export type ResetStanding = z.infer<typeof resetStandingSchema>;
+
+export const passwordResetSchema = resetLinkSchema.extend({ password: newPassword });
 export type PasswordReset = z.input<typeof passwordResetSchema>;
 
 export const profileSchema = z.object({

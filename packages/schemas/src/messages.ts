@@ -1,11 +1,16 @@
 import * as z from 'zod';
-import { identifier, text } from './primitives';
+import { identifier, pageOf, text } from './primitives';
+import { paging } from './queries';
 
 export const DELETED_USER = 'Deleted user';
 
 const side = z.enum(['visitor', 'winery']);
+export type ThreadSide = z.infer<typeof side>;
 
 export const threadInputSchema = z.object({ wineryId: identifier });
+
+export const threadQuerySchema = threadInputSchema.partial().extend(paging);
+export type ThreadQuery = z.infer<typeof threadQuerySchema>;
 
 export const threadSchema = z.object({
   id: z.string(),
@@ -21,6 +26,8 @@ export const threadSchema = z.object({
   preview: z.string(),
   unreadForStaff: z.boolean(),
   unreadForUser: z.boolean(),
+  blockedByVisitor: z.boolean(),
+  blockedByWinery: z.boolean(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 
@@ -46,5 +53,13 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const conversationSchema = z.object({ thread: threadSchema, items: z.array(messageSchema) });
+export const conversationQuerySchema = z.object(paging);
+export type ConversationQuery = z.infer<typeof conversationQuerySchema>;
+
+/** The latest messages, oldest first. `nextCursor` leads to earlier ones. */
+export const conversationSchema = pageOf(messageSchema).extend({
+  thread: threadSchema,
+  /** The winery has no staff who could answer. */
+  unstaffed: z.boolean(),
+});
 export type Conversation = z.infer<typeof conversationSchema>;

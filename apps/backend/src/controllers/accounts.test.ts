@@ -78,6 +78,19 @@ it('gives one account to two registrations of one address at once', async () => 
   ]);
 });
 
+it('takes a new password at once, however often the old one was guessed at', async () => {
+  const { email, password: old } = await guide.newVisitor();
+  const signIn = async (password) =>
+    (await guide.call('POST /auth/login', { body: { email, password } })).status;
+  for (let guess = 0; guess < 10; guess++) await signIn('a wrong guess');
+  expect(await signIn(old)).toBe(429);
+
+  const { token } = await guide.admin.people.issueReset(email);
+  expect(await signIn(old)).toBe(429);
+  await guide.guest.auth.reset({ token, password: 'the new password' });
+  expect(await signIn('the new password')).toBe(200);
+});
+
 it('keeps one administrator when the last two leave at once', async () => {
   const { admin, newVisitor } = await guideForTest();
   const second = await newVisitor();

@@ -1,24 +1,31 @@
-import { isOfAge } from '@winery-guide/rules';
-import { LIMITS, type Registration, type Session, type UserProfile } from '@winery-guide/schemas';
-import type { OperandExpression } from 'kysely';
+import { isOfAge, suspensionNotice } from '@winery-guide/rules';
+import {
+  LIMITS,
+  type AccountInput,
+  type Registration,
+  type Session,
+  type UserProfile,
+} from '@winery-guide/schemas';
 import { randomUUID } from 'node:crypto';
 import { engineOf } from '../database/open';
 import { emptyJournal } from '../database/sqlite';
 import { stamp, write } from '../database/write';
 import { passwords } from '../auth/passwords';
-import { conflict, found, invalid } from '../refusal';
+import { conflict, found, invalid, signInNeeded } from '../refusal';
 import type { Database, UserRow } from '../database/tables';
 import type { Services } from '../services';
+import { loadGuide } from './guide';
+import { hasMessages } from './threads';
 
-export async function findUser(
+async function profileWhere(
   db: Database,
-  userId: string | OperandExpression<string>,
+  wanted: { id: string; suspendedAt?: null },
 ): Promise<UserProfile | undefined> {
   const rows = await db
     .selectFrom('user')
     .leftJoin('staff', 'staff.userId', 'user.id')
     .select(['id', 'email', 'name', 'birthDate', 'role', 'createdAt', 'wineryId'])
-    .where('id', '=', userId)
+    .where((row) => row.and(wanted))
     .orderBy('wineryId')
     .execute();
   const [user] = rows;
@@ -36,8 +43,14 @@ export async function findUser(
   };
 }
 
+/** Someone who may use their account. */
+export function findUser(db: Database, id: string): Promise<UserProfile | undefined> {
+  return profileWhere(db, { id, suspendedAt: null });
+}
+
+/** Anyone with an account, suspended or not. */
 export async function loadUser(db: Database, id: string): Promise<UserProfile> {
-  return found(await findUser(db, id), 'Account');
+  return found(await profileWhere(db, { id }), 'Account');
 }
 
 export function userWithEmail(db: Database, email: string): Promise<UserRow | undefined> {
@@ -49,7 +62,12 @@ export async function sessionFrom(
   db: Database,
   { headers, response }: { headers: Headers; response: { user: { id: string } } },
 ): Promise<Session> {
-  return { token: headers.get('set-auth-token')!, user: await loadUser(db, response.user.id) };
+  const user = await findUser(db, response.user.id);
+  if (user) return { token: headers.get('set-auth-token')!, user };
+  const suspended = await loadUser(db, response.user.id);
+  await db.deleteFrom('session').where('userId', '=', suspended.id).execute();
+  // Not 403, for which the app shows only "Not allowed".
+  throw signInNeeded(suspensionNotice((await loadGuide(db)).contactEmail));
 }
 
 /** Makes an account and signs it in. Only an administrator made on the command line has no birth date. */
@@ -71,6 +89,32 @@ export async function register(services: Services, registration: Registration): 
     throw invalid('birthDate', `You must be ${LIMITS.minimumAge} or older`);
   }
   return createAccount(services, registration);
+}
+
+export function updateAccount(
+  services: Services,
+  id: string,
+  { displayName }: AccountInput,
+): Promise<UserProfile> {
+  return write(services, async ({ db }) => {
+    await db
+      .updateTable('user')
+      .set('name', displayName ?? '')
+      .where('id', '=', id)
+      .execute();
+    return loadUser(db, id);
+  });
+}
+
+/** Changes whenever the password of the account at this address is replaced. */
+export async function passwordVersion(db: Database, email: string): Promise<string | undefined> {
+  const credential = await db
+    .selectFrom('account')
+    .innerJoin('user', 'user.id', 'account.userId')
+    .select('account.id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return credential?.id;
 }
 
 /** Sets a password, and ends every session and reset link that the old one had. */
@@ -120,9 +164,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     await db
       .deleteFrom('threads')
       .where('userId', 'is', null)
-      .where(({ not, exists, selectFrom }) =>
-        not(exists(selectFrom('messages').select('id').whereRef('threadId', '=', 'threads.id'))),
-      )
+      .where((thread) => thread.not(hasMessages(thread)))
       .execute();
   });
   if (engineOf(services.settings) === 'sqlite') await emptyJournal(services.db);

@@ -1,8 +1,18 @@
-import { HOUR_MS, isAdmin } from '@winery-guide/rules';
 import {
-  DELETED_USER,
+  hourlyRefusal,
+  isBlocked,
+  messageAsSeenBy,
+  otherSide,
+  readsForOwnSide,
+  SENDER_BLOCKED,
+  THREAD_MARKS,
+  UPLOAD_GONE,
+} from '@winery-guide/rules';
+import {
+  instant,
   LIMITS,
   type Conversation,
+  type ConversationQuery,
   type Message,
   type messageInputSchema,
   type Thread,
@@ -11,18 +21,20 @@ import {
 import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import { stamp, write } from '../database/write';
-import { found, invalid, tooMany } from '../refusal';
+import { found, invalid, notAllowed, tooMany } from '../refusal';
 import { flag, type Database, type MessageRow } from '../database/tables';
 import type { Services } from '../services';
-import { attachUpload } from './photos';
 import { mailStaffAboutMessage } from './reminders';
 import { getThread } from './threads';
+import { attachUpload } from './uploads';
 
+/** Newest first. */
 async function messagesIn(
   db: Database,
   caller: UserProfile,
   thread: Thread,
-  only: Partial<MessageRow> = {},
+  { before, ...only }: Partial<MessageRow> & { before?: string },
+  limit = 1,
 ): Promise<Message[]> {
   const rows = await db
     .selectFrom('messages')
@@ -35,65 +47,64 @@ async function messagesIn(
         .as('photoHidden'),
     )
     .where((message) => message.and({ ...only, threadId: thread.id }))
-    .orderBy('sentAt')
+    .$if(Boolean(before), (query) => query.where('sentAt', '<', before!))
+    .orderBy('sentAt', 'desc')
+    .limit(limit)
     .execute();
-  const moderates = isAdmin(caller);
-  return rows.map(({ clientId, photoHidden, hidden, ...message }) => ({
-    ...message,
-    senderName: !message.senderId
-      ? DELETED_USER
-      : message.side === 'visitor'
-        ? thread.userName
-        : thread.wineryName,
-    body: hidden && !moderates ? '' : message.body,
-    photoId: (hidden || photoHidden) && !moderates ? null : message.photoId,
-    hidden: hidden === 1,
-  }));
+  return rows.map(({ clientId, hidden, photoHidden, ...message }) =>
+    messageAsSeenBy(caller, thread, { ...message, hidden: hidden === 1, photoHidden: photoHidden === 1 }),
+  );
 }
 
-/** An administrator who only looks in leaves the mark for the winery's staff, if it has any. */
-async function readsForOwnSide(
-  db: Database,
-  caller: UserProfile,
-  { side, wineryId }: Thread,
-): Promise<boolean> {
-  if (side === 'visitor' || caller.wineryIds.includes(wineryId)) return true;
-  return !(await db.selectFrom('staff').select('userId').where('wineryId', '=', wineryId).executeTakeFirst());
+async function isUnstaffed(db: Database, wineryId: string): Promise<boolean> {
+  const someone = await db
+    .selectFrom('staff')
+    .innerJoin('user', 'user.id', 'staff.userId')
+    .select('userId')
+    .where((row) => row.and({ wineryId, suspendedAt: null }))
+    .executeTakeFirst();
+  return !someone;
 }
 
+/** A page is the largest by default, since release 0.1.0's app follows no cursor. */
 export async function readConversation(
   { db }: Services,
   caller: UserProfile,
   id: string,
+  { cursor, limit = LIMITS.largestPage }: ConversationQuery,
 ): Promise<Conversation> {
   const thread = await getThread(db, caller, id);
-  const items = await messagesIn(db, caller, thread);
-  const mark = thread.side === 'visitor' ? 'unreadForUser' : 'unreadForStaff';
-  if (thread[mark] && (await readsForOwnSide(db, caller, thread))) {
+  if (cursor && !instant.safeParse(cursor).success) throw invalid('cursor', 'Not a cursor from this list');
+  const messages = await messagesIn(db, caller, thread, { before: cursor }, limit + 1);
+  const items = messages.slice(0, limit).reverse();
+  const unstaffed = await isUnstaffed(db, thread.wineryId);
+  const { unread } = THREAD_MARKS[thread.side];
+  if (!cursor && thread[unread] && readsForOwnSide(caller, thread, unstaffed)) {
     // A message that arrived after these were read keeps the thread unread.
     const lastRead = { id, lastMessageAt: items.at(-1)?.sentAt };
     await db
       .updateTable('threads')
-      .set(mark, 0)
+      .set(unread, 0)
       .where((row) => row.and(lastRead))
       .execute();
-    thread[mark] = false;
+    thread[unread] = false;
   }
-  return { thread, items };
+  return { thread, unstaffed, items, nextCursor: messages.length > limit ? items[0]!.sentAt : undefined };
 }
 
 async function checkHourlyLimit(db: Database, senderId: string): Promise<void> {
-  const oldestCounted = await db
+  const latest = await db
     .selectFrom('messages')
     .select('sentAt')
     .where('senderId', '=', senderId)
     .orderBy('sentAt', 'desc')
-    .limit(1)
-    .offset(LIMITS.messagesPerHour - 1)
-    .executeTakeFirst();
-  const waitMs = oldestCounted ? Date.parse(oldestCounted.sentAt) + HOUR_MS - Date.now() : 0;
-  if (waitMs > 0)
-    throw tooMany(`You can send ${LIMITS.messagesPerHour} messages an hour. Try again later.`, waitMs);
+    .limit(LIMITS.messagesPerHour)
+    .execute();
+  const refusal = hourlyRefusal(
+    latest.map(({ sentAt }) => sentAt),
+    Date.now(),
+  );
+  if (refusal) throw tooMany(refusal.message, refusal.waitMs);
 }
 
 export async function sendMessage(
@@ -102,16 +113,17 @@ export async function sendMessage(
   threadId: string,
   { body, photoId = null, clientId = null }: z.output<typeof messageInputSchema>,
 ): Promise<Message> {
-  const thread = await getThread(services.db, caller, threadId);
-  const message = await write(services, async ({ db }) => {
+  const { wineryId, message } = await write(services, async ({ db }) => {
+    const thread = await getThread(db, caller, threadId);
+    const { side, wineryId } = thread;
     const [first] = clientId ? await messagesIn(db, caller, thread, { senderId: caller.id, clientId }) : [];
-    if (first) return first;
+    if (first) return { wineryId, message: first };
 
+    if (isBlocked(thread)) throw notAllowed(SENDER_BLOCKED);
     await checkHourlyLimit(db, caller.id);
     if (photoId && !(await attachUpload(db, caller, photoId, { threadId }))) {
-      throw invalid('photoId', 'This photo is no longer available. Add it again.');
+      throw invalid('photoId', UPLOAD_GONE);
     }
-    const { side } = thread;
     const [id, sentAt] = [randomUUID(), stamp(thread.lastMessageAt)];
     await db
       .insertInto('messages')
@@ -120,12 +132,12 @@ export async function sendMessage(
     await db
       .updateTable('threads')
       .set({ lastMessageAt: sentAt })
-      .set(side === 'visitor' ? 'unreadForStaff' : 'unreadForUser', 1)
+      .set(THREAD_MARKS[otherSide(side)].unread, 1)
       .where('id', '=', threadId)
       .execute();
-    return (await messagesIn(db, caller, thread, { id }))[0]!;
+    return { wineryId, message: (await messagesIn(db, caller, thread, { id }))[0]! };
   });
-  if (thread.side === 'visitor') mailStaffAboutMessage(services, thread.wineryId);
+  if (message.side === 'visitor') mailStaffAboutMessage(services, wineryId);
   return message;
 }
 

@@ -1,5 +1,6 @@
-import { HOUR_MS } from '@winery-guide/rules';
-import type { IssuedLink, PasswordReset } from '@winery-guide/schemas';
+import { HOUR_MS, RESET_LINK_SPENT } from '@winery-guide/rules';
+import type { IssuedLink, PasswordReset, ResetStanding } from '@winery-guide/schemas';
+import type { Database } from '../database/tables';
 import { stamp } from '../database/write';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
@@ -35,15 +36,23 @@ export async function issueReset(
   return { ...issued, mailed };
 }
 
+function usableReset(db: Database, token: string): Promise<{ userId: string } | undefined> {
+  return db
+    .selectFrom('passwordResets')
+    .select('userId')
+    .where('tokenHash', '=', hashOf(token))
+    .where('expiresAt', '>', stamp())
+    .executeTakeFirst();
+}
+
+export async function inspectReset(db: Database, token: string): Promise<ResetStanding> {
+  return { usable: Boolean(await usableReset(db, token)) };
+}
+
 export function resetPassword(services: Services, { token, password }: PasswordReset): Promise<void> {
   return replacePassword(services, password, async (db) => {
-    const reset = await db
-      .selectFrom('passwordResets')
-      .select('userId')
-      .where('tokenHash', '=', hashOf(token))
-      .where('expiresAt', '>', stamp())
-      .executeTakeFirst();
-    if (!reset) throw invalid('token', 'This link has expired or was already used. Ask for a new one.');
+    const reset = await usableReset(db, token);
+    if (!reset) throw invalid('token', RESET_LINK_SPENT);
     return reset.userId;
   });
 }

@@ -1,34 +1,10 @@
-import type { Photo, UserProfile } from '@winery-guide/schemas';
-import { randomUUID } from 'node:crypto';
-import { stamp, write } from '../database/write';
-import { found, invalid, notFound } from '../refusal';
-import { flag, type Database, type PhotoRow } from '../database/tables';
-import type { Services } from '../services';
-import { cleanJpeg } from '../jpeg';
 import { isAdmin, manages, type Caller } from '@winery-guide/rules';
-
-export async function uploadPhoto(services: Services, owner: UserProfile, base64: string): Promise<Photo> {
-  const { jpeg, width, height } = await cleanJpeg(base64);
-  const photo = { id: randomUUID(), ownerId: owner.id, width, height };
-  const row = { ...photo, jpeg, position: 0, hidden: flag(false), createdAt: stamp() };
-  await services.db.insertInto('photos').values(row).execute();
-  return photo;
-}
-
-/** Gives one of the caller's own uploads its home. False if it is not theirs, or has one. */
-export async function attachUpload(
-  db: Database,
-  caller: UserProfile,
-  id: string,
-  home: Partial<Pick<PhotoRow, 'wineryId' | 'threadId'>>,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('photos')
-    .set(home)
-    .where((photo) => photo.and({ id, ownerId: caller.id, wineryId: null, threadId: null }))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
+import type { UserProfile } from '@winery-guide/schemas';
+import { flag, type Database, type PhotoRow } from '../database/tables';
+import { write } from '../database/write';
+import { found, invalid, notFound } from '../refusal';
+import type { Services } from '../services';
+import { attachUpload } from './uploads';
 
 export async function setWineryPhotos(
   db: Database,

@@ -1,19 +1,23 @@
 import { HOUR_MS, MINUTE_MS } from '@winery-guide/rules';
 import {
+  accountInputSchema,
   credentialsSchema,
   emailOnlySchema,
   passwordResetSchema,
   profileSchema,
   registrationSchema,
+  resetLinkSchema,
   resetRequestResultSchema,
+  resetStandingSchema,
   sessionSchema,
 } from '@winery-guide/schemas';
-import { deleteAccount, register } from '../controllers/accounts';
-import { issueReset, resetPassword } from '../controllers/password-resets';
+import { deleteAccount, passwordVersion, register, updateAccount } from '../controllers/accounts';
+import { inspectReset, issueReset, resetPassword } from '../controllers/password-resets';
 import { signIn, signOut } from '../controllers/sessions';
 import { clientAddress, RateLimit } from '../middleware/rate-limit';
 import { Refusal } from '../refusal';
 import type { Routes } from './route';
+import { suspensionRoutes } from './suspensions';
 
 export const authRoutes: Routes = (route, services) => {
   const wrongPasswords = new RateLimit(
@@ -40,8 +44,9 @@ export const authRoutes: Routes = (route, services) => {
     'POST /auth/login',
     { summary: 'Sign in', access: 'open', limited: true, body: credentialsSchema, returns: sessionSchema },
     async ({ body, context }) => {
-      // By address too, so that a stranger cannot lock anyone out.
-      const attempt = `${clientAddress(context, services.settings.TRUST_PROXY)} ${body.email}`;
+      // By address too, so that a stranger cannot lock anyone out. Guesses at an earlier password do not count.
+      const address = clientAddress(context, services.settings.TRUST_PROXY);
+      const attempt = [address, body.email, await passwordVersion(services.db, body.email)].join(' ');
       wrongPasswords.check(attempt);
       const session = await signIn(services, body).catch((error: unknown) => {
         if (error instanceof Refusal) wrongPasswords.count(attempt);
@@ -78,6 +83,18 @@ export const authRoutes: Routes = (route, services) => {
   );
 
   route(
+    'POST /auth/reset/inspect',
+    {
+      summary: 'Whether a reset link still works',
+      access: 'open',
+      limited: true,
+      body: resetLinkSchema,
+      returns: resetStandingSchema,
+    },
+    ({ body }) => inspectReset(services.db, body.token),
+  );
+
+  route(
     'POST /auth/reset',
     {
       summary: 'Choose a new password, ending every session',
@@ -94,7 +111,20 @@ export const authRoutes: Routes = (route, services) => {
     ({ caller }) => caller,
   );
 
+  route(
+    'PUT /account',
+    {
+      summary: "Change the caller's name",
+      access: 'signedIn',
+      body: accountInputSchema,
+      returns: profileSchema,
+    },
+    ({ caller, body }) => updateAccount(services, caller.id, body),
+  );
+
   route('DELETE /account', { summary: 'Delete the account at once', access: 'signedIn' }, ({ caller }) =>
     deleteAccount(services, caller.id),
   );
+
+  suspensionRoutes(route, services);
 };

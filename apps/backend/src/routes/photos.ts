@@ -1,12 +1,17 @@
 import { photoInputSchema, photoSchema } from '@winery-guide/schemas';
-import { readPhoto, setPhotoHidden, uploadPhoto } from '../controllers/photos';
+import { readPhoto, setPhotoHidden } from '../controllers/photos';
+import { uploadPhoto } from '../controllers/uploads';
 import { reply } from '../middleware/reply';
+import { Turns } from '../middleware/turns';
 import { HIDING, type Routes } from './route';
 
 /** An hour, so that a hidden photo soon leaves caches too. */
 const CACHEABLE = { 'cache-control': 'public, max-age=3600' };
 
 export const photoRoutes: Routes = (route, services) => {
+  // So that one person's many photos do not all stand ahead of another's one.
+  const uploaders = new Turns();
+
   route(
     'POST /photos',
     {
@@ -17,7 +22,7 @@ export const photoRoutes: Routes = (route, services) => {
       returns: photoSchema,
       creates: true,
     },
-    ({ caller, body }) => uploadPhoto(services, caller, body.data),
+    ({ caller, body }) => uploaders.take(caller.id, () => uploadPhoto(services, caller, body.data)),
   );
 
   route(

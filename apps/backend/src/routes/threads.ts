@@ -1,14 +1,21 @@
 import {
+  conversationQuerySchema,
   conversationSchema,
   messageInputSchema,
   messageSchema,
   pageOf,
   threadInputSchema,
+  threadQuerySchema,
   threadSchema,
 } from '@winery-guide/schemas';
 import { readConversation, sendMessage, setMessageHidden } from '../controllers/messages';
-import { getThread, listThreads, startThread } from '../controllers/threads';
+import { getThread, listThreads, setBlocking, startThread } from '../controllers/threads';
 import { HIDING, type Routes } from './route';
+
+const BLOCKING = [
+  { action: 'block', summary: 'Stop the other side from writing', blocking: true },
+  { action: 'unblock', summary: 'Let the other side write again', blocking: false },
+] as const;
 
 export const threadRoutes: Routes = (route, services) => {
   route(
@@ -16,10 +23,10 @@ export const threadRoutes: Routes = (route, services) => {
     {
       summary: "The caller's threads and their wineries' inboxes, or one winery's inbox",
       access: 'signedIn',
-      query: threadInputSchema.partial(),
+      query: threadQuerySchema,
       returns: pageOf(threadSchema),
     },
-    ({ caller, query }) => listThreads(services.db, caller, query.wineryId),
+    ({ caller, query }) => listThreads(services.db, caller, query),
   );
 
   route(
@@ -37,11 +44,12 @@ export const threadRoutes: Routes = (route, services) => {
   route(
     'GET /threads/{threadId}/messages',
     {
-      summary: "Read a thread, marking it read for the caller's side",
+      summary: "Read a thread's latest messages, marking it read for the caller's side",
       access: 'signedIn',
+      query: conversationQuerySchema,
       returns: conversationSchema,
     },
-    ({ caller, params }) => readConversation(services, caller, params.threadId),
+    ({ caller, params, query }) => readConversation(services, caller, params.threadId, query),
   );
 
   route(
@@ -56,6 +64,14 @@ export const threadRoutes: Routes = (route, services) => {
     },
     ({ caller, params, body }) => sendMessage(services, caller, params.threadId, body),
   );
+
+  for (const { action, summary, blocking } of BLOCKING) {
+    route(
+      `POST /threads/{threadId}/${action}`,
+      { summary, access: 'signedIn', returns: threadSchema },
+      ({ caller, params }) => setBlocking(services, caller, params.threadId, blocking),
+    );
+  }
 
   for (const { action, verb, hidden } of HIDING) {
     route(

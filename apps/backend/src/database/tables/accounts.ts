@@ -9,6 +9,8 @@ export interface UserRow {
   name: string;
   birthDate: string | null;
   role: UserProfile['role'];
+  /** Never set for an administrator. */
+  suspendedAt: string | null;
   createdAt: AuthInstant;
 }
 

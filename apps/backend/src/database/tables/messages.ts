@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Flag } from './values';
 
 /** Belongs to a winery, to a thread, or as yet only to its owner. */
@@ -21,6 +22,8 @@ export interface ThreadRow {
   lastMessageAt: string;
   unreadForStaff: Flag;
   unreadForUser: Flag;
+  blockedByVisitor: Generated<Flag>;
+  blockedByWinery: Generated<Flag>;
 }
 
 export interface MessageRow {

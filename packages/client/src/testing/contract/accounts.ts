@@ -1,12 +1,14 @@
 import {
   issuedLinkSchema,
+  memberSchema,
   profileSchema,
   resetRequestResultSchema,
+  resetStandingSchema,
   sessionSchema,
 } from '@winery-guide/schemas';
 import { expect } from 'vitest';
 import { TEST_PASSWORD, registerVisitor, signIn } from '../people';
-import { inDays, refused, shaped, type It } from './harness';
+import { inDays, itemsOf, refused, shaped, type It } from './harness';
 
 const NEWCOMER = { email: 'new@example.com', password: TEST_PASSWORD, birthDate: '1990-02-28' };
 
@@ -70,11 +72,51 @@ export function accounts(it: It): void {
     const { token, link } = await shaped(issuedLinkSchema, admin.people.issueReset(visitor.email));
     expect(link).toContain(token);
     const password = 'another long password';
+    expect(await shaped(resetStandingSchema, guest.auth.inspectReset(token))).toEqual({ usable: true });
     await guest.auth.reset({ token, password });
+    expect(await guest.auth.inspectReset(token)).toEqual({ usable: false });
     await refused(guest.auth.reset({ token, password }), 422, 'token');
     await refused(visitor.api.account.get(), 401);
     await refused(guest.auth.login(visitor), 401);
     expect((await guest.auth.login({ ...visitor, password })).user.id).toBe(visitor.user.id);
+  });
+
+  it('changes a name and nothing else, also under earlier messages', async ({ staff, visitor, home }) => {
+    const { id } = await visitor.api.threads.start(home);
+    await visitor.api.threads.send(id, { body: 'Hello' });
+    const signature = async () => (await staff.api.threads.messages(id)).items[0]?.senderName;
+    const edit = { displayName: ' Robin ', role: 'admin', email: NEWCOMER.email };
+    expect(await visitor.api.account.update(edit)).toEqual({ ...visitor.user, displayName: 'Robin' });
+    expect(await signature()).toBe('Robin');
+    await refused(visitor.api.account.update({ displayName: 'x'.repeat(81) }), 422, 'displayName');
+    expect(await visitor.api.account.update({ displayName: '' })).toMatchObject({ displayName: null });
+    expect(await signature()).toBe('Visitor');
+  });
+
+  it('keeps a suspended person out, tells only them why, and lets them back', async ({
+    guest,
+    admin,
+    staff,
+  }) => {
+    await admin.guide.update({ name: 'Heron Lake', contactEmail: 'office@example.com' });
+    await refused(admin.auth.suspend(NEWCOMER.email), 422, 'email');
+    const member = await shaped(memberSchema, admin.auth.suspend(staff.email.toUpperCase()));
+    expect(await itemsOf(memberSchema, admin.auth.suspended())).toEqual([member]);
+    await refused(staff.api.account.get(), 401);
+    await guest.auth.reset({ ...(await admin.people.issueReset(staff.email)), password: staff.password });
+    expect((await refused(guest.auth.login(staff), 401)).message).toBe(
+      'An administrator of this guide has suspended your account. To ask about it, write to office@example.com.',
+    );
+    const guess = await refused(guest.auth.login({ ...staff, password: 'a wrong guess' }), 401);
+    expect(guess.message).toMatch(/^Wrong/);
+
+    await admin.auth.reinstate(member.id);
+    expect(await admin.auth.suspended()).toEqual({ items: [] });
+    expect((await guest.auth.login(staff)).user).toEqual(staff.user);
+  });
+
+  it('never has a suspended administrator', async ({ admin }) => {
+    await refused(admin.auth.suspend((await admin.account.get()).email), 409);
   });
 
   it('deletes an account at once, with its favourites', async ({ connect, guest, visitor, home }) => {

@@ -1,11 +1,15 @@
+import { HOUR_MS } from '@winery-guide/rules';
 import { DELETED_USER, LIMITS, conversationSchema, messageSchema, threadSchema } from '@winery-guide/schemas';
 import { expect } from 'vitest';
 import { inviteStaff, registerVisitor } from '../people';
 import { TINY_JPEG } from '../photo';
 import { draftWinery, publishWinery } from '../wineries';
 import { itemsOf, refused, shaped, type It } from './harness';
+import { wholeThreads } from './threads';
 
 export function messages(it: It): void {
+  wholeThreads(it);
+
   it('keeps one thread between a visitor and a published winery', async ({ guest, admin, visitor, home }) => {
     const thread = await shaped(threadSchema, visitor.api.threads.start(home));
     expect(thread).toMatchObject({
@@ -16,6 +20,8 @@ export function messages(it: It): void {
     });
     expect((await visitor.api.threads.start(home)).id).toBe(thread.id);
     expect(await admin.threads.list({ wineryId: home })).toEqual({ items: [] });
+    expect(await visitor.api.threads.list()).toEqual({ items: [] });
+    await refused(admin.threads.messages(thread.id), 404);
     await refused(guest.threads.start(home), 401);
     await refused(visitor.api.threads.start((await draftWinery(admin)).id), 404);
     await refused(visitor.api.threads.send(thread.id, { body: '  ' }), 422, 'body');
@@ -81,6 +87,9 @@ export function messages(it: It): void {
     );
     expect((await Promise.all(burst)).filter((outcome) => outcome !== 'sent')).toEqual([429]);
     expect(await threads.send(one.id, { body: 'First', clientId: 'first' })).toEqual(first);
+    const { message, waitMs } = await refused(threads.send(one.id, { body: 'One more' }), 429);
+    expect(message).toMatch(/^You can send 20 messages an hour. Try again in (59|60|61) min.$/);
+    expect(Date.now() + waitMs!).toBeCloseTo(Date.parse(first.sentAt) + HOUR_MS, -5);
   });
 
   it('posts a retried message once', async ({ visitor, home }) => {
@@ -118,6 +127,17 @@ export function messages(it: It): void {
     expect(await shaped(conversationSchema, staff.api.threads.messages(id))).toMatchObject({
       thread: { userId: null, userName: DELETED_USER },
       items: [{ senderId: null, senderName: DELETED_USER, body: 'A table for six?', photoId: null }],
+    });
+  });
+
+  it('signs a former staff member’s answer with the winery’s name', async ({ staff, visitor, home }) => {
+    const { id } = await visitor.api.threads.start(home);
+    await visitor.api.threads.send(id, { body: 'Are dogs welcome?' });
+    await staff.api.threads.send(id, { body: 'On a lead.' });
+    await staff.api.account.remove();
+    expect((await visitor.api.threads.messages(id)).items[1]).toMatchObject({
+      senderId: null,
+      senderName: 'Home Cellars',
     });
   });
 }

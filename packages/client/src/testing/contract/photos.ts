@@ -1,4 +1,4 @@
-import { photoSchema } from '@winery-guide/schemas';
+import { MOST_LOOSE_UPLOADS, photoSchema } from '@winery-guide/schemas';
 import { expect } from 'vitest';
 import { TINY_JPEG } from '../photo';
 import { refused, shaped, type It } from './harness';
@@ -10,6 +10,25 @@ export function photos(it: It): void {
     await refused(guest.photos.upload(TINY_JPEG), 401);
     await refused(visitor.api.photos.upload(btoa('not a picture')), 422, 'data');
     await refused(visitor.api.photos.upload(TINY_JPEG.padEnd(960_000, 'A')), 422, 'data');
+  });
+
+  it('limits an account’s unused uploads, also when sent at once', async ({ staff, visitor, home }) => {
+    const upload = () => visitor.api.photos.upload(TINY_JPEG);
+    const first = await upload();
+    const outcomes = await Promise.allSettled(Array.from({ length: MOST_LOOSE_UPLOADS }, upload));
+    expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { status: 429, message: expect.stringContaining('30 uploaded photos') } },
+    ]);
+    await staff.api.photos.upload(TINY_JPEG);
+    await visitor.api.threads.send((await visitor.api.threads.start(home)).id, { photoId: first.id });
+    await shaped(photoSchema, upload());
+  });
+
+  it('refuses in a message a photo that is already in use', async ({ staff, home }) => {
+    const { id: photoId } = await staff.api.photos.upload(TINY_JPEG);
+    await staff.api.wineries.placePhoto(home, photoId);
+    const thread = await staff.api.threads.start(home);
+    await refused(staff.api.threads.send(thread.id, { photoId }), 422, 'photoId');
   });
 
   it('gives a photo’s address with the caller’s sign-in', ({ guest, visitor }) => {

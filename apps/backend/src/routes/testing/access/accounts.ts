@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from '@winery-guide/client/testing';
 import { ADMIN } from '../../../testing/guide';
-import { EVERYONE, SIGNED_IN, someoneNew } from './who';
+import { ADMINS, EVERYONE, SIGNED_IN, someoneNew } from './who';
 
 export const accounts = (guide) => ({
   'POST /auth/register': {
@@ -21,6 +21,11 @@ export const accounts = (guide) => ({
       password: TEST_PASSWORD,
     }),
   },
+  'POST /auth/reset/inspect': { may: EVERYONE, body: { token: 'any' } },
   'GET /account': { may: SIGNED_IN },
+  'PUT /account': { may: SIGNED_IN, body: { displayName: 'Robin' } },
   'DELETE /account': { may: SIGNED_IN, changesPeople: true },
+  'GET /suspensions': { may: ADMINS },
+  'POST /suspensions': { may: ADMINS, body: () => someoneNew(guide) },
+  'DELETE /suspensions/{userId}': { may: ADMINS },
 });

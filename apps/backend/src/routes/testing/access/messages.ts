@@ -8,6 +8,8 @@ export const messages = () => ({
   'POST /threads': { may: SIGNED_IN, body: ({ wineryId }) => ({ wineryId }) },
   'GET /threads/{threadId}/messages': IN_THREAD,
   'POST /threads/{threadId}/messages': { ...IN_THREAD, body: { body: 'Hello again' } },
+  'POST /threads/{threadId}/block': IN_THREAD,
+  'POST /threads/{threadId}/unblock': IN_THREAD,
   ...hiding('/threads/{threadId}/messages/{messageId}'),
   'POST /photos': { may: SIGNED_IN, body: { data: TINY_JPEG } },
   'GET /photos/{photoId}': { may: EVERYONE },

@@ -1,0 +1,44 @@
+import { LIMITS } from '@winery-guide/schemas';
+import { Mutex, withTimeout } from 'async-mutex';
+import type { PhotoRow } from '../database/tables';
+import { invalid, unavailable } from '../refusal';
+
+/** A small file can declare a huge picture. No phone's camera gives more than this in 700 KB. */
+const MOST_PIXELS = 25_000_000;
+const QUALITIES = [80, 60, 40, 20];
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const LONGEST_WAIT_MS = 30_000;
+
+type Picture = Pick<PhotoRow, 'jpeg' | 'width' | 'height'>;
+
+/** A progressive JPEG is held whole while it is read, on one of the four threads that sign-ins and files need too. */
+const oneAtATime = withTimeout(new Mutex(), LONGEST_WAIT_MS, unavailable());
+
+async function redraw(upload: Buffer): Promise<Picture> {
+  // Loaded at the first upload, since most servers go days without one.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.concurrency(1);
+  const edge = LIMITS.photoEdgePixels;
+  const { data: pixels, info } = await sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true })
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => {
+      throw invalid('data', `This photo is damaged, or has more than ${MOST_PIXELS / 1e6} megapixels`);
+    });
+  const { width, height, channels } = info;
+  for (const quality of QUALITIES) {
+    const jpeg = await sharp(pixels, { raw: { width, height, channels } }).jpeg({ quality }).toBuffer();
+    if (jpeg.length <= LIMITS.photoBytes) return { jpeg, width, height };
+  }
+  throw invalid('data', `A photo can be at most ${LIMITS.photoBytes / 1024} KB`);
+}
+
+/** Draws an upload afresh: upright, within the size limits, and without EXIF or any other metadata. */
+export async function cleanJpeg(base64: string): Promise<Picture> {
+  const upload = Buffer.from(base64, 'base64');
+  if (!upload.subarray(0, 3).equals(JPEG_SIGNATURE))
+    throw invalid('data', 'A photo must be a JPEG, in base64');
+  return oneAtATime.runExclusive(() => redraw(upload));
+}

@@ -1,0 +1,46 @@
+import { TINY_JPEG } from '@winery-guide/client/testing';
+import sharp from 'sharp';
+import { expect, it, onTestFinished } from 'vitest';
+import { guideForFile } from '../testing/fixture';
+import { LOOSE_UPLOADS_KEPT } from './uploads';
+
+const guide = guideForFile();
+
+const plain = (side) => sharp({ create: { width: side, height: side, channels: 3, background: 'grey' } });
+const base64Of = async (picture) => (await picture.toBuffer()).toString('base64');
+
+it('reads one photo at a time, and lets another person’s pass a queue of many', async () => {
+  const large = await base64Of(plain(3000).jpeg({ progressive: true }));
+  const [first, second, other] = await Promise.all([1, 2, 3].map(() => guide.newVisitor()));
+  let mostAtOnce = 0;
+  const watch = setInterval(() => (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process)), 1);
+  onTestFinished(() => clearInterval(watch));
+
+  const finished = [];
+  const upload = (person, data) => person.api.photos.upload(data).then(() => finished.push(person));
+  const flood = Array.from({ length: 12 }, (_, n) => upload(n % 2 ? first : second, large));
+  await Promise.race(flood);
+  await Promise.all([upload(other, TINY_JPEG), ...flood]);
+  expect(mostAtOnce).toBe(1);
+  expect(finished.at(-1)).not.toBe(other);
+});
+
+it.for(['b-w', 'cmyk'])('takes a JPEG in %s', async (space) => {
+  const data = await base64Of(plain(40).toColourspace(space).jpeg());
+  const { uri, headers } = guide.admin.photos.source((await guide.admin.photos.upload(data)).id);
+  const { channels } = await sharp(await (await fetch(uri, { headers })).arrayBuffer()).stats();
+  for (const { mean } of channels) expect(Math.abs(mean - 128)).toBeLessThan(10);
+});
+
+it('drops the oldest unused upload when the guide holds too many', async () => {
+  const { db } = guide.services;
+  await db.deleteFrom('photos').execute();
+  const older = Array.from({ length: LOOSE_UPLOADS_KEPT }, (_, n) => ({
+    ...{ id: `older-${n}`, position: 0, hidden: 0, width: 8, height: 6, jpeg: Buffer.alloc(1) },
+    createdAt: new Date(Date.now() - 60_000 + n * 100).toISOString(),
+  }));
+  await db.insertInto('photos').values(older).execute();
+  const added = await guide.admin.photos.upload(TINY_JPEG);
+  const kept = await db.selectFrom('photos').select('id').orderBy('createdAt').execute();
+  expect(kept).toEqual([...older.slice(1), added].map(({ id }) => ({ id })));
+});
