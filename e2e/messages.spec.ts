@@ -9,7 +9,7 @@ async function cast({ admin, connect }: Guide) {
   return { id, visitor, staff: await inviteStaff(connect, admin.api, [id]) };
 }
 
-/** Chooses a PNG of noise, which JPEG compresses badly. */
+/** Chooses a PNG of noise, which JPEG compresses badly, with a transparent top left corner. */
 async function addPhoto(page: Page, width: number, height: number) {
   const png = await page.evaluate(
     (size) => {
@@ -19,6 +19,7 @@ async function addPhoto(page: Page, width: number, height: number) {
         (_, index) => (noise.data[index] = index % 4 === 3 || Math.random() < 0.5 ? 255 : 0),
       );
       canvas.getContext('2d')!.putImageData(noise, 0, 0);
+      canvas.getContext('2d')!.clearRect(0, 0, size.width / 3, size.height / 3);
       return canvas.toDataURL().split(',')[1];
     },
     { width, height },
@@ -29,6 +30,12 @@ async function addPhoto(page: Page, width: number, height: number) {
     await choosing
   ).setFiles({ name: 'noise.png', mimeType: 'image/png', buffer: Buffer.from(png, 'base64') });
   await expect(button(page, 'Remove photo')).toBeEnabled();
+}
+
+function cornerOf(image: HTMLImageElement) {
+  const canvas = document.createElement('canvas').getContext('2d')!;
+  canvas.drawImage(image, 0, 0);
+  return [...canvas.getImageData(0, 0, 1, 1).data];
 }
 
 test('a visitor sends words and a large photo, and sees the answer arrive', async ({ page, guide }) => {
@@ -45,6 +52,15 @@ test('a visitor sends words and a large photo, and sees the answer arrive', asyn
   const photo = page.getByRole('img', { name: 'Photo from Robin' });
   await expect(photo).toHaveJSProperty('naturalWidth', 1280);
   await expect(photo).toHaveJSProperty('naturalHeight', 1216);
+  expect(await photo.evaluate(cornerOf)).toEqual([255, 255, 255, 255]);
+
+  await button(page, 'Enlarge: Photo from Robin').click();
+  const enlarged = page.getByRole('dialog').getByRole('img');
+  await expect(enlarged).toHaveJSProperty('width', page.viewportSize()!.width);
+  await inspect(page, 'photo');
+  await button(page, 'Zoom in').click();
+  await expect(enlarged).toHaveJSProperty('width', Math.round(page.viewportSize()!.width * 2.5));
+  await button(page, 'Close').click();
 
   const [thread] = (await staff.api.threads.list()).items;
   await staff.api.threads.send(thread.id, { body: 'We do, every weekend.' });
@@ -93,6 +109,29 @@ test('a send whose answer is lost is kept and posts once; the 21st in an hour ge
   await expect(text(page, /You can send 20 messages an hour/)).toBeVisible();
   await page.reload();
   await expect(box(page, 'Message')).toHaveValue('One more');
+  await expect(text(page, /Try again at \d/)).toBeVisible();
+});
+
+test('a new message leaves a reader where they are, and follows one who is at the end', async ({
+  page,
+  guide,
+}) => {
+  const { id, visitor, staff } = await cast(guide);
+  const thread = await visitor.api.threads.start(id);
+  for (let count = 1; count < 16; count++)
+    await visitor.api.threads.send(thread.id, { body: `Question ${count}.` });
+  const message = (words: string) => page.getByRole('log').getByText(words);
+  await visit(page, `/threads/${thread.id}`, { as: visitor });
+  await expect(message('Question 15.')).toBeInViewport();
+  await staff.api.threads.send(thread.id, { body: 'First answer' });
+  await expect(message('First answer')).toBeInViewport();
+
+  await message('Question 1.').scrollIntoViewIfNeeded();
+  await staff.api.threads.send(thread.id, { body: 'Second answer' });
+  await expect(button(page, 'New message')).toBeVisible();
+  await expect(message('Question 1.')).toBeInViewport();
+  await button(page, 'New message').click();
+  await expect(message('Second answer')).toBeInViewport();
 });
 
 test('an administrator answers as the winery, and hides a message', async ({ page, guide }) => {

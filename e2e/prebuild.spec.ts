@@ -50,7 +50,8 @@ test('the Android project asks only for what the app uses, refuses cleartext, an
     'android:name="com.google.android.geo.API_KEY" android:value="android-maps-key"',
   );
   expect(manifest).toContain('android:scheme="wineryguide"');
-  expect(manifest).toContain('android:host="guide.example.com" android:pathPrefix="/trails"');
+  for (const path of ['/wineries', '/trails', '/day'])
+    expect(manifest).toContain(`android:host="guide.example.com" android:pathPrefix="${path}"`);
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
 });
 
@@ -63,6 +64,7 @@ test('the iOS project gives a plain reason for each permission, refuses cleartex
     Calendars: 'Winery events that you choose are added to your calendar.',
     CalendarsWriteOnlyAccess: 'Winery events that you choose are added to your calendar.',
     LocationWhenInUse: 'Your location is used to list the tasting rooms nearest to you.',
+    Motion: 'The guide does not read your motion or fitness activity, and works without it.',
     PhotoLibrary: 'Photos that you choose are sent in a message or shown on your winery’s page.',
   });
   expect(plist).toContain(

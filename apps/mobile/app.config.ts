@@ -43,7 +43,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/wineries', '/trails'].map((pathPrefix) => ({
+            data: ['/wineries', '/trails', '/day'].map((pathPrefix) => ({
               scheme: 'https',
               host: server,
               pathPrefix,
@@ -69,7 +69,9 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your location is used to list the tasting rooms nearest to you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Apple's motion API, and the App Store refuses an upload that gives no reason for it.
+        motionUsagePermission:
+          'The guide does not read your motion or fitness activity, and works without it.',
       },
     ],
     [

@@ -108,7 +108,8 @@ it('stores no working link, refuses expired ones, and clears them away', async (
 
   const { db } = guide.services;
   const expiresAt = new Date(Date.now() - 1000).toISOString();
-  for (const table of ['invites', 'passwordResets']) await db.updateTable(table).set({ expiresAt }).execute();
+  await db.updateTable('invites').set({ expiresAt }).where('email', '=', email).execute();
+  await db.updateTable('passwordResets').set({ expiresAt }).execute();
   await expect(api.people.acceptInvite(invitation.token)).rejects.toMatchObject({ status: 422 });
   await expect(api.auth.reset({ token: reset.token, password: 'another password' })).rejects.toMatchObject({
     status: 422,

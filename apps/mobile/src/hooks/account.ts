@@ -1,5 +1,11 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import type { Credentials, Registration, UserProfile } from '@winery-guide/schemas';
+import { skipToken, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import type {
+  Credentials,
+  PasswordReset,
+  Registration,
+  ResetRequestResult,
+  UserProfile,
+} from '@winery-guide/schemas';
 import { api } from '@/stores/api';
 import { notify } from '@/lib/notices';
 import { PERSONAL } from '@/lib/query-client';
@@ -29,6 +35,25 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       notify('Your account has been deleted.');
     },
   });
+}
+
+export async function rename(displayName: string | null = null): Promise<void> {
+  const user = await api().account.update({ displayName });
+  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
+}
+
+export const requestReset = (email: string): Promise<ResetRequestResult> => api().auth.requestReset(email);
+
+export const resetPassword = (reset: PasswordReset): Promise<void> => api().auth.reset(reset);
+
+/** False until the server says otherwise. */
+export function useResetLinkSpent(token: string | undefined): boolean {
+  const { data } = useQuery({
+    queryKey: ['reset-link', token],
+    queryFn: token ? () => api().auth.inspectReset(token) : skipToken,
+    staleTime: 0,
+  });
+  return data?.usable === false;
 }
 
 async function loadProfile(): Promise<UserProfile> {

@@ -1,16 +1,13 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { hasStatus } from '@winery-guide/client';
-import { MINUTE_MS } from '@winery-guide/rules';
-import type { Conversation, Message, Thread } from '@winery-guide/schemas';
+import { MINUTE_MS, THREAD_MARKS } from '@winery-guide/rules';
+import { LIMITS, type Conversation, type Message, type Page, type Thread } from '@winery-guide/schemas';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import { api } from '@/stores/api';
-import { hapticTick } from '@/lib/device/haptics';
-import { notify } from '@/lib/notices';
+import { useEffect, useMemo } from 'react';
 import { PERSONAL, queryClient } from '@/lib/query-client';
 import { storedQuery } from '@/lib/stored-query';
-import { draftOf, editDraft, settleDraft, type Draft } from '@/stores/drafts';
+import { api } from '@/stores/api';
 import { useUser } from '@/stores/session';
+import { useWithOlder, type WithOlder } from './older';
 
 const OPEN_THREAD_POLL_MS = 5000;
 const LISTS_KEY = [PERSONAL, 'threads'];
@@ -18,8 +15,12 @@ const conversationKey = (id: string): string[] => [PERSONAL, 'conversation', id]
 
 const reload = (queryKey: string[]): Promise<void> => queryClient.invalidateQueries({ queryKey });
 
+/** Release 0.1.0 stored the bare list. */
+type StoredThreads = Page<Thread> | Thread[];
+const asPage = (stored: StoredThreads): Page<Thread> => (Array.isArray(stored) ? { items: stored } : stored);
+
 export function isUnread(thread: Thread): boolean {
-  return thread.side === 'visitor' ? thread.unreadForUser : thread.unreadForStaff;
+  return thread[THREAD_MARKS[thread.side].unread];
 }
 
 /** Who is at the other end. */
@@ -27,21 +28,31 @@ export function correspondent(thread: Thread): string {
   return thread.side === 'visitor' ? thread.wineryName : thread.userName;
 }
 
-/** The user's own threads with their wineries' inboxes, or one winery's inbox. */
-export function useThreads(wineryId?: string): UseQueryResult<Thread[]> {
+/** The latest of the user's own threads and their wineries' inboxes, or of one winery's inbox. */
+export function useLatestThreads(wineryId?: string): UseQueryResult<Page<Thread>> {
   return useQuery({
-    ...storedQuery(
-      [...LISTS_KEY, wineryId ?? 'all'],
-      async () => (await api().threads.list({ wineryId })).items,
-    ),
+    ...storedQuery<StoredThreads>([...LISTS_KEY, wineryId ?? 'all'], () => api().threads.list({ wineryId })),
+    select: asPage,
     enabled: useUser() !== null,
     staleTime: 0,
     refetchInterval: MINUTE_MS / 2,
   });
 }
 
-export function useUnreadCount(): number {
-  return useThreads().data?.filter(isUnread).length ?? 0;
+export function useThreadList(latest: Page<Thread>, wineryId?: string): WithOlder<Thread> {
+  return useWithOlder(latest, (cursor) => api().threads.list({ wineryId, cursor }));
+}
+
+export const useThreads = (wineryId: string): { data?: Thread[] } => ({
+  data: useLatestThreads(wineryId).data?.items,
+});
+
+export function useUnreadCount(wineryId?: string): number {
+  return useLatestThreads(wineryId).data?.items.filter(isUnread).length ?? 0;
+}
+
+function loadMessages(id: string, cursor?: string): Promise<Conversation> {
+  return api().threads.messages(id, { limit: LIMITS.pageSize, cursor });
 }
 
 /** Loading a thread marks it read, so it is loaded only while it is in view. */
@@ -49,7 +60,7 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
   const inView = useIsFocused();
   const signedIn = useUser() !== null;
   const query = useQuery({
-    ...storedQuery(conversationKey(id), () => api().threads.messages(id)),
+    ...storedQuery(conversationKey(id), () => loadMessages(id)),
     enabled: inView && signedIn,
     staleTime: 0,
     refetchInterval: OPEN_THREAD_POLL_MS,
@@ -59,51 +70,45 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
   return query;
 }
 
+const reversed = <List extends { items: Message[] }>(list: List): List => ({
+  ...list,
+  items: [...list.items].reverse(),
+});
+
+/** A conversation's messages, oldest first, as far back as the reader has asked. */
+export function useTranscript(conversation: Conversation): WithOlder<Message> {
+  const latest = useMemo(() => reversed(conversation), [conversation]);
+  return reversed(
+    useWithOlder(latest, (cursor) => loadMessages(conversation.thread.id, cursor).then(reversed)),
+  );
+}
+
+/** Shows what a write is known to have changed, then asks for the rest. */
+export function reloadConversation(
+  id: string,
+  known: (shown: Conversation) => Partial<Conversation> = () => ({}),
+): Promise<void> {
+  queryClient.setQueryData<Conversation>(
+    conversationKey(id),
+    (shown) => shown && { ...shown, ...known(shown) },
+  );
+  return reload(conversationKey(id));
+}
+
+export function useBlocking(id: string): UseMutationResult<Thread, Error, boolean> {
+  return useMutation({
+    mutationFn: (blocking) => api().threads.setBlocking(id, blocking),
+    onSuccess: (thread) => void reloadConversation(id, () => ({ thread })),
+  });
+}
+
 export function useStartThread(): UseMutationResult<Thread, Error, string> {
   return useMutation({ mutationFn: (wineryId) => api().threads.start(wineryId) });
-}
-
-async function post(threadId: string, { clientId, body, photo }: Draft): Promise<Message> {
-  const rememberUpload = (id: string | undefined): void => {
-    if (photo && draftOf(threadId)?.photo?.uri === photo.uri)
-      editDraft(threadId, { photo: { ...photo, id } });
-  };
-  const photoId = photo && (photo.id ?? (await api().photos.upload(photo.base64)).id);
-  rememberUpload(photoId);
-  try {
-    const posted = await api().threads.send(threadId, { body, photoId, clientId });
-    if (posted.body !== body.trim() || posted.photoId !== (photoId ?? null)) {
-      notify('Your first try did arrive. What you changed since is still here to send.');
-    }
-    return posted;
-  } catch (error) {
-    // The server drops an upload that stays unused for a day.
-    if (hasStatus(error, 422) && error.fields.photoId) rememberUpload(undefined);
-    throw error;
-  }
-}
-
-export function useSendDraft(threadId: string): UseMutationResult<Message, Error, Draft> {
-  const queryKey = conversationKey(threadId);
-  return useMutation({
-    mutationFn: (draft) => post(threadId, draft),
-    meta: { explainsNoAnswer: true },
-    onSuccess(posted, sent) {
-      settleDraft(threadId, sent, posted);
-      hapticTick();
-      queryClient.setQueryData<Conversation>(queryKey, (shown) =>
-        !shown || shown.items.some(({ id }) => id === posted.id)
-          ? undefined
-          : { ...shown, items: [...shown.items, posted] },
-      );
-      void reload(queryKey);
-    },
-  });
 }
 
 export function useHideMessage({ id, threadId }: Message): UseMutationResult<void, Error, boolean> {
   return useMutation({
     mutationFn: (hidden) => api().threads.setMessageHidden(threadId, id, hidden),
-    onSuccess: () => reload(conversationKey(threadId)),
+    onSuccess: () => reloadConversation(threadId),
   });
 }

@@ -1,6 +1,6 @@
 import { hasStatus, httpClient, isUnreachable, type ApiClient, type Connection } from '@winery-guide/client';
 import { useConnectivity } from './connectivity';
-import { endSession, useSession } from './session';
+import { loseSession, useSession } from './session';
 import { serverUrl } from '@/lib/device/server-url';
 import { notify } from '@/lib/notices';
 
@@ -10,7 +10,7 @@ const connection: Omit<Connection, 'serverUrl'> = {
     useConnectivity.setState({ reachable: !isUnreachable(error) });
     // A late refusal of an earlier token must not end a newer session.
     if (hasStatus(error, 401) && token !== null && token === useSession.getState().token) {
-      void endSession();
+      void loseSession();
       notify('You have been signed out.');
     }
   },

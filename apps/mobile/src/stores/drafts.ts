@@ -11,14 +11,29 @@ export interface Draft {
   photo?: PickedPhoto & { id?: string };
 }
 
+interface Drafts {
+  /** Who wrote them. */
+  userId?: string;
+  byThread: Record<string, Draft>;
+  /** When the limit of messages an hour lets them send again. */
+  sendAgainAt?: number;
+}
+
 // A photo is too large to store at every keystroke, so only the words survive a restart.
-export const useDrafts = persistedStore<{ byThread: Record<string, Draft> }>(
-  'drafts',
-  { byThread: {} },
-  ({ byThread }) => ({
-    byThread: Object.fromEntries(Object.entries(byThread).map(([id, { photo, ...words }]) => [id, words])),
-  }),
-);
+export const useDrafts = persistedStore<Drafts>('drafts', { byThread: {} }, ({ byThread, ...rest }) => ({
+  ...rest,
+  byThread: Object.fromEntries(Object.entries(byThread).map(([id, { photo, ...words }]) => [id, words])),
+}));
+
+export function discardDrafts(): void {
+  useDrafts.setState(useDrafts.getInitialState(), true);
+}
+
+/** Makes the drafts this person's, after discarding any that someone else left. */
+export function claimDrafts(userId: string): void {
+  if ((useDrafts.getState().userId ?? userId) !== userId) discardDrafts();
+  useDrafts.setState({ userId });
+}
 
 export function draftOf(threadId: string): Draft | undefined {
   return useDrafts.getState().byThread[threadId];

@@ -2,7 +2,7 @@ import type { Session, UserProfile } from '@winery-guide/schemas';
 import { tokenVault } from '@/lib/device/token-vault';
 import { PERSONAL } from '@/lib/query-client';
 import { forget } from '@/lib/stored-query';
-import { useDrafts } from './drafts';
+import { claimDrafts, discardDrafts, useDrafts } from './drafts';
 import { useFavouriteStore } from './favourites';
 import { persistedStore } from './persisted';
 
@@ -19,7 +19,6 @@ export const useSession = persistedStore<SessionState>(
 
 function forgetPerson(): Promise<void> {
   useFavouriteStore.setState(useFavouriteStore.getInitialState(), true);
-  useDrafts.setState(useDrafts.getInitialState(), true);
   return forget([PERSONAL]);
 }
 
@@ -28,20 +27,29 @@ export async function resumeSession(): Promise<void> {
     tokenVault.read().catch(() => null),
     ...[useSession, useFavouriteStore, useDrafts].map((store) => store.persist.rehydrate()),
   ]);
+  const { user } = useSession.getState();
   // The iOS keychain outlives an uninstall, so a token alone is no session.
-  if (!useSession.getState().user) return;
+  if (!user) return;
+  claimDrafts(user.id);
   if (token) useSession.setState({ token });
-  else await endSession();
+  else await loseSession();
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
   await Promise.all([tokenVault.write(token), forgetPerson()]);
+  claimDrafts(user.id);
   useSession.setState({ token, user });
 }
 
-export async function endSession(): Promise<void> {
+/** For a sign-out that the person did not choose. Their drafts wait for them to sign in again. */
+export async function loseSession(): Promise<void> {
   useSession.setState({ token: null, user: null });
   await Promise.all([tokenVault.clear(), forgetPerson()]);
+}
+
+export function endSession(): Promise<void> {
+  discardDrafts();
+  return loseSession();
 }
 
 export function useUser(): UserProfile | null {

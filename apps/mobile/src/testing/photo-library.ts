@@ -1,3 +1,4 @@
+import UPNG from '@pdf-lib/upng';
 import { TINY_JPEG } from '@winery-guide/client/testing';
 import type { ImageResult, SaveOptions } from 'expo-image-manipulator';
 import type { ImagePickerResult } from 'expo-image-picker';
@@ -9,13 +10,18 @@ interface Size {
   height: number;
 }
 
+interface Picture extends Size {
+  /** Only a PNG has its pixels. */
+  rgba?: number[];
+}
+
 const initial = () => ({
   /** What the user picks: a picture of this size, a file that is none, or nothing. */
-  choice: { width: 4032, height: 3024 } as Size | 'broken' | 'cancel',
+  choice: { width: 4032, height: 3024 } as Picture | 'broken' | 'cancel',
   /** The JPEG that a quality gives. */
   encode: (() => TINY_JPEG) as (quality: number) => string,
-  saved: [] as (Size & SaveOptions)[],
-  cacheFiles: new Set<string>(),
+  saved: [] as (Picture & SaveOptions)[],
+  cacheFiles: new Map<string, ArrayBuffer | undefined>(),
 });
 
 /** The phone's photos, and what the app made of them. */
@@ -25,22 +31,31 @@ export function resetPhotoLibrary() {
   Object.assign(photoLibrary, initial());
 }
 
-function newCacheFile() {
-  const uri = `${CACHE}${Math.random()}.jpg`;
-  photoLibrary.cacheFiles.add(uri);
+function newCacheFile(bytes?: ArrayBuffer) {
+  const uri = `${CACHE}${Math.random()}`;
+  photoLibrary.cacheFiles.set(uri, bytes);
   return uri;
 }
 
 export const pickerModule = {
   async launchImageLibraryAsync(): Promise<ImagePickerResult> {
     if (photoLibrary.choice === 'cancel') return { canceled: true, assets: null };
+    const mimeType = (photoLibrary.choice as Picture).rgba ? 'image/png' : 'image/jpeg';
     // The picker's types allow a size of 0, where the system gives none.
-    return { canceled: false, assets: [{ uri: newCacheFile(), width: 0, height: 0 }] };
+    return { canceled: false, assets: [{ uri: newCacheFile(), mimeType, width: 0, height: 0 }] };
   },
 };
 
-function manipulate() {
-  let size = photoLibrary.choice;
+function pictureAt(uri: string) {
+  const bytes = photoLibrary.cacheFiles.get(uri);
+  if (!bytes) return photoLibrary.choice;
+  const png = UPNG.decode(bytes);
+  return { width: png.width, height: png.height, rgba: [...new Uint8Array(UPNG.toRGBA8(png)[0]!)] };
+}
+
+/** As on a phone, a context has no `extent`. */
+function manipulate(uri: string) {
+  let size = pictureAt(uri);
   const context = {
     resize(wanted: Partial<Size>) {
       const { width, height } = size as Size;
@@ -54,6 +69,11 @@ function manipulate() {
       return {
         ...rendered,
         async saveAsync(options: SaveOptions): Promise<ImageResult> {
+          const { width, height, rgba = [] } = rendered;
+          if (options.format === 'png') {
+            const png = UPNG.encode([new Uint8Array(rgba).buffer], width, height, 0);
+            return { width, height, uri: newCacheFile(png) };
+          }
           photoLibrary.saved.push({ ...rendered, ...options });
           const base64 = options.base64 ? photoLibrary.encode(options.compress ?? 1) : undefined;
           return { ...rendered, uri: newCacheFile(), base64 };
@@ -64,11 +84,20 @@ function manipulate() {
   return context;
 }
 
-export const manipulatorModule = { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+export const manipulatorModule = {
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  ImageManipulator: { manipulate },
+};
 
 export const fileSystemModule = {
   Paths: { cache: { uri: CACHE } },
   File: function (uri: string) {
-    return { exists: photoLibrary.cacheFiles.has(uri), delete: () => photoLibrary.cacheFiles.delete(uri) };
+    const files = photoLibrary.cacheFiles;
+    return {
+      exists: files.has(uri),
+      arrayBuffer: async () => files.get(uri),
+      write: (bytes: Uint8Array<ArrayBuffer>) => files.set(uri, bytes.buffer),
+      delete: () => files.delete(uri),
+    };
   },
 };

@@ -63,13 +63,13 @@ test('offline, favourites are listed and signing out works, but deleting waits',
   expect(await visitor.tracesLeft()).toEqual([]);
 });
 
-test('a 401 signs the user out and leaves nothing of the person', async () => {
+test('a 401 signs the user out and leaves nothing of the person but their draft', async () => {
   const visitor = await settledVisitor();
   await visitor.api.auth.logout();
   await launch('/');
   expect(screen.getByText('You have been signed out.')).toBeOnTheScreen();
   expect(screen.queryByText('Messages')).toBeNull();
-  expect(await visitor.tracesLeft()).toEqual([]);
+  expect(await visitor.tracesLeft()).toEqual(['Unsent words']);
 });
 
 test('a changed role shows on opening Account', async () => {
@@ -91,6 +91,18 @@ test('the last administrator is told why the account stays', async () => {
   await press('Delete');
   expect(screen.getByText(/Name another administrator/)).toBeOnTheScreen();
   expect(screen.getByText('admin@example.com')).toBeOnTheScreen();
+});
+
+test('a name can be changed, and taken away', async () => {
+  const visitor = await registerVisitor(connect, { displayName: 'Robn' });
+  await launch('/account', { as: visitor });
+  for (const name of ['Robin', '']) {
+    await press('Change your name');
+    type('Name (optional)', name);
+    await press('Save');
+    expect(screen.queryAllByText('Robin')).toHaveLength(name ? 1 : 0);
+    expect((await visitor.api.account.get()).displayName).toBe(name || null);
+  }
 });
 
 test('the theme is remembered', async () => {

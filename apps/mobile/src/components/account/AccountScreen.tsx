@@ -1,34 +1,22 @@
-import type { UserProfile } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AboutGuide } from '@/components/guide/AboutGuide';
 import { Action } from '@/components/ui/Action';
-import { Card, layout } from '@/components/ui/Layout';
+import { Card } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { Muted, Name } from '@/components/ui/Words';
 import { useFreshUser } from '@/hooks/account';
 import { space } from '@/lib/theme';
 import { FavouriteList } from './FavouriteList';
+import { Identity } from './Identity';
 import { Leaving } from './Leaving';
 import { ThemeChoice } from './ThemeChoice';
 
-const ROLE_NAMES = { visitor: undefined, staff: 'Winery staff', admin: 'Administrator' };
-
-function Identity({ user }: { user: UserProfile }): ReactElement {
-  const { displayName, email, role } = user;
-  return (
-    <Card style={[styles.inset, layout.tight]}>
-      <Name>{displayName || email}</Name>
-      {displayName ? <Muted>{email}</Muted> : null}
-      {ROLE_NAMES[role] && <Muted>{ROLE_NAMES[role]}</Muted>}
-    </Card>
-  );
-}
-
 function Welcome(): ReactElement {
   return (
-    <Card style={styles.inset}>
+    <Card>
       <Name>Make the guide your own</Name>
       <Muted variant="bodyLarge">With an account you can keep favourites and write to wineries.</Muted>
       <Action label="Sign in" emphasis="filled" onPress={() => router.push('/sign-in')} />
@@ -42,7 +30,7 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen title="Account">
       <ScrollView contentContainerStyle={styles.page}>
-        {user ? <Identity user={user} /> : <Welcome />}
+        <View style={styles.inset}>{user ? <Identity user={user} /> : <Welcome />}</View>
         {user && user.role !== 'visitor' && (
           <View>
             <MenuRow icon="store-edit-outline" label="Staff console" to="/manage" />
@@ -53,8 +41,16 @@ export function AccountScreen(): ReactElement {
         )}
         {user && <FavouriteList />}
         <ThemeChoice />
-        <MenuRow icon="shield-lock-outline" label="Privacy and data credits" to="/privacy" />
-        {user && <Leaving />}
+        <View>
+          <MenuRow icon="shield-lock-outline" label="Privacy and data credits" to="/privacy" />
+          <MenuRow icon="file-document-outline" label="Terms of use" to="/terms" />
+        </View>
+        {user && (
+          <View style={styles.inset}>
+            <Leaving />
+          </View>
+        )}
+        <AboutGuide />
       </ScrollView>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Blank } from '@/components/ui/Blank';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/lib/navigation';
 import { Muted } from '@/components/ui/Words';
-import { api } from '@/stores/api';
+import { requestReset } from '@/hooks/account';
 import { emailField } from '@/components/form/fields/text-fields';
 
 const MAILED = {
@@ -35,7 +35,7 @@ export function ForgotPasswordScreen(): ReactElement {
           schema={emailOnlySchema}
           guarded={false}
           submitLabel="Send me a link"
-          save={({ email }) => api().auth.requestReset(email)}
+          save={({ email }) => requestReset(email)}
           onSaved={setResult}
           header={
             <Muted variant="bodyLarge">

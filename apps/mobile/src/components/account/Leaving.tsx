@@ -36,4 +36,4 @@ export function Leaving(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingHorizontal: space.lg, gap: space.sm } });
+const styles = StyleSheet.create({ actions: { gap: space.sm } });

@@ -49,14 +49,38 @@ test('with no mail server, an administrator’s link sets a new password once', 
   expect(screen.getByText('Ask an administrator')).toBeOnTheScreen();
 
   const { token } = await (await signInAdmin()).api.people.issueReset(email);
-  const reset = async (password) => {
-    await launch(`/reset-password?token=${token}`);
-    fill({ 'New password': password });
-    await press('Change password');
-  };
-  await reset('the second password');
-  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-  await reset('the third password');
+  await launch(`/reset-password?token=${token}`);
+  fill({ 'New password': 'the second password' });
+  await press('Change password');
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  await launch(`/reset-password?token=${token}`);
+  expect(screen.queryByLabelText('New password')).toBeNull();
   expect(screen.getByText(/This link has expired or was already used/)).toBeOnTheScreen();
   await expect(connect(null).auth.login({ email, password: 'the second password' })).resolves.toBeDefined();
+});
+
+test('registering shows the terms, and reading them loses no typing', async () => {
+  await launch('/register');
+  fill({ 'E-mail': 'robin@example.com' });
+  expect(screen.getByText(/you accept the terms of use/)).toBeOnTheScreen();
+  await press('Read the terms of use');
+  expect(screen.getByText('Reporting and blocking')).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('robin@example.com');
+});
+
+test('someone whom an administrator suspends is told why they cannot sign in', async () => {
+  const { email, password } = await registerVisitor(connect);
+  await launch('/admin/suspensions', { as: await signInAdmin() });
+  fill({ 'Their e-mail': email });
+  await press('Suspend account');
+  await press('Suspend');
+  expect(screen.getByRole('button', { name: `Reinstate ${email}` })).toBeOnTheScreen();
+
+  await launch('/account');
+  await press('Sign out');
+  await press('Sign in');
+  fill({ 'E-mail': email, Password: password });
+  await press('Sign in');
+  expect(screen.getByText(/has suspended your account/)).toBeOnTheScreen();
 });

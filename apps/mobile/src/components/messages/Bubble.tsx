@@ -1,7 +1,8 @@
 import type { Message } from '@winery-guide/schemas';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { ReportSheet } from '@/components/report/ReportSheet';
 import { Action } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { formatMoment } from '@/components/ui/OfflineBanner';
@@ -30,6 +31,16 @@ function HideButton({ message }: { message: Message }): ReactElement {
   );
 }
 
+function ReportButton({ messageId }: { messageId: string }): ReactElement {
+  const [reporting, setReporting] = useState(false);
+  return (
+    <>
+      <Action label="Report" spokenAs="Report message" onPress={() => setReporting(true)} />
+      {reporting && <ReportSheet about={{ messageId }} onClose={() => setReporting(false)} />}
+    </>
+  );
+}
+
 /** A message. Those from the reader's `own` side stand on the right. */
 export function Bubble({ message, own }: { message: Message; own: boolean }): ReactElement {
   const colors = useColors();
@@ -52,6 +63,7 @@ export function Bubble({ message, own }: { message: Message; own: boolean }): Re
       </View>
       <View style={layout.wrap}>
         <Muted variant="bodySmall">{dotted(senderId === user?.id ? 'You' : senderName, moment)}</Muted>
+        {!own && !hidden && <ReportButton messageId={message.id} />}
         {user?.role === 'admin' && <HideButton message={message} />}
       </View>
     </View>

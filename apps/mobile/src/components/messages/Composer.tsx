@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { isUnreachable } from '@winery-guide/client';
-import { messageInputSchema } from '@winery-guide/schemas';
+import { formatZonedTime } from '@winery-guide/rules';
+import { LIMITS, messageInputSchema } from '@winery-guide/schemas';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +9,10 @@ import { TextBox } from '@/components/form/TextBox';
 import { Action, IconAction } from '@/components/ui/Action';
 import { layout } from '@/components/ui/Layout';
 import { Muted, Problem } from '@/components/ui/Words';
-import { useSendDraft } from '@/hooks/threads';
+import { useSendDraft } from '@/hooks/sending';
 import { pickPhoto } from '@/lib/device/photo';
 import { RADIUS, space, useColors } from '@/lib/theme';
+import { useNow, useReader } from '@/stores/clock';
 import { useOnline } from '@/stores/connectivity';
 import { editDraft, useDrafts } from '@/stores/drafts';
 
@@ -18,11 +20,24 @@ const REFUSED = 'Not sent. Your message is kept here.';
 const UNCONFIRMED = 'This may not have arrived. Sending it again will not post it twice.';
 const bodySchema = messageInputSchema.shape.body;
 
+/** Why the draft is still here. */
+function useSetback(error: Error | null): string | undefined {
+  const sendAgainAt = useDrafts((drafts) => drafts.sendAgainAt ?? 0);
+  const reader = useReader();
+  if (sendAgainAt > useNow()) {
+    const time = formatZonedTime(reader.timezone, sendAgainAt, reader);
+    return `You have sent ${LIMITS.messagesPerHour} messages within an hour. Try again at ${time}.`;
+  }
+  if (!error) return undefined;
+  return isUnreachable(error) ? UNCONFIRMED : REFUSED;
+}
+
 export function Composer({ threadId }: { threadId: string }): ReactElement {
   const colors = useColors();
   const online = useOnline();
   const draft = useDrafts(({ byThread }) => byThread[threadId]);
   const sending = useSendDraft(threadId);
+  const setback = useSetback(sending.error);
   const picking = useMutation({ mutationFn: pickPhoto });
   const { body = '', photo } = draft ?? {};
   const fault = bodySchema.safeParse(body).error?.issues[0]?.message;
@@ -55,21 +70,20 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
         placeholder="Write a message"
         value={body}
         error={fault}
-        editable={online}
         contentStyle={styles.words}
         onChangeText={(text) => editDraft(threadId, { body: text })}
       />
-      {sending.isError && draft && <Problem>{isUnreachable(sending.error) ? UNCONFIRMED : REFUSED}</Problem>}
+      {draft && <Problem>{setback}</Problem>}
       <View style={layout.inline}>
         <IconAction
           icon="image-plus"
           label="Add a photo"
           color={colors.primary}
-          disabled={!online || busy}
+          disabled={busy}
           onPress={attach}
         />
         <Muted variant="bodySmall" style={layout.fill}>
-          {online ? '' : 'You can write when you are back online.'}
+          {online ? '' : 'You can send when you are back online.'}
         </Muted>
         <Action
           label="Send"

@@ -1,8 +1,10 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { PhotoViewer } from '@/components/photo/PhotoViewer';
+import { Tap } from '@/components/ui/Tap';
 import { Fact } from '@/components/ui/Words';
-import { api } from '@/stores/api';
+import { usePrivatePhoto } from '@/hooks/photos';
 import { RADIUS, space, useColors } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';
 
@@ -16,8 +18,8 @@ interface Props {
 
 /** A photo that needs the user's sign-in. It is never cached, so nothing of it stays on the device. */
 export function PrivatePhoto({ id, label, fit = 'cover', style }: Props): ReactElement {
-  // A browser fetches again whenever the source is a new object.
-  const source = useMemo(() => api().photos.source(id), [id]);
+  const source = usePrivatePhoto(id);
+  const [enlarged, setEnlarged] = useState(false);
   // A photo that failed is tried again when the signal comes or goes.
   const attempt = `${id} ${useOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
@@ -27,16 +29,23 @@ export function PrivatePhoto({ id, label, fit = 'cover', style }: Props): ReactE
       {failedAttempt ? (
         <Fact icon="image-off-outline">Photo not loaded</Fact>
       ) : (
-        <Image
-          source={source}
-          cachePolicy="none"
-          contentFit={fit}
-          accessible
-          accessibilityLabel={label}
-          onError={() => setFailedAttempt(attempt)}
+        <Tap
+          role="button"
+          aria-label={`Enlarge: ${label}`}
           style={StyleSheet.absoluteFill}
-        />
+          onPress={() => setEnlarged(true)}
+        >
+          <Image
+            source={source}
+            cachePolicy="none"
+            contentFit={fit}
+            accessibilityLabel={label}
+            onError={() => setFailedAttempt(attempt)}
+            style={StyleSheet.absoluteFill}
+          />
+        </Tap>
       )}
+      {enlarged && <PhotoViewer photos={[{ source, label }]} onClose={() => setEnlarged(false)} />}
     </View>
   );
 }

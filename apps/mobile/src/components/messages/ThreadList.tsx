@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Thread } from '@winery-guide/schemas';
+import type { Page, Thread } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +9,9 @@ import { Row, layout } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { formatMoment } from '@/components/ui/OfflineBanner';
 import { Fact, Muted, Name, Tag } from '@/components/ui/Words';
-import { correspondent, isUnread, useThreads } from '@/hooks/threads';
+import { correspondent, isUnread, useLatestThreads, useThreadList } from '@/hooks/threads';
 import { useNow, useReader } from '@/stores/clock';
+import { OlderButton } from './OlderButton';
 
 function ThreadRow({ thread, namesInbox }: { thread: Thread; namesInbox: boolean }): ReactElement {
   const moment = formatMoment(Date.parse(thread.lastMessageAt), useNow(), useReader());
@@ -33,6 +34,19 @@ function ThreadRow({ thread, namesInbox }: { thread: Thread; namesInbox: boolean
   );
 }
 
+function Threads({ latest, wineryId }: { latest: Page<Thread>; wineryId?: string }): ReactElement {
+  const { items, older } = useThreadList(latest, wineryId);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ThreadRow thread={item} namesInbox={!wineryId && item.side === 'winery'} />}
+      ListFooterComponent={older && <OlderButton older={older} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
 /** The user's threads, or one winery's inbox. It scrolls, so it fills a screen's body. */
 export function ThreadList({ wineryId }: { wineryId?: string }): ReactElement {
   const nothing = wineryId ? (
@@ -51,21 +65,8 @@ export function ThreadList({ wineryId }: { wineryId?: string }): ReactElement {
     </Blank>
   );
   return (
-    <Loaded query={useThreads(wineryId)} noun="list">
-      {(threads) =>
-        threads.length === 0 ? (
-          nothing
-        ) : (
-          <FlashList
-            data={threads}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <ThreadRow thread={item} namesInbox={!wineryId && item.side === 'winery'} />
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
-        )
-      }
+    <Loaded query={useLatestThreads(wineryId)} noun="list">
+      {(latest) => (latest.items.length === 0 ? nothing : <Threads latest={latest} wineryId={wineryId} />)}
     </Loaded>
   );
 }

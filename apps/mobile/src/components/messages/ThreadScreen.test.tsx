@@ -36,6 +36,9 @@ function failNextSend({ arrives }) {
 
 test('an answer shows in the open thread, and otherwise marks the list and the tab unread', async () => {
   await launch('/messages', { as: visitor });
+  expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+  await visitor.api.threads.send(threadId, { body: 'Hello' });
+  await pass(30_000);
   await press(/Test Cellars/, 'link');
   await send('Are dogs welcome?');
   expect(draftBox()).toHaveDisplayValue('');
@@ -109,18 +112,31 @@ test('a retry reuses the uploaded photo, which is shown with the sign-in and nev
   await press('Send');
   expect(upload.mock.calls).toEqual([[TINY_JPEG]]);
   expect(screen.queryByLabelText('Photo to send')).toBeNull();
-  expect(screen.getByLabelText('Photo from Robin').props).toMatchObject({
+  await press('Enlarge: Photo from Robin');
+  const privately = {
     cachePolicy: 'none',
     source: [{ headers: { Authorization: `Bearer ${visitor.token}` } }],
-  });
+  };
+  expect(screen.getAllByLabelText('Photo from Robin').map(({ props }) => props)).toMatchObject([
+    privately,
+    privately,
+  ]);
 });
 
-test('the 21st message in an hour gets a 429 notice, and is kept', async () => {
+test('the 21st message in an hour is kept, under a refusal that says when to try again', async () => {
+  jest.setSystemTime(new Date('2027-06-05T14:10:30-04:00'));
   for (let count = 0; count < 20; count++) await visitor.api.threads.send(threadId, { body: 'Hello' });
   await launch(path, { as: visitor });
   await send('One more');
   expect(screen.getByText(/20 messages an hour/)).toBeOnTheScreen();
-  expect(draftBox()).toHaveDisplayValue('One more');
+  await launch(path);
+  expect(screen.getByText(/Try again at 3:11\sPM/)).toBeOnTheScreen();
+
+  jest.setSystemTime(new Date('2027-06-05T15:11:00-04:00'));
+  await launch(path);
+  expect(screen.queryByText(/Try again at/)).toBeNull();
+  await press('Send');
+  expect((await postedWords()).at(-1)).toBe('One more');
 });
 
 test('a message that is too long says so and is not sent', async () => {
@@ -130,15 +146,106 @@ test('a message that is too long says so and is not sent', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-test('offline, a thread can be read but not written to', async () => {
+test('offline, a thread can be read and a draft written, and only Send waits', async () => {
   await launch(path, { as: visitor });
   await send('Are dogs welcome?');
   type('Message', 'And cats?');
   await setNetwork(false);
   await launch(path);
   expect(screen.getByText('Are dogs welcome?')).toBeOnTheScreen();
-  expect(draftBox()).toBeDisabled();
-  for (const name of ['Send', 'Add a photo']) expect(screen.getByRole('button', { name })).toBeDisabled();
+  type('Message', 'And cats, or a parrot?');
+  await press('Add a photo');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await setNetwork(true);
+  await press('Send');
+  expect((await posted())[1]).toMatchObject({ body: 'And cats, or a parrot?', photoId: expect.any(String) });
+});
+
+test('typing goes on through a failed poll', async () => {
+  await launch(path, { as: visitor });
+  guide.switches.networkError = true;
+  await pass(5000);
+  type('Message', 'Typed meanwhile');
+  guide.switches.networkError = false;
+  await pass(5000);
+  await press('Send');
+  expect(await postedWords()).toEqual(['Typed meanwhile']);
+});
+
+test.each([
+  ['its writer', () => visitor, 'Half a thought'],
+  ['nobody else', () => staff, ''],
+])('a draft outlives a sign-out that was not chosen, for %s', async (_who, next, shown) => {
+  await launch(path, { as: visitor });
+  await send('Hello');
+  type('Message', 'Half a thought');
+  await visitor.api.auth.logout();
+  await pass(5000);
+  expect(screen.queryByText('Test Cellars')).toBeNull();
+  await launch(path);
+  await press('Sign in');
+  type('E-mail', next().email);
+  type('Password', next().password);
+  await press('Sign in');
+  expect(draftBox()).toHaveDisplayValue(shown);
+});
+
+test('a winery with no staff promises no answer, and offers its number', async () => {
+  const { id } = await publishWinery(admin.api, { phone: '607-555-0101' });
+  await launch(`/wineries/${id}`, { as: visitor });
+  await press('Message');
+  expect(screen.getByText('Nobody is here to answer')).toBeOnTheScreen();
+  expect(screen.queryByText(/The answer will come/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Call 607-555-0101' })).toBeOnTheScreen();
+  await send('Anyone there?');
+  expect(screen.getByText(/a message may go unanswered/)).toBeOnTheScreen();
+});
+
+test('a long conversation opens at its end, and keeps older messages in place as new ones come', async () => {
+  for (let count = 1; count <= 55; count++) {
+    jest.setSystemTime(Date.now() + 600_000);
+    await visitor.api.threads.send(threadId, { body: `Number ${count}` });
+  }
+  const shown = () => screen.getAllByText(/^Number/).map(({ props }) => Number(props.children.slice(7)));
+  const range = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
+  await launch(path, { as: visitor });
+  expect(shown()).toEqual(range(6, 55));
+  await staff.api.threads.send(threadId, { body: 'Number 56' });
+  await pass(5000);
+  await press('Show older');
+  await staff.api.threads.send(threadId, { body: 'Number 57' });
+  await pass(5000);
+  expect(shown()).toEqual(range(1, 57));
+  expect(screen.queryByText('Show older')).toBeNull();
+});
+
+test('a block stops the other side from writing until it is lifted', async () => {
+  await launch(path, { as: visitor });
+  await send('Hello');
+  await press('Block Test Cellars');
+  await press('Block');
+  await expect(staff.api.threads.send(threadId, { body: 'Buy!' })).rejects.toMatchObject({ status: 403 });
+  await press('Unblock');
+
+  await staff.api.threads.setBlocking(threadId, true);
+  await send('Hello again');
+  expect(screen.getByText('You have been blocked from writing in this thread.')).toBeOnTheScreen();
+  await staff.api.threads.setBlocking(threadId, false);
+  await pass(5000);
+  await press('Send');
+  expect(await postedWords()).toEqual(['Hello', 'Hello again']);
+});
+
+test('the other side’s message can be reported', async () => {
+  await visitor.api.threads.send(threadId, { body: 'Rude words' });
+  await launch(path, { as: staff });
+  await send('Please stop');
+  await press('Report message');
+  type('What is wrong with it?', 'Abuse');
+  await press('Send report');
+  expect((await admin.api.reports.list()).items).toMatchObject([
+    { reason: 'Abuse', message: { body: 'Rude words' } },
+  ]);
 });
 
 test('only an administrator can hide a message, and restore it', async () => {

@@ -1,7 +1,7 @@
-import type { Conversation } from '@winery-guide/schemas';
+import { isBlocked, isBlocking, SENDER_BLOCKED } from '@winery-guide/rules';
+import type { Conversation, Thread } from '@winery-guide/schemas';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { Blank } from '@/components/ui/Blank';
 import { layout } from '@/components/ui/Layout';
@@ -9,59 +9,48 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Muted } from '@/components/ui/Words';
 import { correspondent, useConversation } from '@/hooks/threads';
-import { Bubble } from './Bubble';
+import { useUser } from '@/stores/session';
+import { BlockButton, Unblock } from './Blocking';
 import { Composer } from './Composer';
+import { Transcript } from './Transcript';
+import { UnstaffedBlank } from './Unstaffed';
 
-function Transcript({ thread, items }: Conversation): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
-  if (items.length === 0) {
-    return (
-      <Blank
-        icon="message-outline"
-        title="Say hello"
-        message="Ask about a visit, a wine or an event. The answer will come here."
-      />
-    );
-  }
+const VISITOR_GONE = 'This visitor has deleted their account, so an answer would reach nobody.';
+
+function Reading({ conversation }: { conversation: Conversation }): ReactElement {
+  if (conversation.items.length > 0) return <Transcript conversation={conversation} />;
+  if (conversation.unstaffed) return <UnstaffedBlank wineryId={conversation.thread.wineryId} />;
   return (
-    <ScrollView
-      ref={scroller}
-      role="log"
-      aria-label="Messages"
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.padded, styles.transcript]}
-      onLayout={showNewest}
-      onContentSizeChange={showNewest}
-    >
-      {thread.side === 'winery' && (
-        <Muted style={layout.centered}>{`You answer as ${thread.wineryName}.`}</Muted>
-      )}
-      {items.map((message) => (
-        <Bubble key={message.id} message={message} own={message.side === thread.side} />
-      ))}
-    </ScrollView>
+    <Blank
+      icon="message-outline"
+      title="Say hello"
+      message="Ask about a visit, a wine or an event. The answer will come here."
+    />
   );
 }
 
-export function ThreadScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function Writing({ thread }: { thread: Thread }): ReactElement {
+  if (isBlocking(thread)) return <Unblock thread={thread} />;
+  const obstacle = thread.userId === null ? VISITOR_GONE : isBlocked(thread) && SENDER_BLOCKED;
+  if (obstacle) return <Muted style={[layout.padded, layout.centered]}>{obstacle}</Muted>;
+  return <Composer threadId={thread.id} />;
+}
+
+function OpenThread({ id }: { id: string }): ReactElement {
   const query = useConversation(id);
+  const { thread, items = [] } = query.data ?? {};
+  const mayBlock = thread && items.length > 0 && thread.userId !== null && !isBlocking(thread);
   return (
-    <Screen title={query.data ? correspondent(query.data.thread) : 'Messages'}>
+    <Screen
+      title={thread ? correspondent(thread) : 'Messages'}
+      actions={mayBlock && <BlockButton thread={thread} />}
+    >
       <SignedInOnly title="Sign in to see your messages">
         <Loaded query={query} noun="thread">
           {(conversation) => (
             <>
-              <Transcript {...conversation} />
-              {conversation.thread.userId === null ? (
-                <Muted style={[layout.padded, layout.centered]}>
-                  This visitor has deleted their account, so an answer would reach nobody.
-                </Muted>
-              ) : (
-                <Composer threadId={id} />
-              )}
+              <Reading conversation={conversation} />
+              <Writing thread={conversation.thread} />
             </>
           )}
         </Loaded>
@@ -70,4 +59,8 @@ export function ThreadScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ transcript: { flexGrow: 1, justifyContent: 'flex-end' } });
+export function ThreadScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // The screen stays open through a sign-out, and must keep nothing for whoever signs in next.
+  return <OpenThread key={`${id} ${useUser()?.id}`} id={id} />;
+}

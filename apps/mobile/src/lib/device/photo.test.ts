@@ -25,6 +25,20 @@ test('the quality is lowered until the file is 700 KB or less, and no copy stays
   expect(photoLibrary.cacheFiles.size).toBe(0);
 });
 
+test('what is transparent in a PNG is made white before it becomes a JPEG', async () => {
+  const [clear, faintRed, black] = [
+    [0, 0, 0, 0],
+    [255, 0, 0, 51],
+    [0, 0, 0, 255],
+  ];
+  photoLibrary.choice = { width: 3, height: 1, rgba: [...clear, ...faintRed, ...black] };
+  await pickPhoto();
+  expect(photoLibrary.saved).toMatchObject([
+    { format: 'jpeg', rgba: [255, 255, 255, 255, 255, 204, 204, 255, ...black] },
+  ]);
+  expect(photoLibrary.cacheFiles.size).toBe(0);
+});
+
 test('cancelling is silent, and a file that is no photo gets a notice', async () => {
   const notice = jest.spyOn(Toast, 'show');
   photoLibrary.choice = 'cancel';

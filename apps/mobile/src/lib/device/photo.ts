@@ -1,10 +1,13 @@
 import { LIMITS, photoInputSchema } from '@winery-guide/schemas';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { notify } from '../notices';
+import { onWhite } from './on-white';
 import { discardCopy } from './photo-copies';
 
 const QUALITIES = [0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
+/** What cameras write. Anything else may have transparent parts. */
+const OPAQUE = /^image\/(jpeg|heic|heif)$/;
 
 export interface PickedPhoto {
   /** A JPEG that the server will take. */
@@ -34,16 +37,17 @@ async function compressed(image: ImageRef): Promise<string> {
 
 /** Lets the user choose a photo. Gives nothing when they cancel, or after saying that it cannot be used. */
 export async function pickPhoto(): Promise<PickedPhoto | undefined> {
-  let original: string | undefined;
+  let original: ImagePickerAsset | undefined;
   try {
-    original = (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0]?.uri;
+    original = (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];
     if (!original) return undefined;
-    const base64 = await compressed(await fitted(original));
+    const image = await fitted(original.uri);
+    const base64 = await compressed(OPAQUE.test(original.mimeType ?? '') ? image : await onWhite(image));
     return { base64, uri: `data:image/jpeg;base64,${base64}` };
   } catch {
     notify('That file could not be read as a photo. Choose another.');
     return undefined;
   } finally {
-    if (original) discardCopy(original);
+    if (original) discardCopy(original.uri);
   }
 }

@@ -1,0 +1,1 @@
+export { SuspensionsScreen as default } from '@/components/console/Suspensions';

@@ -1,0 +1,5 @@
+export interface Policy {
+  title: string;
+  /** Paragraphs by heading. */
+  topics: Record<string, string[]>;
+}
