@@ -10,7 +10,7 @@ import { wineryRow } from '../database/winery-content';
 
 export const NO_SUCH_ACCOUNT = 'No account has this address';
 
-function memberOf({ id, email, name }: UserRow): Member {
+export function memberOf({ id, email, name }: UserRow): Member {
   return { id, email, displayName: name || null };
 }
 
@@ -51,11 +51,12 @@ export async function listAdmins(db: Database): Promise<Page<Member>> {
   return { items: users.map(memberOf) };
 }
 
+/** Also ends a suspension, so that every administrator can sign in. */
 export function promoteToAdmin(services: Services, email: string): Promise<Member> {
   return write(services, async ({ db }) => {
     const user = await db
       .updateTable('user')
-      .set({ role: 'admin' })
+      .set({ role: 'admin', suspendedAt: null })
       .where('email', '=', email)
       .returningAll()
       .executeTakeFirst();

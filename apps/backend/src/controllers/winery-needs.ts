@@ -39,6 +39,7 @@ async function withUnanswered(db: Database, ids: string[]): Promise<Set<string>>
     .where('wineryId', 'in', ids)
     .where('userId', 'is not', null)
     .where((row) => row.and({ 'last.side': 'visitor', 'last.hidden': 0 }))
+    .where((row) => row.and({ blockedByVisitor: 0, blockedByWinery: 0 }))
     .where((row) => {
       const answers = row
         .selectFrom('messages')

@@ -41,7 +41,7 @@ export interface Recipient {
   wineryId: string;
 }
 
-/** A row for each winery of each member of staff who has not turned this kind off. */
+/** A row for each winery of each member of staff who is not suspended, and has not turned this kind off. */
 export function staffWanting(
   db: Database,
   kind: ReminderKind,
@@ -50,6 +50,7 @@ export function staffWanting(
     .selectFrom('staff')
     .innerJoin('user', 'user.id', 'staff.userId')
     .select(['staff.userId', 'email', 'staff.wineryId'])
+    .where('suspendedAt', 'is', null)
     .where(
       'staff.userId',
       'not in',

@@ -52,6 +52,12 @@ export function AdminHome(): ReactElement {
           to="/admin/administrators"
         />
         <MenuRow
+          icon="account-cancel-outline"
+          label="Suspended accounts"
+          detail="Suspend and reinstate them"
+          to="/admin/suspensions"
+        />
+        <MenuRow
           icon="lock-reset"
           label="Password reset"
           detail="Issue a link for someone who is locked out"

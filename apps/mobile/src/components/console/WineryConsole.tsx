@@ -3,7 +3,7 @@ import { SECTIONS, type WineryDetail } from '@winery-guide/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { isUnread, useThreads } from '@/hooks/threads';
+import { useUnreadCount } from '@/hooks/threads';
 import { changeStatus, deleteWinery } from '@/hooks/managed-wineries';
 import { sectionGuides } from '@/components/form/fields/sections';
 import { space } from '@/lib/theme';
@@ -21,7 +21,7 @@ const tally = (count: number, noun: string): string =>
 
 function Menu({ winery }: { winery: WineryDetail }): ReactElement {
   const { id, approximate, address, town, photoIds } = winery;
-  const unread = useThreads(id).data?.filter(isUnread).length;
+  const unread = useUnreadCount(id);
   const home = `/manage/${id}`;
   return (
     <View>

@@ -13,6 +13,7 @@ import { space, useColors } from '@/lib/theme';
 import { dotted } from '@/lib/wording';
 import { useNow, useReader } from '@/stores/clock';
 import { HiddenNote, HideAction } from '../Hiding';
+import { SuspendAction } from '../Suspensions';
 import { WriteAction } from '../WriteAction';
 
 function Quoted({ message }: { message: NonNullable<Report['message']> }): ReactElement {
@@ -58,6 +59,9 @@ export function ReportCard({
               hidden={message.hidden}
               setHidden={(hidden) => setReportedHidden(message, hidden)}
             />
+            {message.senderId && message.senderEmail && (
+              <SuspendAction id={message.senderId} email={message.senderEmail} />
+            )}
             <Action label="Open thread" onPress={() => router.push(`/threads/${message.threadId}`)} />
           </>
         ) : (
