@@ -70,6 +70,8 @@ function updateOf(listing: Listing, stored: StoredWinery, update: boolean): Upda
   report.outcome = changes.isChanged ? (update ? 'updated' : 'differs') : 'unchanged';
   report.approximate = changes.profile.merged.approximate;
   if (!update) report.remarks = report.remarks.filter(({ topic }) => topic === 'changed');
+  else if (changes.staysDraft && changes.profile.changed.has('status'))
+    listing.remark('draft', 'no tastings, so it becomes a draft');
   if (entry.doubled) listing.remark('cell', 'is in the guide twice; delete one in the admin console');
   const isNews = !entry.row.reference && !isDeepStrictEqual(changes.baselines, stored.baselines);
   if (!update || !(changes.isChanged || isNews)) return undefined;

@@ -141,6 +141,14 @@ it('applies what was edited in the sheet, but not over what staff edited since',
   expect((await storedIn(guide)).at(-1)).toMatchObject({ approximate: true, lng: expect.closeTo(-77.05, 1) });
 });
 
+it('keeps the hours when a column of someone’s own is added to the sheet', async () => {
+  const guide = await filledGuide();
+  const before = await storedIn(guide);
+  const rows = (await rowsOf(guide)).map((row) => ({ ...row, 'Call status': 'done' }));
+  await importInto(guide, Papa.unparse(rows), { update: true });
+  expect(await storedIn(guide)).toEqual(before);
+});
+
 it('takes a copied row for a new winery or a new room', async () => {
   const guide = await guideForTest();
   const { id } = await publishWinery(guide.admin, { name: 'Heron Rise', rooms: [BARN] });

@@ -84,5 +84,5 @@ export function readRowHours(hours: WrittenHours, country: string | undefined): 
   const read = text ? readText(hours, country) : { schedule: otherwise };
   const result: RowHours =
     typeof read === 'string' ? { schedule: otherwise, note: text, unread: read } : read;
-  return { ...result, note: [result.note, advice].filter(Boolean).join('\n') };
+  return { ...result, note: [result.note, text && advice].filter(Boolean).join('\n') };
 }

@@ -46,7 +46,9 @@ export function mergeRooms(
       const unedited = (): Marks[] => (baselines[FIRST_RELEASE] ? misreadRooms(row) : []);
       const merge = new Merge(stored, { last, given, unedited }, remark);
       if (row.cells.room) merge.offer('room', room);
-      for (const part of CELL_PARTS) if (row.parts.has(part)) merge.offer(part, room);
+      // A column that someone added to an export must not cost staff their hours.
+      const heldBack = exported && row.hours.doubt ? 'hours' : undefined;
+      for (const part of CELL_PARTS) if (row.parts.has(part) && part !== heldBack) merge.offer(part, room);
       changes.merges.push(merge);
       changes.baseline[stored.id] = merge.marks;
     } else if (
