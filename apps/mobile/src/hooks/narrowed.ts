@@ -17,8 +17,11 @@ export interface Narrowed {
   groups: ByOpening<WinerySummary>;
 }
 
-/** Wineries as the visitor's choices leave them. */
-export function useNarrowed(wineries: readonly WinerySummary[]): Narrowed {
+/**
+ * Wineries as the visitor's choices leave them. Grouping reads every winery's hours, so with no time chosen the
+ * groups are empty unless they are to be `counted`.
+ */
+export function useNarrowed(wineries: readonly WinerySummary[], counted = false): Narrowed {
   const { when, state, tags } = useChoices();
   const now = useNow();
   const tagged = useMemo(
@@ -26,8 +29,9 @@ export function useNarrowed(wineries: readonly WinerySummary[]): Narrowed {
     [wineries, tags],
   );
   const groups = useMemo(
-    () => groupByOpening(tagged, (winery) => chosenInstant(winery, when) ?? now),
-    [tagged, when, now],
+    () =>
+      groupByOpening(counted || when !== 'any' ? tagged : [], (winery) => chosenInstant(winery, when) ?? now),
+    [tagged, counted, when, now],
   );
   return { groups, shown: when === 'any' ? tagged : groups[state] };
 }

@@ -7,15 +7,20 @@ import type { Survey } from '@/lib/knowledge';
 import { statusOf, type Loadable } from '@/lib/loadable';
 import { api } from '@/stores/api';
 import { useKnowledge } from '@/stores/known-wineries';
-import { loadList, useHeardAt, useKnownWineries } from './wineries';
+import { askAfter, loadList, useHeardAt, useKnownWineries } from './wineries';
 
 /** A list serves a visitor this far from its middle, whether they have moved or their position was rounded. */
 const SLACK_KM = 2;
 
-function loadNearby(around: Point, signal: AbortSignal): Promise<null> {
+async function loadNearby(around: Point, signal: AbortSignal): Promise<null> {
   const km = LIMITS.nearbyKm + SLACK_KM;
+  const before = useKnowledge.getState().wineries;
   // A little more is asked for, so that no rounding at the rim makes a winery seem gone.
-  return loadList({ ...around, withinKm: km + 0.1 }, { covers: { around, km } }, signal);
+  await loadList({ ...around, withinKm: km + 0.1 }, { covers: { around, km } }, signal);
+  // One that the list lacks may only have had its pin moved out of range.
+  const { sightings } = useKnowledge.getState();
+  askAfter(before.map(({ id }) => id).filter((id) => sightings.get(id)?.winery === null));
+  return null;
 }
 
 const serves = ({ area }: Survey, origin: Point): boolean =>

@@ -23,7 +23,7 @@ export async function loadList(
   query: WineryQuery,
   whole: Omit<Answer, 'wineries'>,
   signal?: AbortSignal,
-): Promise<null> {
+): Promise<void> {
   const stamp = nextStamp();
   let cursor: string | undefined;
   do {
@@ -31,7 +31,6 @@ export async function loadList(
     cursor = page.nextCursor;
     learn(stamp, { wineries: summariesOf(page.items), ...(!cursor && whole) });
   } while (cursor && !signal?.aborted);
-  return null;
 }
 
 export async function loadWineries(ids: readonly string[]): Promise<null> {
@@ -42,13 +41,16 @@ export async function loadWineries(ids: readonly string[]): Promise<null> {
   return null;
 }
 
-/** A winery that has left a trail or the favourites may have left the guide too, which the server can tell. */
+/** Settles in the background whether these are in the guide. If that fails, the next list of their area does. */
+export function askAfter(ids: readonly string[]): void {
+  loadWineries(ids).catch(() => undefined);
+}
+
+/** A winery that has left a trail or the favourites may have left the guide too. */
 export function askAfterDropped(before: readonly string[], now: readonly string[]): void {
   const { sightings } = useKnowledge.getState();
   const still = new Set(now);
-  const dropped = [...new Set(before)].filter((id) => !still.has(id) && sightings.get(id)?.winery);
-  // The next list of its area settles it otherwise.
-  loadWineries(dropped).catch(() => undefined);
+  askAfter([...new Set(before)].filter((id) => !still.has(id) && sightings.get(id)?.winery));
 }
 
 /** Every winery on the device, without asking the server. */

@@ -87,6 +87,16 @@ test.each([
   expect(listedNames()).toEqual(['Alder', 'Birch']);
 });
 
+test('a winery whose pin was moved out of range leaves the list, but not its trail', async () => {
+  await launch('/trails');
+  await admin.wineries.update(alder.id, { name: 'Alder', ...NAPA });
+  await launch('/');
+  expect(listedNames()).toEqual(['Birch']);
+  await setNetwork(false);
+  await launch(`/trails/${trail.id}`);
+  expect(screen.getByText('Note for Alder')).toBeOnTheScreen();
+});
+
 test('a slow answer does not undo one that was asked for after it', async () => {
   await launch('/');
   const oldPins = await admin.wineries.pins();

@@ -19,7 +19,7 @@ import { persistedStore } from './persisted';
 import { usePlace } from './place';
 
 const WINERIES_KEY = 'wineries/';
-/** Characters of JSON: some 3,000 wineries. All of it is read at start-up. */
+/** Characters of JSON: over 2,000 wineries. All of it is read at start-up. */
 const ROOM = 4_000_000;
 
 interface KnownWineries extends Knowledge {

@@ -1,6 +1,6 @@
 import { describeOpenCounts } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LongList } from '@/components/ui/LongList';
 import { Muted } from '@/components/ui/Words';
@@ -9,7 +9,7 @@ import { chosenInstant, tenseOf, useNarrowed } from '@/hooks/narrowed';
 import type { Nearby } from '@/hooks/nearby';
 import { usePullToRefresh } from '@/hooks/pull-to-refresh';
 import { space } from '@/lib/theme';
-import { dotted } from '@/lib/wording';
+import { counted, dotted } from '@/lib/wording';
 import { useChoices } from '@/stores/choices';
 import { NoneShown } from './NoneShown';
 import { WorthACall } from './WorthACall';
@@ -23,11 +23,16 @@ interface Props {
 export function NearbyList({ nearby, origin, onRefresh }: Props): ReactElement {
   const choices = useChoices();
   const { when } = choices;
-  const { shown, groups } = useNarrowed(nearby.wineries);
+  // The first rows do not wait for the count.
+  const counting = useDeferredValue(true, false);
+  const { shown, groups } = useNarrowed(nearby.wineries, counting);
   const pull = usePullToRefresh(onRefresh);
   // With a time chosen, the other two states are counted on their chips.
-  const counted = when === 'any' ? groups : { open: groups.open, closed: groups.closed };
-  const counts = dotted(describeOpenCounts(counted, tenseOf(when)), !nearby.complete && 'there may be more');
+  const inLine = when === 'any' ? groups : { open: groups.open, closed: groups.closed };
+  const counts = dotted(
+    counting ? describeOpenCounts(inLine, tenseOf(when)) : counted(shown.length, 'winery', 'wineries'),
+    !nearby.complete && 'there may be more',
+  );
   return (
     <LongList
       items={shown}
@@ -39,7 +44,7 @@ export function NearbyList({ nearby, origin, onRefresh }: Props): ReactElement {
           <WorthACall groups={groups} />
         </View>
       }
-      footer={shown.length === 0 ? <NoneShown groups={groups} /> : null}
+      footer={shown.length === 0 && nearby.complete ? <NoneShown groups={groups} /> : null}
       {...pull}
     />
   );

@@ -1,4 +1,4 @@
-import { addDays, formatDate, formatTime, type Reader } from '@winery-guide/rules';
+import { addDays, formatDateNear, formatTime, type Reader } from '@winery-guide/rules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -19,7 +19,7 @@ export interface When {
 /** "Today", "Tomorrow" or "Sat, Jan 9". */
 export function nameDay(date: string, today: string, reader: Reader): string {
   if (date === today) return 'Today';
-  return date === addDays(today, 1) ? 'Tomorrow' : formatDate(date, 'weekdayMonthDay', reader);
+  return date === addDays(today, 1) ? 'Tomorrow' : formatDateNear(date, today, 'weekdayMonthDay', reader);
 }
 
 interface Props {
