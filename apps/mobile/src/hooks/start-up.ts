@@ -17,6 +17,11 @@ import { followHolidays } from './holidays';
 
 const PROBE_EVERY_MS = 5000;
 
+/** Throws for a build with a missing or unsafe server address, which puts the reason on screen. */
+export function checkServerAddress(): void {
+  api();
+}
+
 export async function loadDeviceState(): Promise<void> {
   const [restored] = await Promise.all([
     restoreWineries(),

@@ -2,13 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { PoliciesFirst } from '@/components/account/policies/PoliciesFirst';
 import { AgeGate } from '@/components/age/AgeGate';
 import { layout } from '@/components/ui/Layout';
-import { api } from '@/stores/api';
 import { page } from '@/lib/device/page';
 import { loadFonts } from '@/lib/fonts';
 import { queryClient } from '@/lib/query-client';
-import { loadDeviceState, watchDevice } from '@/hooks/start-up';
+import { checkServerAddress, loadDeviceState, watchDevice } from '@/hooks/start-up';
 import { useSettings } from '@/stores/settings';
 import { NoticeHost } from './NoticeHost';
 import { QuestionHost } from './QuestionHost';
@@ -17,8 +17,7 @@ import { Themed } from './Themed';
 void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot(): ReactElement | null {
-  // A build with a missing or unsafe server address stops here, with the reason on screen.
-  api();
+  checkServerAddress();
   const [ready, setReady] = useState(false);
   const adult = useSettings((settings) => settings.age === 'adult');
 
@@ -38,7 +37,13 @@ export function AppRoot(): ReactElement | null {
       <Themed>
         <View style={layout.fill}>
           {/* The gate stands in for the screens, so a shared link keeps its address until it is passed. */}
-          {adult ? <Stack screenOptions={{ headerShown: false }} /> : <AgeGate />}
+          {adult ? (
+            <Stack screenOptions={{ headerShown: false }} />
+          ) : (
+            <PoliciesFirst>
+              <AgeGate />
+            </PoliciesFirst>
+          )}
           <QuestionHost />
           <NoticeHost />
         </View>
