@@ -1,8 +1,9 @@
 import { pathKm } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
 import { chainsOf, edgeOf, isBackwards } from '../../src/roads/router/chains';
-import { numberJunctions } from '../../src/roads/router/network';
-import { pointKey, simplified } from '../../src/roads/tiles/geometry';
+import { Network } from '../../src/roads/router/network';
+import { roadAlong } from '../../src/roads/router/road';
+import { simplified } from '../../src/roads/tiles/geometry';
 import { withTidyJunctions } from './join';
 
 const ONE_JUNCTION_KM = 1.5;
@@ -15,17 +16,19 @@ interface Highway {
 }
 
 function fromForkToFork(roads: Highway[]): (Highway & { deadEnd: boolean })[] {
-  const keyed = roads.map(({ line }) => ({ from: pointKey(line[0]!), to: pointKey(line.at(-1)!) }));
+  const keyed = roads.map(({ line, kmh }) =>
+    roadAlong(line, { forwardKmh: kmh, backwardKmh: kmh, use: 'through', sealed: false }),
+  );
   const keys = keyed.flatMap(({ from, to }) => [from, to]).sort((a, b) => a - b);
   const deadEnds = keys.filter((key, index) => key !== keys[index - 1] && key !== keys[index + 1]);
-  const { ends, junctions } = numberJunctions(keyed, deadEnds);
+  const { ends, junctions } = new Network(deadEnds).add(keyed);
   return chainsOf(ends, junctions, deadEnds.length).map((steps) => {
     const parts = steps.map((step) => roads[edgeOf(step)]!);
     const whole = parts.flatMap(({ line }, index) => (isBackwards(steps[index]!) ? line.toReversed() : line));
     const line = simplified(whole, TOLERANCE_KM);
     const hours = parts.reduce((total, part) => total + pathKm(part.line) / part.kmh, 0);
     const deadEnd = Math.min(ends[steps[0]!]!, ends[steps.at(-1)! ^ 1]!) < deadEnds.length;
-    return { line, kmh: Math.round(pathKm(line) / hours), deadEnd };
+    return { line, kmh: Math.max(1, Math.round(pathKm(line) / hours)), deadEnd };
   });
 }
 

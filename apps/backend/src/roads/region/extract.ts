@@ -26,7 +26,7 @@ const SIGNATURE_WITHIN_BYTES = 64;
 /** An `.osm.pbf` file, which is read several times over and never held whole. */
 export class Extract {
   private readonly file: string;
-  private readonly progress: Progress;
+  readonly progress: Progress;
   /** What each block proved to hold, so that a later pass can skip it. */
   private readonly contents: Set<keyof Elements>[] = [];
 

@@ -107,5 +107,5 @@ export async function readExtract(extract: Extract, wineries: readonly Point[]):
     },
   });
   addLakes(tiles, chosen);
-  return { tiles: tiles.tiles(), footprint };
+  return { tiles: tiles.tiles((done, total) => extract.progress('Packing squares', done, total)), footprint };
 }

@@ -7,7 +7,8 @@ import { featuresOf, type StoredTile, type TileSource } from '../tiles/tile';
 import { indexRoads, type Road } from './road';
 import { indexShores, Shores } from './shores';
 
-const FEATURES_HELD = 40_000;
+/** A little more than one search loads. */
+const FEATURES_HELD = 42_000;
 /** No drive strays farther than this beyond its outermost stop. */
 const WIDEST_MARGIN_KM = 300;
 

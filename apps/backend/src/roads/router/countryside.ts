@@ -1,9 +1,10 @@
 import { distanceKm } from '@winery-guide/rules/distance';
 import type { Point } from '@winery-guide/schemas';
-import { between } from '../tiles/geometry';
+import { between, crossing } from '../tiles/geometry';
 import { cornersNear, grazes } from './corners';
 import { belongsAshore, footingOf } from './landing';
 import { doorways, overland } from './overland';
+import { lineOf } from './road';
 import type { Entrance, RoadMap } from './road-map';
 import type { Shores } from './shores';
 
@@ -20,6 +21,13 @@ export interface Setting {
   landing: Point | undefined;
   /** To the nearest road that it can reach, or Infinity. */
   roadKm: number;
+}
+
+/** Beside water that may be misdrawn, a road is suspect if it lies behind the nearest one or much farther off. */
+function mayBeAcrossWater(from: Point, { point, km }: Entrance, nearest: Entrance): boolean {
+  const line = lineOf(nearest.road);
+  const isBehind = line.slice(1).some((end, index) => (crossing(from, point, line[index]!, end) ?? 1) < 0.99);
+  return isBehind || km > nearest.km * 1.5 + ROADSIDE_KM;
 }
 
 /** Guesses at the lanes between stops and main roads, knowing only that they keep off the water. */
@@ -71,10 +79,10 @@ export class Countryside {
       .filter(
         ({ point }, rank) => this.shores.isDry(from, point) || (rank === 0 && this.isOnOwnShore(from, point)),
       );
-    // Beside water that may be misdrawn, a road much farther than the nearest may be across it.
-    const farthestKm =
-      reached[0] && this.shores.anyWithin(from, WATERSIDE_KM) ? reached[0].km * 1.5 + ROADSIDE_KM : Infinity;
-    return reached.filter(({ km }) => km <= farthestKm).slice(0, MOST_ENTRANCES);
+    const [nearest, ...others] = reached.slice(0, MOST_ENTRANCES);
+    if (!nearest) return [];
+    const waterside = this.shores.anyWithin(from, WATERSIDE_KM);
+    return [nearest, ...others.filter((other) => !waterside || !mayBeAcrossWater(from, other, nearest))];
   }
 
   private remoteEntranceOf(from: Point): Entrance[] {

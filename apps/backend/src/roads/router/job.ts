@@ -42,21 +42,21 @@ export function driveOn(
   legs: readonly Leg[],
   prefer: (leg: Leg, drive: KnownDrive) => boolean = () => true,
 ): void {
-  const stepsByStop = new Map<number, Set<number>>();
+  const stepsByStop = new Map<number, number[]>();
   for (const [source, own] of groupBy(legs, ({ from }) => from)) {
-    const steps = new Set<number>();
+    const ways = new Set<number>();
     graph
       .tripsFrom(
         source,
         own.map(({ to }) => to),
       )
       .forEach((trip, index) => {
-        const drive = trip && driveOf(trip);
+        const drive = trip && driveOf(graph.ways.totalsOf(trip));
         if (!drive || !prefer(own[index]!, drive)) return;
         own[index]!.drive = drive;
-        if (job.lines) for (const step of trip.steps) steps.add(step);
+        if (job.lines) for (const way of trip) ways.add(way);
       });
-    stepsByStop.set(source, steps);
+    stepsByStop.set(source, graph.ways.stepsOf(ways));
   }
   if (job.lines) writeLines(job.lines, graph, stepsByStop);
 }

@@ -9,11 +9,11 @@ const FINEST_KM = 0.01;
 const TOLERANCE_A_KM = 2e-5;
 
 /** Adds to `lines` the steps that the drives from each stop take on a graph. */
-export function writeLines(lines: DriveLines, graph: RoadGraph, stepsByStop: Map<number, Set<number>>): void {
+export function writeLines(lines: DriveLines, graph: RoadGraph, stepsByStop: Map<number, number[]>): void {
   const used = new Set<number>();
   for (const steps of stepsByStop.values()) for (const step of steps) used.add(edgeOf(step));
   const links = [...used];
-  const km = links.reduce((total, link) => total + graph.kmOf(link), 0);
+  const { roadKm } = graph.ways.totalsOf(links.map((link) => link * 2));
   const stepsOfLinks = links.flatMap((link) => [link * 2, link * 2 + 1]);
   const doors = graph.stops * 2;
 
@@ -34,7 +34,7 @@ export function writeLines(lines: DriveLines, graph: RoadGraph, stepsByStop: Map
     const [first, back] = [steps[0]!, steps.at(-1)! ^ 1];
     const line = simplified(
       steps.flatMap((step) => graph.lineOf(step)),
-      Math.max(FINEST_KM, km * TOLERANCE_A_KM),
+      Math.max(FINEST_KM, roadKm * TOLERANCE_A_KM),
     );
     stretchStartedBy.set(first, lines.stretches.length).set(back, -1 - lines.stretches.length);
     lines.stretches.push([renumbered(graph.ends[first]!), renumbered(graph.ends[back]!), encodeLine(line)]);

@@ -40,7 +40,7 @@ interface Ground {
 async function layOut(job: Job, atlas: Atlas, legs: readonly Leg[], scale: Scale): Promise<Ground> {
   const stops = stopsOf(legs);
   const points = stops.map((stop) => job.stops[stop]!);
-  const map = new RoadMap(await atlas.roadsAround(points, scale), scale.fewestJunctions);
+  const map = new RoadMap(await atlas.roadsAround(points, scale), job.stops.length, scale.fewestJunctions);
   const shores = await atlas.shoresAround(points, 2 * CORNERS_WITHIN_KM);
   const countryside = new Countryside(map, shores);
   const settings = new Map(stops.map((stop) => [stop, countryside.join(stop, job.stops[stop]!)]));
@@ -49,7 +49,7 @@ async function layOut(job: Job, atlas: Atlas, legs: readonly Leg[], scale: Scale
   const isAfloat = (stop: number): boolean =>
     !settings.get(stop)!.landing && settings.get(stop)!.roadKm === Infinity;
   for (const leg of legs) if (isAfloat(leg.from) || isAfloat(leg.to)) leg.drive = SHORE_IN_DOUBT;
-  return { graph: map.toGraph(job.stops.length), shores, settings, open: legs.filter(({ drive }) => !drive) };
+  return { graph: map.toGraph(), shores, settings, open: legs.filter(({ drive }) => !drive) };
 }
 
 /** By the bundle's roads, or by a short cut where they go far round. */

@@ -1,8 +1,8 @@
 import type { KnownDrive } from '@winery-guide/rules';
 import type { Point } from '@winery-guide/schemas';
-import type { Trip } from './graph';
 import { arrivalKey, departureKey } from './network';
 import { roadAlong, type Road } from './road';
+import type { Totals } from './ways';
 
 // The lanes that a map lacks run a third longer than the straight line. On a longer way there are better roads.
 const ROAD_KM_A_KM = 1.3;
@@ -34,7 +34,7 @@ export function estimate(km: number): KnownDrive {
   };
 }
 
-export function driveOf({ roadMinutes, roadKm, overlandKm }: Trip): KnownDrive {
+export function driveOf({ roadMinutes, roadKm, overlandKm }: Totals): KnownDrive {
   const guessed = estimate(overlandKm);
   const mostlyGuessed = overlandKm > DRIVEWAYS_KM && guessed.minutes > roadMinutes;
   return {

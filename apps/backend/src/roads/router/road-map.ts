@@ -1,12 +1,12 @@
 import type { Point } from '@winery-guide/schemas';
 import { boxAround, overlap } from '../tiles/box';
-import { cutAt, nearestOn, type Foot } from '../tiles/geometry';
+import { approachesOf, cutAt, type Foot } from '../tiles/geometry';
 import type { Loaded } from './atlas';
 import { RoadGraph } from './graph';
-import { connectedRoads } from './network';
+import { doorKeys, Network } from './network';
 import { lineOf, roadAlong, type Road } from './road';
 
-/** The point of a road that is nearest to some place. */
+/** Where a road comes nearest to some place. */
 export interface Entrance extends Foot {
   road: Road;
   km: number;
@@ -16,16 +16,15 @@ export interface Entrance extends Foot {
 /** The roads around some stops, to which the stops are then joined. */
 export class RoadMap {
   private readonly tiles: Loaded<Road>[];
-  private readonly connected: Set<Road>;
+  private readonly network: Network;
+  private readonly isConnected: (road: Road) => boolean;
   private readonly cuts = new Map<Road, Foot[]>();
-  private readonly added: Road[] = [];
 
-  constructor(tiles: Loaded<Road>[], fewestJunctions: number) {
+  constructor(tiles: Loaded<Road>[], stops: number, fewestJunctions: number) {
     this.tiles = tiles;
-    this.connected = connectedRoads(
-      ([] as Road[]).concat(...tiles.map(({ index }) => index.items)),
-      fewestJunctions,
-    );
+    this.network = new Network(doorKeys(stops));
+    for (const { index } of tiles) this.network.add(index.items);
+    this.isConnected = this.network.connectedPart(fewestJunctions);
   }
 
   /** Nearest first. */
@@ -36,8 +35,10 @@ export class RoadMap {
       .flatMap(({ index, regionId }) =>
         index
           .within(box)
-          .filter((road) => !road.sealed && this.connected.has(road))
-          .map((road) => Object.assign(nearestOn(lineOf(road), point), { road, regionId })),
+          .filter((road) => !road.sealed && this.isConnected(road))
+          .flatMap((road) =>
+            approachesOf(lineOf(road), point).map((foot) => Object.assign(foot, { road, regionId })),
+          ),
       )
       .filter((entrance) => entrance.km <= km)
       .sort((a, b) => a.km - b.km);
@@ -45,15 +46,14 @@ export class RoadMap {
 
   /** Adds ways that the map lacks, with a junction where they end at an entrance. */
   add(ways: Road[], entrance?: Entrance): void {
-    this.added.push(...ways);
+    this.network.add(ways);
     if (entrance) this.cuts.set(entrance.road, [...(this.cuts.get(entrance.road) ?? []), entrance]);
   }
 
-  toGraph(stops: number): RoadGraph {
-    const whole = [...this.connected].filter((road) => !this.cuts.has(road));
-    const pieces = [...this.cuts].flatMap(([road, feet]) =>
-      cutAt(lineOf(road), feet).map((line) => roadAlong(line, road)),
-    );
-    return new RoadGraph(whole.concat(pieces, this.added), stops);
+  toGraph(): RoadGraph {
+    // The pieces of a cut road lie beside the whole, which does no harm.
+    for (const [road, feet] of this.cuts)
+      this.network.add(cutAt(lineOf(road), feet).map((line) => roadAlong(line, road)));
+    return new RoadGraph(this.network);
   }
 }

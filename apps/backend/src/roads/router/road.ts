@@ -29,6 +29,10 @@ export function roadAlong(points: Point[], going: Going, line: Road['line'] = po
   return { from, to, km: pathKm(points), line, forwardKmh, backwardKmh, use, sealed };
 }
 
+export function kmhAlong(road: Road, backwards: boolean): number {
+  return backwards ? road.backwardKmh : road.forwardKmh;
+}
+
 export function lineOf({ line }: Road): Point[] {
   return typeof line === 'string' ? decodeLine(line) : line;
 }

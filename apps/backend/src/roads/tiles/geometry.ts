@@ -48,6 +48,22 @@ export function nearestOn(line: readonly Point[], from: Point): Foot & { km: num
   };
 }
 
+/** Each place where a line comes nearest to a point before it turns away. One round a lake has several. */
+export function approachesOf(line: readonly Point[], from: Point): (Foot & { km: number })[] {
+  return line
+    .slice(1)
+    .map((end, index) => {
+      const foot = nearestOn([line[index]!, end], from);
+      foot.along += index;
+      return foot;
+    })
+    .filter(({ along }, index, feet) => {
+      // A segment's end counts only if the next segment is nearest there too, and then once.
+      if (along === index) return index === 0;
+      return along < index + 1 || (feet[index + 1]?.along ?? along) === along;
+    });
+}
+
 export function cutAt(line: readonly Point[], feet: readonly Foot[]): Point[][] {
   const ends = [
     { point: line[0]!, along: 0 },

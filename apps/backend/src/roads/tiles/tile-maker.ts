@@ -54,14 +54,14 @@ export class TileMaker {
     if (++this.added % MOST_UNPACKED === 0) this.packAll();
   }
 
-  tiles(): Tile[] {
+  /** Uses up what was added. */
+  tiles(progress?: (done: number, total: number) => void): Tile[] {
     this.packAll();
-    return [...this.cells.values()].flatMap(({ layer, packed }) => [
-      ...halve(
-        layer,
-        packed.flatMap((batch): Entry[] => JSON.parse(gunzipSync(batch).toString())),
-      ),
-    ]);
+    return [...this.cells.values()].flatMap(({ layer, packed }, index) => {
+      const entries = packed.splice(0).flatMap((batch): Entry[] => JSON.parse(gunzipSync(batch).toString()));
+      progress?.(index + 1, this.cells.size);
+      return [...halve(layer, entries)];
+    });
   }
 
   private packAll(): void {
