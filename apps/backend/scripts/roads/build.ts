@@ -30,7 +30,10 @@ const NORTH_AMERICA = { south: 14, west: -170, north: 56, east: -52 };
 const WHERE_VINES_GROW = { south: -56, west: -180, north: 60, east: 180 };
 
 /** Degrees by which a lake is moved to lie between its shore roads, as it does on the ground. */
-const MISPLACED_LAKES: Partial<Record<string, Point>> = { 'Lake Chelan': { lat: -0.022, lng: 0 } };
+const MISPLACED_LAKES: Partial<Record<string, Point>> = {
+  'Lake Chelan': { lat: -0.022, lng: 0 },
+  'Canandaigua Lake': { lat: -0.022, lng: 0.004 },
+};
 
 interface RoadClass {
   layer: StreetLayer | 'overview';

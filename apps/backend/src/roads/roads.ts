@@ -3,7 +3,8 @@ import type { Course, Drives } from '@winery-guide/schemas';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/tables';
 import { regionStamp } from './region/stored';
-import { RouterThread } from './thread';
+import { RegionThread } from './thread';
+import type { Router } from './worker';
 
 /** About 8 MB. */
 const PAIRS_KEPT = 80_000;
@@ -13,12 +14,12 @@ const PAIRS_A_LEG = 2;
 /** The drives between wineries, on the stored regions' streets or else the bundle's main roads. */
 export class Roads {
   private readonly db: Database;
-  private readonly thread: RouterThread;
+  private readonly thread: RegionThread<Router>;
   private readonly kept = new LRUCache<string, Promise<unknown>>({ maxSize: PAIRS_KEPT });
 
   constructor(db: Database) {
     this.db = db;
-    this.thread = new RouterThread(db);
+    this.thread = new RegionThread(db, new URL('./roads-worker.js', import.meta.url));
   }
 
   /** For any stops that a caller names. It is not kept, since one of them may be where the caller is. */

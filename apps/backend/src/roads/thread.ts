@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@winery-guide/rules';
 import { createBirpc, type BirpcReturn } from 'birpc';
 import { Worker } from 'node:worker_threads';
 import PQueue from 'p-queue';
@@ -5,56 +6,71 @@ import type { Database } from '../database/tables';
 import { unavailable } from '../refusal';
 import { regionSource } from './region/stored';
 import type { TileSource } from './tiles/tile';
-import type { Router } from './worker';
 
-const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 96 };
-/** For each pair that a job has, smaller jobs that come this much later may pass it. */
-const YIELDS_MS_A_PAIR = 2;
-/** A job is refused when the queue would be this long if all in it were as large. */
-const MOST_PAIRS_WAITING = 160_000;
-const SMALLEST_JOB_PAIRS = 100;
+const HEAP = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 };
+const IDLE_MS = 5 * MINUTE_MS;
+/** For each unit of a job's size, smaller jobs that come this much later may pass it. */
+const YIELDS_MS = 2;
+/** A job is refused when the queue would be this large if all in it were of its size. */
+const MOST_WAITING = 160_000;
+const SMALLEST_SIZE = 100;
 
-/** Runs the router on a thread of its own, so that no reader waits, and one job at a time, to bound its memory. */
-export class RouterThread {
+type Remote<Jobs> = BirpcReturn<Jobs, TileSource>;
+
+/**
+ * Runs work on the regions' tiles in a thread of its own, so that no reader waits, and one job at a time, to
+ * bound its memory. A job's size is in units of about a tenth of a millisecond, which is one pair of a table.
+ */
+export class RegionThread<Jobs extends object> {
   private readonly db: Database;
+  private readonly script: URL;
   private readonly queue = new PQueue({ concurrency: 1 });
-  private running: { worker: Worker; router: BirpcReturn<Router, TileSource> } | undefined;
+  private running: { worker: Worker; jobs: Remote<Jobs> } | undefined;
+  private idling: NodeJS.Timeout | undefined;
 
-  constructor(db: Database) {
+  constructor(db: Database, script: URL) {
     this.db = db;
-  }
-
-  refuseIfBusy(pairs: number): void {
-    if (this.queue.size * Math.max(pairs, SMALLEST_JOB_PAIRS) > MOST_PAIRS_WAITING) throw unavailable();
-  }
-
-  run<T>(pairs: number, job: (router: Router) => Promise<T>): Promise<T> {
-    const priority = -(performance.now() + pairs * YIELDS_MS_A_PAIR);
-    return this.queue.add(() => job((this.running ??= this.start()).router), {
-      priority,
-      throwOnTimeout: true,
+    this.script = script;
+    this.queue.on('active', () => clearTimeout(this.idling));
+    this.queue.on('idle', () => {
+      clearTimeout(this.idling);
+      this.idling = setTimeout(() => void this.stop(), IDLE_MS).unref();
     });
+  }
+
+  refuseIfBusy(size: number): void {
+    if (this.queue.size * Math.max(size, SMALLEST_SIZE) > MOST_WAITING) throw unavailable();
+  }
+
+  run<T>(size: number, job: (jobs: Remote<Jobs>) => Promise<T>): Promise<T> {
+    const priority = -(performance.now() + size * YIELDS_MS);
+    return this.queue.add(() => job(this.running?.jobs ?? this.start()), { priority, throwOnTimeout: true });
   }
 
   async close(): Promise<void> {
     await this.queue.onIdle();
-    await this.running?.worker.terminate();
+    await this.stop();
   }
 
-  private start(): NonNullable<RouterThread['running']> {
-    const worker = new Worker(new URL('./roads-worker.js', import.meta.url), {
-      execArgv: [],
-      resourceLimits: HEAP,
-    });
-    const router = createBirpc<Router, TileSource>(regionSource(this.db), {
+  private start(): Remote<Jobs> {
+    const worker = new Worker(this.script, { execArgv: [], resourceLimits: HEAP });
+    const jobs = createBirpc<Jobs, TileSource>(regionSource(this.db), {
       post: (message) => worker.postMessage(message),
       on: (listener) => worker.on('message', listener),
     });
     // Only the job under way fails. The next starts a new thread.
     worker.on('error', (fault: Error) => {
       this.running = undefined;
-      router.$close(fault);
+      jobs.$close(fault);
     });
-    return { worker, router };
+    this.running = { worker, jobs };
+    return jobs;
+  }
+
+  private async stop(): Promise<void> {
+    const stopping = this.running?.worker.terminate();
+    clearTimeout(this.idling);
+    this.running = undefined;
+    await stopping;
   }
 }

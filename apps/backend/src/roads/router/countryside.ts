@@ -11,7 +11,7 @@ import type { Shores } from './shores';
 const ROAD_WITHIN_KM = 8;
 const REMOTE_ROAD_WITHIN_KM = 80;
 const ROADSIDE_KM = 0.5;
-const WATERSIDE_KM = 3;
+const WATERSIDE_KM = 5;
 const LONGEST_HOP_KM = 100;
 const MOST_ENTRANCES = 8;
 
@@ -45,10 +45,11 @@ export class Countryside {
     // The map's roads are truer than its shores, so a stop in the water is on the shore of the road beside it.
     const [roadside] = footing.wet ? this.map.entrancesNear(pin, ROADSIDE_KM) : [];
     const landing = roadside ? undefined : footing.landing;
-    const entrances = roadside ? [roadside] : landing ? this.entrancesOf(landing) : [];
-    if (landing && entrances.length === 0) entrances.push(...this.remoteEntranceOf(landing));
+    const close = roadside ? [roadside] : landing ? this.entrancesOf(landing) : [];
+    const entrances = landing && close.length === 0 ? this.remoteEntranceOf(landing) : close;
+    const use = entrances === close ? 'overland' : 'lastResort';
     for (const entrance of entrances)
-      this.map.add(doorways(stop, [pin, landing ?? pin, entrance.point]), entrance);
+      this.map.add(doorways(stop, [pin, landing ?? pin, entrance.point], use), entrance);
     return { landing, roadKm: entrances[0]?.km ?? Infinity };
   }
 
@@ -64,12 +65,12 @@ export class Countryside {
       const { point, tip } = corner;
       for (const other of corners.slice(index + 1))
         if (grazes(tip, other) && grazes(other.tip, corner) && isHop(point, other.point))
-          this.map.add([overland([point, other.point], 'roundWater')]);
+          this.map.add([overland([point, other.point], 'lastResort')]);
       for (const [stop, { landing }] of settings)
         if (landing && grazes(landing, corner) && isHop(landing, point))
-          this.map.add(doorways(stop, [pins[stop]!, landing, point], 'roundWater'));
+          this.map.add(doorways(stop, [pins[stop]!, landing, point], 'lastResort'));
       const [entrance] = this.entrancesOf(point);
-      if (entrance) this.map.add([overland([point, entrance.point], 'roundWater')], entrance);
+      if (entrance) this.map.add([overland([point, entrance.point], 'lastResort')], entrance);
     });
   }
 

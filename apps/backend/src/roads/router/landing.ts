@@ -1,12 +1,10 @@
 import { distanceKm } from '@winery-guide/rules/distance';
 import type { Point } from '@winery-guide/schemas';
 import { between, nearestOn } from '../tiles/geometry';
-import type { Shores } from './shores';
+import { MISDRAWN_BY_KM, type Shores } from './shores';
 
 /** Farther than this from any shore, a pin is inland or on an island too small for the map. */
 const SHORE_WITHIN_KM = 15;
-/** Natural Earth's shores are out by this much at worst. */
-const MISDRAWN_BY_KM = 2.5;
 /** The far shore must be this many times as far as the near one. */
 const CLEARLY_FARTHER = 2;
 export const INLAND_KM = 0.02;

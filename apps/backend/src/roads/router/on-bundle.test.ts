@@ -35,6 +35,8 @@ test.each([
   ['round Okanagan Lake, and not over the mountain', [49.79, -119.54], [49.594, -119.585], 'road', 70, 110],
   ['round Peconic Bay', [41.03, -72.47], [40.91, -72.36], 'road', 30, 60],
   ['over the Columbia by a bridge', [45.7, -121.29], [45.68, -121.39], 'road', 15, 35],
+  ['over the Hudson by a bridge', [41.6, -73.97], [41.6, -73.92], 'road', 18, 35],
+  ['round Canandaigua Lake', [42.763, -77.336], [42.75, -77.28], 'road', 25, 45],
   ['across a state', LODI, [42.65, -73.76], 'road', 160, 240],
   ['across the continent', LODI, NAPA, 'road', 38 * 60, 48 * 60],
   ['down a peninsula that has no main road', [44.93, -85.5], [44.93, -85.64], 'estimate', 35, 60],

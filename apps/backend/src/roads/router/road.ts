@@ -10,7 +10,7 @@ interface Going {
   forwardKmh: number;
   backwardKmh: number;
   /** The last two stand in for roads that the map lacks. */
-  use: 'through' | 'local' | 'overland' | 'roundWater';
+  use: 'through' | 'local' | 'overland' | 'lastResort';
   sealed: boolean;
 }
 

@@ -5,11 +5,13 @@ import { LRUCache } from 'lru-cache';
 import { boxAround, boxOf, overlap, type Box } from '../tiles/box';
 import { BoxIndex } from '../tiles/box-index';
 import type { Shore } from '../tiles/features';
-import { crossing, nearestOn, sideOf } from '../tiles/geometry';
+import { between, crossing, nearestOn, sideOf } from '../tiles/geometry';
 
 const RUNS_DECODED = 1000;
 /** So little of the bundle's water is more often a misdrawn shore than a lake. */
 const FORDABLE_KM = 0.3;
+/** The bundle's shores are seldom out by more. */
+export const MISDRAWN_BY_KM = 2.5;
 
 type Run = Shore & Box;
 
@@ -73,8 +75,10 @@ export class Shores {
     return found.sort((one, other) => one.share - other.share);
   }
 
-  crossesRiver(a: Point, b: Point): boolean {
-    return this.crossings(a, b).some(({ kind }) => kind === 'river');
+  /** The line is drawn out at both ends, since a misdrawn river may run behind a place on its bank. */
+  mayCrossRiver(a: Point, b: Point): boolean {
+    const more = MISDRAWN_BY_KM / distanceKm(a, b);
+    return this.crossings(between(a, b, -more), between(a, b, 1 + more)).some(({ kind }) => kind === 'river');
   }
 
   /** Those of lakes and the sea. */

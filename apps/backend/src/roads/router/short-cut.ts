@@ -15,7 +15,7 @@ export function shortCut(from: Setting, to: Setting, km: number, shores: Shores)
   const unsureKm = Math.max(0, beyondRoadsKm - SURE_KM);
   if (!from.landing || !to.landing || unsureKm > LONGEST_UNSURE_KM) return undefined;
   if (!shores.isDry(from.landing, to.landing)) return undefined;
-  if (beyondRoadsKm > 0 && shores.crossesRiver(from.landing, to.landing)) return undefined;
+  if (beyondRoadsKm > 0 && shores.mayCrossRiver(from.landing, to.landing)) return undefined;
   const drive = estimate(km);
   return { ...drive, minutes: drive.minutes + unsureKm * MORE_MINUTES_AN_UNSURE_KM };
 }

@@ -2,7 +2,7 @@ import { edgeOf, isBackwards } from './chains';
 import { kmhAlong, type Road } from './road';
 
 /** How many times over a minute counts when a way is chosen. */
-const RELUCTANCE = { through: 1, local: 3, overland: 1, roundWater: 4 };
+const RELUCTANCE = { through: 1, local: 3, overland: 1, lastResort: 4 };
 
 export interface Totals {
   roadMinutes: number;
@@ -58,7 +58,7 @@ export class Ways {
     const kmh = kmhAlong(road, backwards);
     const minutes = kmh > 0 ? (km / kmh) * 60 : Infinity;
     this.costs[way]! += minutes * RELUCTANCE[use];
-    if (use === 'overland' || use === 'roundWater') this.overlandKm[way]! += km;
+    if (use === 'overland' || use === 'lastResort') this.overlandKm[way]! += km;
     else {
       this.roadKm[way]! += km;
       this.roadMinutes[way]! += minutes;
