@@ -156,6 +156,12 @@ describe('on the road', () => {
     expect(lines(toggleTick(lunch, 'B', at('12:50')), eight, at('12:50'))).toEqual(['C 13:05 open']);
   });
 
+  it('cuts short a break that began late, so that the booking after it holds', () => {
+    const rest = restOfDay(dayOf('A 60 B@14:00', { ticks: { A: at('13:10') } }), eight, at('13:10'));
+    expect(linesOf(rest)).toEqual(['break 13:10 now', 'B 14:00 booked']);
+    expect(clock(rest.ahead[0].times.endsAt)).toBe('13:45');
+  });
+
   it('takes no notice of another week’s ticks', () => {
     expect(lines(day({ A: at('11:00', '2027-05-29') }), eight)[0]).toBe('A 10:30 open');
   });

@@ -1,7 +1,6 @@
 import type { WinerySummary } from '@winery-guide/schemas';
 import type { Drive } from '../drives';
 import { MINUTE_MS } from '../time/calendar';
-import { instantAt } from '../time/zone-clock';
 import { doorOf, meet, type Meeting, type Verdict } from './door';
 import type { Ground } from './ground';
 import { doorToDoorMinutes } from './legs';
@@ -49,7 +48,7 @@ export interface Outset {
 }
 
 /** Until when a visitor who has ticked nothing is taken to be at a stop. A booking next is reason to stay. */
-function presumedUntil({ startsAt, endsAt, closesAt }: Meeting, nextBooking: number): number {
+function presumedUntil({ startsAt, endsAt, closesAt }: Meeting, nextBooking = 0): number {
   const closing = closesAt !== undefined && closesAt > startsAt ? closesAt : Infinity;
   return Math.min(Math.max(endsAt + LINGERING_MS, nextBooking), closing);
 }
@@ -73,9 +72,19 @@ export function timeline(
         }
       : undefined;
 
-  function pause(step: DayStep): Pause[] {
+  function bookingOf(step: DayStep | undefined): number | undefined {
+    return step?.bookedAt ? doorOf(ground.wineries.get(step.id)!, step, day).bookedAt : undefined;
+  }
+
+  function pause(step: DayStep, following: DayStep | undefined): Pause[] {
     const startsAt = clock;
     clock += (step.minutes ?? day.stayMinutes) * MINUTE_MS;
+    const booking = bookingOf(following);
+    if (following && booking && startsAt <= now) {
+      // A break that began late is cut short, so that the booking holds.
+      const travel = placeId === undefined ? 0 : doorToDoorMinutes(ground.drive(placeId, following.id));
+      clock = Math.max(startsAt, Math.min(clock, booking - travel * MINUTE_MS));
+    }
     return clock <= now
       ? []
       : [{ step, current: startsAt <= now, times: fromNow(startsAt, startsAt, clock) }];
@@ -91,8 +100,7 @@ export function timeline(
     let arrivesAt = Math.max(clock, known ? (day.setOffAt ?? clock) : now) + travel;
     let meeting = meet(door, arrivesAt, known);
     const due = arrivesAt < now && meeting.verdict !== 'closed';
-    const nextBooking = following?.bookedAt ? instantAt(ground.timezone, day.date, following.bookedAt) : 0;
-    const overdue = due && now >= presumedUntil(meeting, nextBooking);
+    const overdue = due && now >= presumedUntil(meeting, bookingOf(following));
     const current = due && !overdue && meeting.startsAt <= now;
     if (overdue) {
       // Nothing says where the visitor is, so the safe times are those of setting off now.
@@ -120,7 +128,7 @@ export function timeline(
 
   const entries = steps.flatMap<Visit | Pause>((step, index) => {
     const winery = ground.wineries.get(step.id);
-    return winery ? visit(step, winery, steps[index + 1]) : pause(step);
+    return winery ? visit(step, winery, steps[index + 1]) : pause(step, steps[index + 1]);
   });
   // A break that is due only waits while the visitor lingers at the stop before it.
   const here = entries.find(({ current }) => current);

@@ -10,6 +10,7 @@ import {
   type Visit,
 } from '@winery-guide/rules';
 import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import { CallButton } from '@/components/winery/CallButton';
 import type { ShownDay } from '@/hooks/days';
 import { useReader } from '@/stores/clock';
 import { skip, takeBestOrder } from './acts';
@@ -54,6 +55,9 @@ export function Lateness({ shown, onAppear }: { shown: ShownDay; onAppear(): voi
     <Notice icon="clock-alert-outline" lines={[describeThreat(threat, reader)]}>
       {reorder && <Answer label={reorder} onPress={() => takeBestOrder(shown)} />}
       {toSkip && <Answer label={`Skip ${toSkip.winery.name}`} onPress={() => skip(shown, toSkip)} />}
+      {!reorder && !toSkip && threat.verdict === 'lateForBooking' && (
+        <CallButton winery={threat.winery} emphasis="plain" />
+      )}
     </Notice>
   );
 }

@@ -16,7 +16,7 @@ import {
 import { nameDay } from '@/components/form/WhenPicker';
 import type { ShownDay } from '@/hooks/days';
 
-const LUNCH_HOURS = { from: '11:00', to: '15:00' };
+const LUNCH_HOURS = { from: '11:30', to: '15:00' };
 
 export function formatGap(from: number, to: number): string {
   return formatDuration(Math.round((to - from) / MINUTE_MS));
@@ -36,8 +36,11 @@ export function dayName({ day, ground, now }: ShownDay, reader: Reader): string 
 }
 
 export function breakName({ times }: Pick<Pause, 'times'>, timezone: string): string {
-  const time = times ? localTime(timezone, times.startsAt) : '';
-  return time >= LUNCH_HOURS.from && time < LUNCH_HOURS.to ? 'Lunch break' : 'Break';
+  const overlaps =
+    times &&
+    localTime(timezone, times.endsAt) > LUNCH_HOURS.from &&
+    localTime(timezone, times.startsAt) < LUNCH_HOURS.to;
+  return overlaps ? 'Lunch break' : 'Break';
 }
 
 const WITHOUT_HOURS: Record<WineryDay['otherwise'], string> = {
