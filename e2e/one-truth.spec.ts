@@ -3,6 +3,9 @@ import { everyDay, publishTrail, publishWinery, registerVisitor } from '@winery-
 import { box, button, expect, link, readyForOffline, SATURDAY, test, text, visit } from './testing/fixtures';
 import type { Guide } from './testing/server';
 
+/** A reload a few milliseconds after an answer, which no person manages, would come before it is stored. */
+const STORING_MS = 500;
+
 interface Screen {
   path: string;
   /** The request by which this screen learns of wineries. */
@@ -49,8 +52,7 @@ async function learnOnlyOn(page: Page, screen: Screen, sign: Locator) {
   await expect(sign).toBeVisible();
   await page.unrouteAll();
   await page.context().setOffline(true);
-  // A reload a few milliseconds after the answer, which no person manages, would come before it is stored.
-  await page.waitForTimeout(500);
+  await page.waitForTimeout(STORING_MS);
 }
 
 test('whichever screen learns of a change, every other agrees with it offline', async ({ page, guide }) => {
@@ -83,4 +85,32 @@ test('whichever screen learns of a change, every other agrees with it offline', 
     await expect(named(/Other Bend/).first()).toBeVisible();
     await expect(named(/Heron Bend/), name).toHaveCount(0);
   }
+});
+
+test('a browser tab that was left open does not write over what another has stored', async ({
+  page,
+  context,
+  guide,
+}) => {
+  await publishWinery(guide.admin.api, { name: 'Heron Bend' });
+  const far = await publishWinery(guide.admin.api, { name: 'Far West', lat: 38.3, lng: -122.29 });
+  await visit(page);
+  await expect(link(page, /Heron Bend/)).toBeVisible();
+  await readyForOffline(page);
+
+  const other = await context.newPage();
+  await other.goto(`/wineries/${far.id}`);
+  await expect(button(other, 'Directions')).toBeVisible();
+  await other.waitForTimeout(STORING_MS);
+  await other.close();
+
+  await publishWinery(guide.admin.api, { name: 'New Bend' });
+  // A headless browser's tabs are all in view, so it never says that one has come back.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await button(page, 'Refresh').click();
+  await expect(link(page, /New Bend/)).toBeVisible();
+  await page.waitForTimeout(STORING_MS);
+  await context.setOffline(true);
+  await page.goto(`/wineries/${far.id}`);
+  await expect(button(page, 'Directions')).toBeVisible();
 });
