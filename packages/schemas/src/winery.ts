@@ -57,7 +57,7 @@ export const winerySchema = z.object({
   ...profile,
   lat: latitude,
   lng: longitude,
-  /** The pin marks the town or postal code, not the door. */
+  /** The pin marks the street, town or postal code, not the door. */
   approximate: z.boolean(),
   timezone: z.string(),
   photoIds: z.array(z.string()),

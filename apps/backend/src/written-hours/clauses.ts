@@ -15,7 +15,7 @@ export interface Verdict {
 export type On =
   | { kind: 'week'; days?: number[] }
   | { kind: 'monthly'; days: NthWeekday[] }
-  | { kind: 'dates'; dates: YearlyDay[] }
+  | { kind: 'dates'; dates: YearlyDay[]; vague?: boolean }
   | { kind: 'holidays'; which: HolidayGroup };
 
 export interface WrittenSeason {

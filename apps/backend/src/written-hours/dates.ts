@@ -1,7 +1,7 @@
 import { MONTH_NAMES, monthNumberOf } from '@winery-guide/rules';
 import { yearlyDaySchema, type YearlyDay } from '@winery-guide/schemas';
 import { HOLIDAY_NAME, holidayNamed } from './holiday-names';
-import { anyOf, TO } from './patterns';
+import { AND, anyOf, TO } from './patterns';
 import { OSM_NTH_WEEKDAYS, readNthWeekdays } from './weekdays';
 
 /** Part of every year, both ends included. */
@@ -20,7 +20,12 @@ export const DAY_NUMBER = String.raw`\d{1,2}(?:st|nd|rd|th)?(?![\da-z]|[:.]\d| ?
 export const LONE_DAY_NUMBER = String.raw`${DAY_NUMBER}(?!${TO}(?:\d|noon|midnight))`;
 
 export const ONE_DAY = `(?:${HOLIDAY_NAME}|${MONTH} ${OSM_NTH_WEEKDAYS}|${MONTH} ?${LONE_DAY_NUMBER}|${DAY_NUMBER} (?:of )?${MONTH})`;
-export const RANGE_END = `(?:${HOLIDAY_NAME} weekend(?!s)|${ONE_DAY}|${MONTH})`;
+const PARTS_OF_A_MONTH = { early: [1, 10], mid: [10, 20], late: [20, 31] } as const;
+const PART_OF_MONTH = `(?:early|mid|late)[- ]${MONTH}`;
+export const RANGE_END = `(?:${PART_OF_MONTH}|${HOLIDAY_NAME} weekend(?!s)|${ONE_DAY}|${MONTH})`;
+
+const HOLIDAY_OR_SHORT = `(?:${HOLIDAY_NAME}|${anyOf('memorial, labou?r')})`;
+export const HOLIDAY_WEEKENDS = `(?:${HOLIDAY_OR_SHORT}${AND}){0,8}${HOLIDAY_OR_SHORT} ${anyOf('weekends?')}`;
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
 
@@ -56,21 +61,44 @@ export function readDay(text: string, country: string): YearlyDay | undefined {
 }
 
 /** A holiday's weekend runs from it to the nearest Saturday and Sunday. A fixed date has no certain one. */
-function weekendOf(holiday: YearlyDay): YearlyRange | undefined {
+function weekendOf(holiday: YearlyDay): YearlyDay[] | undefined {
   if (holiday.kind === 'date' || holiday.kind === 'listed') return undefined;
   const offset = holiday.offset ?? 0;
   const weekday = (('weekday' in holiday ? holiday.weekday : 0) + offset + 7) % 7;
   const toSunday = weekday < 4 ? -weekday : 7 - weekday;
   const moved = (days: number): YearlyDay =>
     days === 0 ? holiday : { ...holiday, name: `${holiday.name} weekend`, offset: offset + days };
-  return { from: moved(Math.min(0, toSunday - 1)), to: moved(Math.max(0, toSunday)) };
+  const [first, last] = [Math.min(0, toSunday - 1), Math.max(0, toSunday)];
+  return Array.from({ length: last - first + 1 }, (_, index) => moved(first + index));
+}
+
+/** Every day of a match of HOLIDAY_WEEKENDS. */
+export function readHolidayWeekends(text: string, country: string): (YearlyDay | undefined)[] {
+  return text.match(new RegExp(HOLIDAY_OR_SHORT, 'g'))!.flatMap((name) => {
+    const holiday = holidayNamed(name, country) ?? holidayNamed(`${name} day`, country);
+    return holiday && weekendOf(holiday);
+  });
+}
+
+/** The days that each "mid-March" or "late October" in a text may mean. */
+export function partsOfMonthsIn(text: string): { from: string; to: string }[] {
+  return (text.toLowerCase().match(new RegExp(PART_OF_MONTH, 'g')) ?? []).map((part) => {
+    const month = monthIn(part);
+    const days = PARTS_OF_A_MONTH[part.split(/[- ]/)[0] as keyof typeof PARTS_OF_A_MONTH];
+    const [from, to] = days.map(
+      (day) => `${twoDigits(month)}-${twoDigits(Math.min(day, LAST_DAYS[month - 1]!))}`,
+    );
+    return { from: from!, to: to! };
+  });
 }
 
 function readEnd(text: string, end: keyof YearlyRange, country: string): YearlyDay | undefined {
+  const [part] = partsOfMonthsIn(text);
+  if (part) return { kind: 'date', date: part[end] };
   const month = monthNumberOf(text.replace('.', ''));
   if (month) return wholeMonths(month, month)[end];
   const day = readDay(text.replace(/ weekend$/, ''), country);
-  return day && text.endsWith(' weekend') ? weekendOf(day)?.[end] : day;
+  return day && text.endsWith(' weekend') ? weekendOf(day)?.at(end === 'from' ? 0 : -1) : day;
 }
 
 /** From two matches of RANGE_END. */

@@ -66,9 +66,9 @@ function foldExceptions(words: Word[]): Word[] {
 }
 
 /** How many of the words between two heads belong to the earlier. */
-function shareOf({ before }: Group, between: Word[], next: Word, seasonsLead: boolean): number {
-  const hasDays = before.some(isDay);
-  if (before.some(isSeason) && (hasDays || between[0]?.gap !== GAP.none)) return 0;
+function shareOf({ before, after }: Group, between: Word[], next: Word, seasonsLead: boolean): number {
+  const hasDays = [...before, ...after].some(isDay);
+  if (before.some(isSeason) && (hasDays || !isDay(between[0]))) return 0;
   if (hasDays && seasonsLead) return 0;
   const firstDay = between.findIndex(isDay);
   const gaps = [...between, next]
@@ -79,7 +79,7 @@ function shareOf({ before }: Group, between: Word[], next: Word, seasonsLead: bo
     .slice(0, hasDays && firstDay >= 0 ? firstDay + 1 : undefined);
   const firmest = Math.max(...gaps);
   const [first, last] = [gaps.indexOf(firmest), gaps.lastIndexOf(firmest)];
-  if (first === last || (before.length > 0 && (firmest === GAP.line || seasonsLead))) return first;
+  if (first === last || (before.length > 0 && firmest === GAP.line)) return first;
   return !hasDays && last === between.length ? last : refuse('it is unclear which days go with which times');
 }
 
@@ -95,24 +95,43 @@ function extendsHead({ head }: Group, word: Word): boolean {
   );
 }
 
+/** In "1-4, Sat-Sun. Closed August" the dot may end a sentence, and then the times are not for every day. */
+function checkDaysAreSure(groups: Group[]): void {
+  const lacksDays = ({ before, head, after }: Group): boolean =>
+    head.some(isA('times')) && ![...before, ...after].some(isDay);
+  const takesBothSides = (group: Group | undefined): boolean =>
+    isDay(group?.before[0]) && group!.after.length > 0 && !group!.head.some(isA('times', 'until'));
+  if (groups.some((group, index) => lacksDays(group) && takesBothSides(groups[index + 1])))
+    refuse('it is unclear which days go with which times');
+}
+
 export function groupsOf(tokens: Token[]): Group[] {
   const groups: Group[] = [];
   let between: Word[] = [];
   let seasonsLead = false;
-  for (const word of foldExceptions(wordsOf(tokens))) {
+  const words = foldExceptions(wordsOf(tokens));
+  for (const [index, word] of words.entries()) {
     const last = groups.at(-1);
-    if (isWhen(word)) between.push(word);
-    else if (last && between.length === 0 && extendsHead(last, word)) last.head.push(word);
-    else {
-      if (last) last.after = between.splice(0, shareOf(last, between, word, seasonsLead));
+    if (isWhen(word)) {
+      between.push(word);
+      continue;
+    }
+    if (last) last.after.push(...between.splice(0, shareOf(last, between, word, seasonsLead)));
+    if (last && between.length === 0 && extendsHead(last, word)) {
+      // "11-5 Sat by appointment Mon" may need one on either day.
+      const runsOn = last.after.length > 0 && isWhen(words[index + 1]) && words[index + 1]!.gap < GAP.comma;
+      if (runsOn) refuse('it is unclear which days need an appointment');
+      last.head.push(word);
+    } else {
       seasonsLead ||= between.some(isSeason);
       groups.push({ before: between, head: [word], after: [] });
       between = [];
     }
   }
   const last = groups.at(-1) ?? refuse('they give no times');
-  if (last.before.some(isDay) && between.some(isA('days', 'monthly', 'dates')))
+  if ([...last.before, ...last.after].some(isDay) && between.some(isA('days', 'monthly', 'dates')))
     refuse('some days have no times');
-  last.after = between;
+  last.after.push(...between);
+  checkDaysAreSure(groups);
   return groups;
 }

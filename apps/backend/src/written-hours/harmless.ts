@@ -4,8 +4,9 @@ import { RESTRICTING } from './vocabulary';
 // A remark is harmless only when we know what it is about. Anything else might restrict the hours.
 
 const A_TIME = /\d:|\d ?[ap]/i;
-const SAYS_SOMETHING = /^(?:with|no) |at \d|availab|offer|welcome|music|truck|need|requir|must|please/i;
+const SAYS_SOMETHING = /^(?:with|no) |at \d|availab|offer|welcome|music|truck|need|requir|must|please|\bmax/i;
 const CLOSING_OR_BOOKING = /\b(?:clos|book|reserv|appoint)/i;
+const A_VENUE = /^at(?: the)?(?: \p{Lu}[\p{L}']*)+$/u;
 const A_CONDITION = /\b(?:no|not|only|if|when|as|except|limited|hours|dates|check|confirm)\b|n't/i;
 
 const isTopic = isA('subject', 'amenity', 'advice');
@@ -26,7 +27,9 @@ function keepsToItsSubject(remark: Token[], text: string): boolean {
 }
 
 export function leavesHoursAlone(remark: Token[], text: string): boolean {
-  if (!remark.some(isTopic) || RESTRICTING.test(wordingOf(remark, text))) return false;
+  if (RESTRICTING.test(wordingOf(remark, text))) return false;
+  if (A_VENUE.test(wordingOf(remark, text))) return remark.every(isA('unknown', 'filler', 'room'));
+  if (!remark.some(isTopic)) return false;
   const rest = remark.flatMap((word) => (isTopic(word) ? [] : wordingOf([word], text))).join(' ');
   // "No dogs" and "cash only" say nothing of the hours; "no tastings" and "walk-ins only if" do.
   if (remark.some(isA('advice', 'room')) && (A_CONDITION.test(rest) || CLOSING_OR_BOOKING.test(rest)))

@@ -2,12 +2,14 @@ import type { YearlyDay } from '@winery-guide/schemas';
 import {
   dateIn,
   DAY_NUMBER,
+  HOLIDAY_WEEKENDS,
   LONE_DAY_NUMBER,
   MONTH,
   monthIn,
   ONE_DAY,
   RANGE_END,
   readDay,
+  readHolidayWeekends,
   readRange,
   wholeMonths,
   type YearlyRange,
@@ -34,8 +36,8 @@ const days = (numbers?: number[]): Meaning =>
 const times = (from = '', to = ''): Meaning => ({ kind: 'times', from, to });
 const range = (dates: YearlyRange | undefined): Meaning | undefined =>
   dates && { kind: 'range', range: dates };
-const dates = (each: (YearlyDay | undefined)[]): Meaning | undefined =>
-  each.every((day) => day !== undefined) ? { kind: 'dates', dates: each } : undefined;
+const dates = (each: (YearlyDay | undefined)[], vague = false): Meaning | undefined =>
+  each.every((day) => day !== undefined) ? { kind: 'dates', dates: each, vague } : undefined;
 const daysOfMonth = (text: string): (YearlyDay | undefined)[] =>
   (text.match(/\d+/g) ?? []).map((day) => dateIn(monthIn(text), Number(day)));
 
@@ -65,7 +67,7 @@ const LEXICON: [pattern: string, meaning: Meaning | Read][] = [
   // "From May" gives no end, and "may" is also a verb.
   [`from (?!${RANGE_END}${TO})${RANGE_END}|may (?:be|close|change|differ)`, { kind: 'unknown' }],
   [words.FILLER, { kind: 'filler' }],
-  [anyOf('open'), { kind: 'open' }],
+  [anyOf('open(?: house)?'), { kind: 'open' }],
   [words.CLOSED, { kind: 'closed' }],
   [words.ONLY_BY_APPOINTMENT, { kind: 'appointment', always: true }],
   [words.BY_APPOINTMENT, { kind: 'appointment', always: false }],
@@ -95,6 +97,8 @@ const LEXICON: [pattern: string, meaning: Meaning | Read][] = [
     `(christmas|new year'?s) eve${AND}day(?! after)`,
     ([, feast], country) => dates([readDay(`${feast} eve`, country), readDay(`${feast} day`, country)]),
   ],
+  // Nobody agrees on which days those are.
+  [HOLIDAY_WEEKENDS, ([text = ''], country) => dates(readHolidayWeekends(text, country), true)],
   [ONE_DAY, ([text = ''], country) => dates([readDay(text, country)]) ?? { kind: 'unknown' }],
   [MONTH, ([text = '']) => range(wholeMonths(monthIn(text), monthIn(text)))],
   [anyOf(`spring${TO}${FALL}, summers?(?: ?time| months| season)?`), { kind: 'season', name: 'summer' }],

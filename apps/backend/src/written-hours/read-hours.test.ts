@@ -95,6 +95,22 @@ describe('hours as people write them', () => {
     ['1st & 3rd Sat 12-5, June-July', 'closed | Sa[1]6,7 12:00-17:00 | Sa[3]6,7 12:00-17:00'],
     ['Last Sunday of the month 1-4, closed Jan-Oct', 'closed | Su[-1]11,12 13:00-16:00'],
     ['Daily 11-5, first Fridays 6-9pm', 'daily 11:00-17:00 | Fr[1] 11:00-17:00/18:00-21:00'],
+    [
+      'May-Sept, 1-4, Sat-Sunday. Closed August 1-7',
+      'Su Sa 13:00-16:00 | 08-01..08-07 closed | 10-01..04-30 closed',
+    ],
+    ['1-4 Sat-Sun by appointment', 'Su Sa 13:00-16:00 appointment'],
+    ['Sat 1-4, Fri 2-5 at the Old Mill', 'Fr 14:00-17:00, Sa 13:00-16:00'],
+    ['Seated flights by reservation Sat at 11am and 2pm. Ring the bell', 'Sa appointment'],
+    ['Sat 1-4 by appointment. Bring stout shoes', 'Sa 13:00-16:00 appointment'],
+    ['Sat 1-4. Open Labor Day and Thanksgiving', 'Sa 13:00-16:00 | Labor Day ? | Thanksgiving ?'],
+    ['Sat 1-4. Open Labor Day 12-3', 'Sa 13:00-16:00 | Labor Day 12:00-15:00'],
+    ['Sat 1-4, closed Easter weekend', 'Sa 13:00-16:00 | Easter Sunday weekend ? | Easter Sunday ?'],
+    [
+      'Mid-March to late October: Sat 1-4',
+      'Sa 13:00-16:00 | 11-01..03-09 closed | 03-10..03-20 daily ? | 10-20..10-31 daily ?',
+    ],
+    ['Sat, 1-4; Bistro open Fri, 5-9', 'Sa 13:00-16:00'],
   ])('reads %j', (typed, expected) => {
     expect(inBrief(typed)).toBe(expected);
   });
@@ -135,7 +151,13 @@ describe('hours as people write them', () => {
     ['Daily 10-5, dogs welcome unless we are away', 'unless'],
     ['Daily 10-5, bis auf Weiteres', '"bis auf Weiteres"'],
     ['Daily 10-5 last pour 4:30 closed Tuesdays', 'last pour'],
-    ['Daily 10-5, closed Thanksgiving weekend', 'which days'],
+    ['Daily 10-5, closed Christmas weekend', 'which days'],
+    ['Apr-Oct 1-4 Sat-Sun by appointment all year', 'need an appointment'],
+    ['Daily 10-5, seated flights by appointment', 'seated flights'],
+    ['1-4, Sat-Sun. Closed August', 'which days'],
+    ['By appointment for club members', 'club members'],
+    ['By appointment, drop-ins on sunny days', 'drop-ins'],
+    ['Sat 10-5 at the Bistro', 'Bistro'],
     ['Daily 11-5 through October', '"through October"'],
     ['From May, daily 11-5', '"From May"'],
     ['Every other Saturday 12-5', 'Every other'],

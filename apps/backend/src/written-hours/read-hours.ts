@@ -1,14 +1,18 @@
-import type { Schedule } from '@winery-guide/schemas';
+import { LIMITS, type DayHours, type Schedule } from '@winery-guide/schemas';
 import { LRUCache } from 'lru-cache';
+import { aboutAppointments } from './appointments-only';
 import { clausesOf } from './clauses';
+import { partsOfMonthsIn } from './dates';
 import { everyday } from './everyday';
 import { groupsOf } from './grouping';
 import { plainSpelling, tokensOf } from './lexicon';
+import { doubtOpenHolidays } from './open-holidays';
 import { isOsmSyntax, osm } from './osm';
 import { setRemarksAside } from './remarks';
 import { scheduleOf } from './schedule';
-import { isA, type Token } from './token';
-import { UnreadableHours } from './unreadable';
+import { isA, wordingOf, type Token } from './token';
+import { refuse, UnreadableHours } from './unreadable';
+import { EVERY_DAY } from './weekdays';
 
 // text    = (clause | remark | "or by appointment")*                 remarks.ts
 // clause  = when* what when* ("except" when+)?                       grouping.ts, clauses.ts
@@ -31,14 +35,16 @@ export type HoursReading = (Read | { unread: string }) & {
   namesDays: boolean;
 };
 
-function hasDoubt({ hours, seasons, movingSeasons, monthlyDays, holidays }: Schedule): boolean {
+function daysOf({ hours, seasons, movingSeasons, monthlyDays, holidays }: Schedule): Omit<DayHours, 'day'>[] {
   const weeks = [...(seasons ?? []), ...(movingSeasons ?? [])].map((season) => season.hours);
-  return [hours, ...weeks, monthlyDays, holidays].some((days) => days?.some(({ inDoubt }) => inDoubt));
+  return [hours, ...weeks, monthlyDays ?? [], holidays ?? []].flat();
 }
+
+const onOneLine = (text: string): string => text.replace(/([:;,.])?\n/g, (_, mark = ';') => `${mark} `);
 
 function readTokens(tokens: Token[], text: string, country: string): Read {
   const { hours, note: remarks } = setRemarksAside(tokens, text);
-  const groups = groupsOf(hours);
+  const groups = groupsOf(doubtOpenHolidays(hours));
   const dialect = isOsmSyntax(text, groups) ? osm : everyday;
   const clauses = dialect.settle(clausesOf(groups, dialect.readSpan), text);
   const orByAppointment = hours.some(isA('otherwise'));
@@ -48,21 +54,35 @@ function readTokens(tokens: Token[], text: string, country: string): Read {
     { status: orByAppointment ? 'appointment' : 'closed', spans: [] },
     country,
   );
-  const needsEveryWord = orByAppointment || hours.some(isA('doubt')) || hasDoubt(schedule);
-  const note = (needsEveryWord ? text : remarks).replace(/([:;,.])?\n/g, (_, mark = ';') => `${mark} `);
+  const loose = hours.filter(isA('range')).flatMap((range) => partsOfMonthsIn(wordingOf([range], text)));
+  for (const days of loose)
+    (schedule.seasons ??= []).push({ ...days, hours: EVERY_DAY.map((day) => ({ day, inDoubt: true })) });
+  if ((schedule.seasons?.length ?? 0) > LIMITS.seasonsPerRoom) refuse('they have too many seasons');
+  const needsEveryWord =
+    orByAppointment || hours.some(isA('doubt')) || daysOf(schedule).some(({ inDoubt }) => inDoubt);
+  const note = onOneLine(needsEveryWord ? text : remarks);
   return { schedule, ...(note && { note }) };
+}
+
+function attempt(tokens: Token[], text: string, country: string): Read | { unread: string } {
+  try {
+    return readTokens(tokens, text, country);
+  } catch (error) {
+    if (error instanceof UnreadableHours) return { unread: error.message };
+    throw error;
+  }
 }
 
 function read(typed: string, country: string): HoursReading {
   const text = plainSpelling(typed);
   const tokens = tokensOf(text, country);
   const namesDays = tokens.some(isA('days', 'monthly')) || text.includes('24/7');
-  try {
-    return { namesDays, ...readTokens(tokens, text, country) };
-  } catch (error) {
-    if (error instanceof UnreadableHours) return { namesDays, unread: error.message };
-    throw error;
-  }
+  const exact = attempt(tokens, text, country);
+  const gist = 'unread' in exact && aboutAppointments(tokens, text);
+  const rough = gist && attempt(gist, text, country);
+  const neverOpen =
+    rough && 'schedule' in rough && daysOf(rough.schedule).every((day) => !day.open || day.byAppointment);
+  return neverOpen ? { namesDays, schedule: rough.schedule, note: onOneLine(text) } : { namesDays, ...exact };
 }
 
 const remembered = new LRUCache<string, HoursReading, () => HoursReading>({

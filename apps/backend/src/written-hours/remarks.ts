@@ -1,34 +1,9 @@
 import { quoted } from '../quoted';
 import { leavesHoursAlone } from './harmless';
+import { isProse, phrasesOf, type Phrase } from './phrases';
 import { GAP, isA, isDay, isWhat, isWhen, wordingOf, type Token } from './token';
 import { refuse } from './unreadable';
 import { RESTRICTING } from './vocabulary';
-
-const isProse = isA('subject', 'amenity', 'advice', 'unknown');
-
-interface Phrase {
-  words: Token[];
-  /** What parts it from the next. */
-  mark?: Token;
-}
-
-function phrasesOf(tokens: Token[]): Phrase[] {
-  const phrases: Phrase[] = [{ words: [] }];
-  for (const [index, token] of tokens.entries()) {
-    const hyphen =
-      isProse(tokens[index - 1]) && isProse(tokens[index + 1]) && tokens[index + 1]?.start === token.end;
-    const binds =
-      token.kind !== 'gap' ||
-      [GAP.colon, GAP.and].includes(token.strength) ||
-      (token.strength === GAP.dash && hyphen);
-    if (binds) phrases.at(-1)!.words.push(token);
-    else {
-      phrases.at(-1)!.mark = token;
-      phrases.push({ words: [] });
-    }
-  }
-  return phrases;
-}
 
 /** In "Daily 10-5 with live music" the remark starts after the hours. In "Saturday tours 1-2" it is all. */
 function startOfRemark(words: Token[]): number {
@@ -84,6 +59,18 @@ export function setRemarksAside(tokens: Token[], text: string): { hours: Token[]
     if (words.some(isA('room')) || (speakingOf === 'either' && words[0]?.kind === 'open'))
       speakingOf = 'the room';
     if (isHeading(words, text)) speakingOf = 'a heading';
+
+    // "Restaurant open daily, 12-4" ends with its times.
+    if (
+      speakingOf === 'either' &&
+      words.length > 0 &&
+      words.every(isA('times')) &&
+      !remarks.at(-1)?.some(isA('times')) &&
+      hours.some(isA('times'))
+    ) {
+      remarks.at(-1)?.push(...words);
+      continue;
+    }
 
     const start = speakingOf === 'a heading' ? 0 : startOfRemark(words);
     const [own, remark] = [words.slice(0, start), words.slice(start)];

@@ -23,7 +23,7 @@ export function holidaysOf(clauses: Clause[], country: string): HolidayHours[] {
     const { on, season, until } = clause;
     if (on.kind !== 'dates' && on.kind !== 'holidays') continue;
     const days = on.kind === 'dates' ? on.dates : holidaysIn(on.which, country);
-    const isVague = until !== undefined || (on.kind === 'holidays' && on.which !== 'public');
+    const isVague = until !== undefined || (on.kind === 'dates' ? on.vague : on.which !== 'public');
     if (season && !isVague) refuse('it is unclear which days are listed');
     if (isVague) vague.push(...days.map((day) => ({ on: day, inDoubt: true })));
     else sure.push(...days.map((day) => ({ on: day, ...hoursOf(clause) })));

@@ -11,7 +11,7 @@ export type HolidayGroup = 'public' | 'unnamed' | 'mondays';
 type When =
   | { kind: 'days'; days: number[] }
   | { kind: 'monthly'; days: NthWeekday[] }
-  | { kind: 'dates'; dates: YearlyDay[] }
+  | { kind: 'dates'; dates: YearlyDay[]; vague?: boolean }
   | { kind: 'holidays'; which: HolidayGroup }
   | { kind: 'range'; range: YearlyRange }
   | { kind: 'season'; name: SeasonName };

@@ -4,7 +4,7 @@ import { WEEKDAY } from './weekdays';
 
 // The wording that the reader knows, apart from days, dates and times.
 
-const BOOKING = String.raw`(?:(?:an?|prior|advanced?) ){0,2}${anyOf('appointments?, appts?, apt, reservations?, bookings?, arrangement, rsvp')}(?:\.(?= only))?`;
+const BOOKING = String.raw`(?:(?:an?|prior|private|advanced?) ){0,2}${anyOf('appointments?, appts?, apt, reservations?, bookings?, arrangement, rsvp')}(?:\.(?= only))?`;
 const IS = '(?:is |are )?(?:always |also |strongly |highly )?';
 const NEEDED = anyOf('required, needed, necessary, essential');
 const BY_BOOKING = `(?:(?:by|on|upon|with|(?:please )?call (?:ahead )?for) ${BOOKING}|(?:by|on|upon) request)`;
@@ -13,7 +13,7 @@ const OTHER_TIMES = `(?:(?:all |any )?other (?:times?|days?|hours)(?:${AND}(?:ti
 export const ONLY_BY_APPOINTMENT = `(?:only ${BY_BOOKING}|(?:by )?${BOOKING} ${IS}(?:only|${NEEDED})|no walk[- ]?ins)`;
 export const BY_APPOINTMENT = `(?:${BY_BOOKING}|${anyOf('appointment, appt')})`;
 export const OR_BY_APPOINTMENT = anyOf(String.raw`
-  (?:\|\| ?"?(?:or )?|or |(?:(?:and|also|plus) |[&+] ?)(?![a-z ]+ only))(?:open |any ?time )?(?:${BY_BOOKING}|${BOOKING}(?! [a-z]))(?! (?:only )?(?:on |in |during )?(?:the )?(?:${WEEKDAY}|${MONTH}|week|winter|summer))(?: only| ${OTHER_TIMES})?,
+  (?:\|\| ?"?(?:or )?|or |(?:(?:and|also|plus) |[&+] ?)(?![a-z ]+ only))(?:open |any ?time |[a-z]{3,10}ly )?(?:${BY_BOOKING}|${BOOKING}(?! [a-z]))(?! (?:only )?(?:on |in |during )?(?:the )?(?:${WEEKDAY}|${MONTH}|week|winter|summer))(?: only| ${OTHER_TIMES})?,
   ${OTHER_TIMES}[:,]? (?:are )?(?:open |available )?${BY_APPOINTMENT}(?: only)?,
   ${BY_BOOKING}(?: only)? (?:on |at )?${OTHER_TIMES}`);
 
@@ -50,14 +50,14 @@ export const ANOTHER_SUBJECT = String.raw`${ACTIVITIES}|${anyOf(`
 
 /** Things to say of a visit that have no bearing on when it can be made. */
 export const AMENITY = String.raw`[$€£] ?\d+(?:\.\d\d)?|(?:18|21) ?(?:\+|(?:and|&) (?:over|up|older))|${anyOf(`
-  (?:last|final) (?:pours?|call|tastings?|seating|flights?|entry|orders?)(?: [^,;.]{1,40} (?:before|prior to) clos(?:e|ing))?,
+  (?:last|final) (?:wine |beer )?(?:pours?|call|tastings?|seating|flights?|entry|orders?)(?: [^,;.]{1,40} (?:before|prior to) clos(?:e|ing))?,
   dogs?, pets?, kids?, child(?:ren)?, family[- ]friendly, families, adults?, minors, picnics?, parking, wheelchairs?, wi-?fi, smoking,
   outside (?:food|alcohol), fees?, waived, complimentary, free, cash, credit cards?, seating, views?`)}`;
 
 export const ADVICE = String.raw`${WALK_INS}|${anyOf(String.raw`
   ${BOOKING} ${IS}(?:recommended|encouraged|suggested|appreciated|preferred|advised|accepted|welcomed?|available|optional),
   not ${NEEDED}, subject to change, all (?:are |ages )?welcome,
-  (?:please )?(?:call|see|visit|check|email)(?: \w+){0,2} for (?:more )?(?:details|info|information|directions)`)}`;
+  (?:please )?(?:call|see|visit|check|email)(?: \w+){0,2} for (?:more |special |upcoming )?(?:details|info|information|directions|events?)`)}`;
 
 const STREET = anyOf(
   'st, street, ave, avenue, rd, road, dr, drive, ln, lane, way, hwy, highway, route, blvd, place, trail, broadway',
@@ -75,7 +75,7 @@ export const CONTACT = [
 
 export const FILLER = `"|${anyOf(`
   we(?:'re| are| will be|(?= (?!off|closed|to|thr|and|by|from|noon)[a-z]{2})), to (?:the )?public,
-  (?:opening |regular |normal |current |business |operating )?(?:hours|hrs)(?: of operation)?, from, on, in, at, for, of, the, our, is,
+  (?:opening |extended |regular |normal |current |business |operating )?(?:hours|hrs)(?: of operation)?, from, on, in, at, for, of, the, our, is,
   are, every(?! other| day), each, during, also, then, now, public, (?:morning|afternoon|evening|night)s?, [ecmp][sd]t`)}`;
 
 /** Words that make a remark more than a remark, whatever it is about. */
@@ -84,5 +84,11 @@ export const RESTRICTING = new RegExp(
   weather, permitting, break, rain, snow, season(?:al|ally)?, harvest, temporar(?:y|ily), permanently, notice, members?,
   club, trade, invitation, ticket(?:s|ed)?, some(?:times)?, occasional(?:ly)?, chance, early, renovations?, reopen(?:s|ing)?,
   moved, today, (?:this|next) \\w+, sold, soon, unless, suspended, cancell?ed, shut, everyone, individuals?, up to, (?:any|all) sizes?, all (?:groups|guests|visitors)`)}`,
+  'i',
+);
+
+/** Words that may take back an offer of appointments, or say that visitors can also come without one. */
+export const NO_VISITS = new RegExp(
+  `${RESTRICTING.source}|\\b${anyOf('not?, never, longer, walk[- ]?ins?, drop[- ]?ins?')}|n't`,
   'i',
 );
