@@ -130,7 +130,7 @@ it('exports over an earlier export, but not over another file', async () => {
   await importCommand(file, {});
   await expect(exportCommand(file)).rejects.toThrow('is not an export');
   await expect(exportCommand(`${file}.txt`)).rejects.toThrow('.csv or .xlsx');
-  for (const _time of [1, 2]) await exportCommand(`${file}.xlsx`);
+  for (let time = 0; time < 2; time++) await exportCommand(`${file}.xlsx`);
   await importCommand(`${file}.xlsx`, { update: true });
   expect(printed.mock.lastCall[0]).toContain('Already in the guide and left unchanged: 2.');
 });

@@ -93,7 +93,7 @@ it("lets staff's edits stand, cell by cell, and lists those that the file change
 it('erases for an emptied cell, but not for a blank in another list', async () => {
   await add();
   const sparser = 'name,town,state,phone,hours\nHeron Rise,Hector,NY,,';
-  for (const _time of [1, 2]) await importInto(guide, sparser, { update: true });
+  for (let time = 0; time < 2; time++) await importInto(guide, sparser, { update: true });
   expect(await only()).toMatchObject({ phone: '555-0101', address: '5055 Route 414' });
   await update({ phone: '' });
   expect((await only()).phone).toBeNull();
