@@ -39,6 +39,11 @@ export class Districts {
     if (kind === 'state') this.byName.add(codeOf(areas[0]!), id);
   }
 
+  stored(): object {
+    const { rings, boxes, ...lists } = this;
+    return lists;
+  }
+
   withKey(key: string): District[] {
     return this.byName.get(key).map((id) => this.at(id));
   }

@@ -34,6 +34,7 @@ export class Gazetteer {
     max: RECENT_NAMES,
     memoMethod: (name) => this.withKey(placeKey(name)),
   });
+  private pointData = new ArrayBuffer(0);
   private points: KDBush | undefined;
 
   add(record: GeoNamesRecord): void {
@@ -55,6 +56,12 @@ export class Gazetteer {
     for (const other of new Set(otherNames.map(placeKey))) {
       if (other !== key && other !== asciiKey) this.byOtherName.add(other, row);
     }
+  }
+
+  /** All that `refill` needs to make it again. */
+  stored(): object {
+    const { recent, points, ...lists } = this;
+    return { ...lists, districts: this.districts.stored(), pointData: this.indexPoints().data };
   }
 
   /** Every town of a name. A ZIP code stands in for its town only where the town itself is missing. */
@@ -92,7 +99,7 @@ export class Gazetteer {
 
   /** The nearest town, on the point's own side of a border wherever the time zones show one. */
   nearest(point: Point, withinKm: number): Locality | undefined {
-    const points = (this.points ??= this.indexPoints());
+    const points = (this.points ??= KDBush.from(this.pointData));
     const closest = (count: number): Locality[] =>
       around(points, point.lng, point.lat, count, withinKm, (row) => !this.minor.has(row)).map((row) =>
         this.at(row),

@@ -1,12 +1,10 @@
 // A quarter of a million places take about 100 MB as objects. These lists hold them in a few buffers.
 
-// Room for all of them from the start: pages never written cost no memory, while outgrown buffers do.
-const EXPECTED_ITEMS = 2 ** 18;
-const EXPECTED_TEXT_BYTES = 16;
+const FIRST_ROOM = 1024;
 const LAST_ASCII = 0x7f;
 
 export class IntegerList {
-  private values = new Int32Array(EXPECTED_ITEMS);
+  private values = new Int32Array(FIRST_ROOM);
   length = 0;
 
   push(value: number): void {
@@ -25,14 +23,14 @@ export class IntegerList {
 }
 
 export class TextList {
-  private bytes = Buffer.alloc(EXPECTED_ITEMS * EXPECTED_TEXT_BYTES);
+  private bytes = Buffer.alloc(FIRST_ROOM);
   private readonly ends = new IntegerList();
 
   push(text: string): void {
     const start = this.ends.get(this.ends.length - 1);
     const mostNeeded = start + text.length * 3;
     if (mostNeeded > this.bytes.length) {
-      const larger = Buffer.alloc(mostNeeded * 2);
+      const larger = Buffer.alloc(Math.ceil(mostNeeded * 1.25));
       this.bytes.copy(larger);
       this.bytes = larger;
     }
@@ -56,6 +54,7 @@ export class TextList {
   }
 }
 
+const EXPECTED_KEYS = 2 ** 17;
 const EXPECTED_BEGINNINGS = 2 ** 14;
 const NO_ENTRY = -1;
 const SHORTEST_BEGINNING = 3;
@@ -93,7 +92,7 @@ class Chains {
 
 /** Maps a key to every integer added under it, in the order added. */
 export class TextIndex {
-  private readonly byKey = new Chains(EXPECTED_ITEMS);
+  private readonly byKey = new Chains(EXPECTED_KEYS);
   private readonly byBeginning = new Chains(EXPECTED_BEGINNINGS);
   private readonly keys = new TextList();
   private readonly values = new IntegerList();
@@ -120,4 +119,13 @@ export class TextIndex {
       .entries(beginning.slice(0, SHORTEST_BEGINNING), (entry) => this.keys.startsWith(entry, beginning))
       .map((entry) => this.values.get(entry));
   }
+}
+
+/** Puts what `v8.deserialize` gives, which has lost its classes, back into a fresh object of the same shape. */
+export function refill<T extends object>(fresh: T, stored: object): T {
+  for (const [name, value] of Object.entries(stored)) {
+    if (value.constructor === Object) refill(Reflect.get(fresh, name) as object, value);
+    else Reflect.set(fresh, name, value);
+  }
+  return fresh;
 }
