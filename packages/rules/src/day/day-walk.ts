@@ -80,24 +80,25 @@ export function dayWalk(
     return { cost: cost + leg.cost + waiting, at: stop, clock: endsAt, timed, taken, paused };
   }
 
-  const shortestDrives = stops.map((_, stop) =>
-    Math.min(...legs.filter((_, from) => from !== stop).map((row) => row[stop]!.cost)),
-  );
+  const shortestLegs = stops.map((_, stop) => {
+    const ways = stops.flatMap((_, from) => (from === stop ? [] : legs[from]![stop]!));
+    return {
+      time: Math.min(...ways.map(({ time }) => time)),
+      cost: Math.min(...ways.map(({ cost }) => cost)),
+    };
+  });
+  const closings = doors.map(({ spans }) => spans.at(-1)?.closesAt ?? 0);
 
-  const lastChances = doors.map(
-    ({ bookedAt, spans, stay }) => bookedAt ?? (spans.at(-1)?.closesAt ?? 0) - stay,
-  );
-
-  function least({ clock, timed }: Walked, stop: number): number {
+  function least({ at, clock, timed }: Walked, stop: number): number {
+    if (at === stops.length) return 0;
     const door = doors[stop]!;
-    const lastChance = lastChances[stop]!;
-    const miss = timed && clock <= lastChance ? 0 : missCost(door, Math.max(clock, lastChance));
-    if (door.otherwise !== 'closed') return miss + shortestDrives[stop]!;
+    const leg = shortestLegs[stop]!;
+    const earliest = clock + leg.time;
+    const lastChance = door.bookedAt ?? closings[stop]! - door.stay;
+    const miss = timed && earliest <= lastChance ? 0 : missCost(door, Math.max(earliest, lastChance));
+    if (door.otherwise !== 'closed') return miss + leg.cost;
     if (door.spans.length === 0) return miss;
-    return (
-      miss +
-      (clock > lastChance + door.stay && door.bookedAt === undefined ? COST.lostStop : shortestDrives[stop]!)
-    );
+    return miss + (earliest > Math.max(lastChance, closings[stop]!) ? COST.lostStop : leg.cost);
   }
 
   return {
