@@ -7,7 +7,7 @@ import { unavailable } from '../refusal';
 import { regionSource } from './region/stored';
 import type { TileSource } from './tiles/tile';
 
-const HEAP = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 };
+const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 96 };
 const IDLE_MS = 5 * MINUTE_MS;
 /** For each unit of a job's size, smaller jobs that come this much later may pass it. */
 const YIELDS_MS = 2;

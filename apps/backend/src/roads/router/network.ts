@@ -1,3 +1,4 @@
+/// <reference path="./strongly-connected-components.d.ts" />
 import stronglyConnected from 'strongly-connected-components';
 import { edgeOf, isBackwards } from './chains';
 import { kmhAlong, type Road } from './road';
