@@ -14,6 +14,7 @@ export default defineConfig({
       main: 'src/main.ts',
       'member-list-job': 'src/import/job.ts',
       'roads-worker': 'src/roads/worker.ts',
+      'tiles-worker': 'src/tiles/worker.ts',
     }).filter(([, file]) => existsSync(file)),
   ),
   outDir,

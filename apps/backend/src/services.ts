@@ -7,6 +7,7 @@ import { openMailer, type Mailer } from './mail';
 import { Roads } from './roads/roads';
 import type { Database } from './database/tables';
 import { readSettings, type Settings } from './settings';
+import { MapTiles } from './tiles/map-tiles';
 
 export interface Services {
   settings: Settings;
@@ -15,6 +16,7 @@ export interface Services {
   auth: Authentication;
   geocoder: Geocoder;
   roads: Roads;
+  tiles: MapTiles;
   mailer: Mailer;
   /** Empty until `catalog.follow()`, which `serve` calls. */
   catalog: Catalog;
@@ -33,6 +35,7 @@ export async function openServices(
   const db = await openDatabase(settings);
   const catalog = new Catalog(db, log);
   const roads = new Roads(db);
+  const tiles = new MapTiles(db);
   const running = new Set<Promise<unknown>>();
   return {
     settings,
@@ -40,6 +43,7 @@ export async function openServices(
     db,
     catalog,
     roads,
+    tiles,
     auth: await openAuthentication(db, engineOf(settings)),
     geocoder: openGeocoder({
       db,
@@ -57,7 +61,7 @@ export async function openServices(
     },
     async close() {
       await Promise.all([catalog.stop(), ...running]);
-      await roads.close();
+      await Promise.all([roads.close(), tiles.close()]);
       await db.destroy();
     },
   };

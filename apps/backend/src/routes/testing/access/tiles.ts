@@ -1,1 +1,6 @@
-export const tiles = () => ({});
+import { EVERYONE } from './who';
+
+export const tiles = () => ({
+  'GET /tiles': { may: EVERYONE },
+  'GET /tiles/{z}/{x}/{y}': { may: EVERYONE, params: { z: 8, x: 73, y: 94 } },
+});

@@ -1,0 +1,56 @@
+import polyline from '@mapbox/polyline';
+import { RADIANS } from '@winery-guide/rules/distance';
+import type { Box } from '../roads/tiles/box';
+
+export const MIN_ZOOM = 7;
+export const MAX_ZOOM = 12;
+/** Units across a tile. At `MAX_ZOOM`, one is about a metre. */
+export const EXTENT = 8192;
+
+export interface TileId {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** In a tile's units, from its north-west corner. */
+export type Spot = [x: number, y: number];
+
+/** A tile's ground, and `margin` units more on each side. */
+export function boxOfTile({ z, x, y }: TileId, margin: number): Box {
+  const more = margin / EXTENT;
+  const lngAt = (column: number): number => (column / 2 ** z) * 360 - 180;
+  const latAt = (row: number): number => Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) / RADIANS;
+  return {
+    south: latAt(y + 1 + more),
+    west: lngAt(x - more),
+    north: latAt(y - more),
+    east: lngAt(x + 1 + more),
+  };
+}
+
+/** An encoded polyline's points. They are changed in place, since a Great Lake has hundreds of thousands. */
+export function spotsOf(line: string, { z, x, y }: TileId): Spot[] {
+  const spots = polyline.decode(line);
+  const across = 2 ** z;
+  for (const spot of spots) {
+    const [lat, lng] = spot;
+    spot[0] = ((lng / 360 + 0.5) * across - x) * EXTENT;
+    spot[1] = ((0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)) * across - y) * EXTENT;
+  }
+  return spots;
+}
+
+/** The same place in another tile's units. */
+export function moved([x, y]: Spot, from: TileId, to: TileId): Spot {
+  const scale = 2 ** (to.z - from.z);
+  return [(from.x * EXTENT + x) * scale - to.x * EXTENT, (from.y * EXTENT + y) * scale - to.y * EXTENT];
+}
+
+/** The tiles of another zoom that share a tile's ground. */
+export function atZoom(tile: TileId, z: number): TileId[] {
+  const scale = 2 ** (z - tile.z);
+  const from = (start: number): number[] =>
+    Array.from({ length: Math.ceil(scale) }, (_, step) => Math.floor(start * scale) + step);
+  return from(tile.x).flatMap((x) => from(tile.y).map((y) => ({ z, x, y })));
+}
