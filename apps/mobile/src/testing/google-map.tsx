@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import { createContext, use, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
 
-// Stands in for react-native-maps, after its types. Its camera moves at once and reports the new region.
+// Stands in for react-native-maps, after the source of 1.28.2. Its camera moves at once and reports the new region.
 
 const SIZE = { width: 390, height: 600 };
 
@@ -17,10 +17,31 @@ function regionOf({ center, zoom }) {
 }
 
 export const PROVIDER_GOOGLE = 'google';
-export const Marker = (props) => <View testID="google-marker" accessible {...props} />;
-export const Polyline = (props) => <View testID="google-line" {...props} />;
 
-export default function MapView({ ref, ...props }) {
+/** How often Google has become ready. Android starts it again whenever the map's screen comes back. */
+const Starts = createContext(0);
+
+/** Android's MarkerManager reads `zIndex` from the first props alone. */
+export function Marker({ zIndex, ...props }) {
+  const [first] = useState(zIndex);
+  return (
+    <View testID="google-marker" accessible {...props} zIndex={Platform.OS === 'android' ? first : zIndex} />
+  );
+}
+
+/** Android's MapPolyline keeps its first options, and a map that starts again draws those until the next change. */
+export function Polyline(props) {
+  const starts = use(Starts);
+  const [first] = useState(props);
+  const look = JSON.stringify(props);
+  const [changed, setChanged] = useState({ look, starts });
+  if (changed.look !== look) setChanged({ look, starts });
+  const restored = Platform.OS === 'android' && starts > Math.max(1, changed.starts);
+  return <View testID="google-line" {...(restored ? first : props)} />;
+}
+
+export default function MapView({ ref, onMapReady, ...props }) {
+  const [starts, setStarts] = useState(0);
   const camera = useRef(props.initialCamera);
   const move = (animated) => (to) => {
     camera.current = { ...camera.current, ...to };
@@ -28,7 +49,15 @@ export default function MapView({ ref, ...props }) {
     props.onRegionChangeComplete?.(regionOf(camera.current), { isGesture: false });
   };
   useImperativeHandle(ref, () => ({ setCamera: move(false), animateCamera: move(true) }));
-  return <View testID="google-map" {...props} />;
+  const start = () => {
+    setStarts(starts + 1);
+    onMapReady?.();
+  };
+  return (
+    <Starts value={starts}>
+      <View testID="google-map" {...props} onMapReady={start} />
+    </Starts>
+  );
 }
 
 /** Gives the map on screen its size and tells it that Google is ready. */

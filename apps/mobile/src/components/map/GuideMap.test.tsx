@@ -44,6 +44,25 @@ test('draws numbered pins on Google, joined in order', async () => {
   for (const line of screen.getAllByTestId('google-line')) expect(line.props.coordinates).toEqual(places);
 });
 
+test('long road lines are drawn whole and replaced, also once the screen has been left and shown again', async () => {
+  const road = (lng) => Array.from({ length: 3000 }, (_, step) => ({ lat: 42.4 + step / 15_000, lng }));
+  await draw({ lines: [road(-76.1), road(-76.2), road(-76.3)] });
+  screen.rerender(map({ lines: [road(-76.1), road(-76.4)], theme: themes.dark }));
+  await showMap();
+  const { surface, primary } = themes.dark.colors;
+  const drawn = screen
+    .getAllByTestId('google-line')
+    .map(({ props }) => [props.coordinates.length, props.coordinates[0].longitude, props.strokeColor]);
+  expect(drawn).toEqual(
+    [-76.1, -76.4].flatMap((lng) => [surface, primary].map((color) => [3000, lng, color])),
+  );
+});
+
+test('nothing is put on a map that is not ready', () => {
+  render(map());
+  expect(screen.getByTestId('google-map')).toBeEmptyElement();
+});
+
 test('one stop has no line, and is shown with its surroundings', async () => {
   const one = STOPS.slice(0, 1);
   await draw({ markers: one, lines: [one], fit: one });
@@ -61,7 +80,8 @@ test.each(['winery', 'stop'])('each opening tone of a %s has a sign of its own',
 
 test('a pin is chosen by a press and drawn on top, and a press on the map lets go', async () => {
   const onSelect = jest.fn();
-  await draw({ onSelect, selectedId: 's3' });
+  await draw({ onSelect, selectedId: 's1' });
+  screen.rerender(map({ onSelect, selectedId: 's3' }));
   expect(pin(3).props.zIndex).toBeGreaterThan(Math.max(pin(1).props.zIndex, pin(2).props.zIndex));
   fireEvent.press(pin(2));
   // Android tells the map of a marker's press too.

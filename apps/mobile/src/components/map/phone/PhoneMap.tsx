@@ -1,16 +1,14 @@
-import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { PROVIDER_GOOGLE, Polyline, type Region } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
-import { useColors } from '@/lib/theme';
-import { LINE_WIDTH, mapPalette } from '../palette';
-import { Pin, layerOf } from '../Pin';
+import { mapPalette } from '../palette';
 import { CLOSEST_ZOOM, WHOLE_COUNTRY, zoomShowing, type Size } from '../projection';
-import { useSpreadStops } from '../useSpreadStops';
 import type { GuideMapProps } from '../types';
 import { useCamera } from '../useCamera';
 import { googleStyle } from './google-style';
-import { PhoneMarker, fromLatLng, toLatLng } from './PhoneMarker';
+import { Overlay } from './Overlay';
+import { toLatLng } from './PhoneMarker';
 
 /** Google counts zoom from a world half as wide as ours. */
 const GOOGLE_ZOOM = 1;
@@ -22,16 +20,13 @@ const FIRST_CAMERA = {
 };
 
 export function PhoneMap(props: GuideMapProps): ReactElement {
-  const { label, here, selectedId, onSelect, onMarkerDrag, onViewChange, style } = props;
-  const { dark } = useTheme();
-  const colors = useColors();
-  const palette = mapPalette(dark);
+  const { label, onSelect, onViewChange, style } = props;
+  const palette = mapPalette(useTheme().dark);
   const mapStyle = useMemo(() => googleStyle(palette), [palette]);
   const map = useRef<MapView>(null);
   const [size, setSize] = useState<Size>();
   const [ready, setReady] = useState(false);
   const [zoom, setZoom] = useState(CLOSEST_ZOOM);
-  const { markers, lines, compact } = useSpreadStops(props, zoom);
 
   const releaseCamera = useCamera(props, ready ? size : undefined, (to, animated) => {
     const camera = {
@@ -57,7 +52,6 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
     onViewChange?.({ bounds, zoom: shown });
   };
 
-  const paths = useMemo(() => lines.map((line) => line.map(toLatLng)), [lines]);
   return (
     <View style={[styles.frame, style]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <MapView
@@ -79,46 +73,8 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
         }}
         onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onSelect?.(null)}
       >
-        {paths.map((path, index) => (
-          <Fragment key={index}>
-            <Polyline
-              coordinates={path}
-              strokeColor={colors.surface}
-              strokeWidth={LINE_WIDTH.casing}
-              zIndex={0}
-            />
-            <Polyline
-              coordinates={path}
-              strokeColor={colors.primary}
-              strokeWidth={LINE_WIDTH.core}
-              zIndex={1}
-            />
-          </Fragment>
-        ))}
-        {here && (
-          <PhoneMarker at={here} look={palette.here} accessibilityLabel="Your position" tappable={false}>
-            <View style={[styles.here, { backgroundColor: palette.here, borderColor: colors.surface }]} />
-          </PhoneMarker>
-        )}
-        {markers.map((marker) => {
-          const { id, tone, text, done, muted } = marker;
-          const pin = { marker, compact, selected: id === selectedId };
-          return (
-            <PhoneMarker
-              key={id}
-              at={marker}
-              look={[dark, tone, text, done, muted, marker.dot, compact, pin.selected].join()}
-              accessibilityLabel={marker.label}
-              zIndex={layerOf(pin)}
-              draggable={marker.draggable}
-              stopPropagation
-              onPress={() => onSelect?.(id)}
-              onDragEnd={({ nativeEvent }) => onMarkerDrag?.(id, fromLatLng(nativeEvent.coordinate))}
-            >
-              <Pin {...pin} />
-            </PhoneMarker>
-          );
-        })}
+        {/* Until it is ready, iOS files a map's children by index, and loses one when another is put before it. */}
+        {ready && <Overlay {...props} zoom={zoom} />}
       </MapView>
     </View>
   );
@@ -126,5 +82,4 @@ export function PhoneMap(props: GuideMapProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  here: { width: 18, height: 18, borderRadius: 9, borderWidth: 3 },
 });

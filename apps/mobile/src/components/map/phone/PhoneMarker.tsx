@@ -1,5 +1,6 @@
 import type { Point } from '@winery-guide/schemas';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
 
 const CENTRE = { x: 0.5, y: 0.5 };
@@ -24,7 +25,15 @@ export function PhoneMarker({ at, look, ...props }: Props): ReactElement {
       setPictured(undefined);
     };
   }, [look]);
+  // Android reads `zIndex` only when it makes a marker, so there a new one needs a new marker.
+  const layer = Platform.OS === 'android' ? props.zIndex : undefined;
   return (
-    <Marker {...props} coordinate={toLatLng(at)} anchor={CENTRE} tracksViewChanges={pictured !== look} />
+    <Marker
+      key={layer}
+      {...props}
+      coordinate={toLatLng(at)}
+      anchor={CENTRE}
+      tracksViewChanges={pictured !== look}
+    />
   );
 }
