@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import { defineConfig } from 'tsup';
 import root from '../../package.json';
@@ -9,14 +8,12 @@ const installed = Object.keys(root.dependencies);
 
 // An installed copy has only the root package's dependencies beside it, so all others are bundled.
 export default defineConfig({
-  entry: Object.fromEntries(
-    Object.entries({
-      main: 'src/main.ts',
-      'member-list-job': 'src/import/job.ts',
-      'roads-worker': 'src/roads/worker.ts',
-      'tiles-worker': 'src/tiles/worker.ts',
-    }).filter(([, file]) => existsSync(file)),
-  ),
+  entry: {
+    main: 'src/main.ts',
+    'member-list-job': 'src/import/job.ts',
+    'roads-worker': 'src/roads/worker.ts',
+    'tiles-worker': 'src/tiles/worker.ts',
+  },
   outDir,
   format: 'esm',
   target: 'node20',

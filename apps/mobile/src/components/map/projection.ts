@@ -1,7 +1,7 @@
 import type { Point } from '@winery-guide/schemas';
 
 /** At zoom 0 the world is this many points wide, as in MapLibre. Google's zoom is one higher. */
-const WORLD_SIZE = 512;
+export const WORLD_SIZE = 512;
 const FURTHEST_LATITUDE = 85;
 const RADIANS = Math.PI / 180;
 /** Room for a pin at the edge of a fitted view, clear of the zoom buttons and the credit. */

@@ -1,16 +1,18 @@
 import type { MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { space, useColors } from '@/lib/theme';
 import { useOnline } from '@/stores/connectivity';
 import { MapButtons } from '../MapButtons';
 import { mapPalette } from '../palette';
 import type { GuideMapProps } from '../types';
 import { useSpreadStops } from '../useSpreadStops';
+import { Credit } from './Credit';
 import type { Engine } from './engine';
 import { MarkerButton } from './MarkerButton';
 import { mapStyle } from './overlay';
+import { useKeptGround, useTileIndex } from './useGround';
 
 /** Crowded stops are laid out again this many times in each level of zoom. */
 const STEPS_A_ZOOM = 8;
@@ -28,6 +30,8 @@ export function Drawing({ engine, releaseCamera, ...props }: Props): ReactElemen
   const online = useOnline();
   const [zoom, setZoom] = useState(() => map.getZoom());
   const { markers, lines, compact } = useSpreadStops(props, zoom);
+  const index = useTileIndex(online);
+  useKeptGround(engine, index, props, online);
 
   const report = useEffectEvent(() => {
     const [west, south, east, north] = map.getBounds().toArray().flat() as [number, number, number, number];
@@ -47,8 +51,8 @@ export function Drawing({ engine, releaseCamera, ...props }: Props): ReactElemen
   }, [map]);
 
   useEffect(() => {
-    map.setStyle(mapStyle(engine.sources, { markers, lines, here }, palette, colors), { validate: false });
-  }, [engine, map, markers, lines, here, palette, colors]);
+    map.setStyle(mapStyle(index, { markers, lines, here }, palette, colors), { validate: false });
+  }, [index, map, markers, lines, here, palette, colors]);
 
   useEffect(() => {
     if (online) engine.mendTiles();
@@ -74,24 +78,11 @@ export function Drawing({ engine, releaseCamera, ...props }: Props): ReactElemen
           { icon: 'minus', label: 'Zoom out', onPress: () => zoomBy(-1) },
         ]}
       />
-      <View style={[styles.credit, { backgroundColor: palette.land }]}>
-        <Text style={[styles.creditText, { color: palette.minorName }]}>
-          Natural Earth · GeoNames (CC BY)
-        </Text>
-      </View>
+      <Credit map={map} palette={palette} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   zoom: { top: space.sm, right: space.sm },
-  credit: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    paddingHorizontal: space.sm,
-    borderTopLeftRadius: 6,
-    pointerEvents: 'none',
-  },
-  creditText: { fontSize: 10, lineHeight: 16 },
 });

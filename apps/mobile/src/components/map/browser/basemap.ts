@@ -1,18 +1,10 @@
-import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type { ExpressionSpecification, LayerSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 import type { MapPalette } from '../palette';
 
 /** The deepest tiles that hold the whole world's coasts and borders. Closer views enlarge them. */
 export const WORLD_ZOOM = 5;
 /** The deepest tiles that hold US lakes, roads and towns. */
 export const DETAIL_ZOOM = 8;
-
-export function basemapSources(archiveUrl: string): StyleSpecification['sources'] {
-  const tiles = [`pmtiles://${archiveUrl}/{z}/{x}/{y}`];
-  return {
-    world: { type: 'vector', tiles, maxzoom: WORLD_ZOOM },
-    detail: { type: 'vector', tiles, maxzoom: DETAIL_ZOOM },
-  };
-}
 
 type Stop = [zoom: number, value: number | ExpressionSpecification];
 
@@ -21,6 +13,8 @@ export function byZoom(...stops: Stop[]): ExpressionSpecification {
 }
 
 export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
+/** For lines that are too coarse to show among streets. */
+const FROM_AFAR = { 'line-opacity': byZoom([10, 1], [12, 0]) };
 const world = (layer: string) => ({ source: 'world', 'source-layer': layer }) as const;
 const detail = (layer: string) => ({ source: 'detail', 'source-layer': layer }) as const;
 
@@ -46,7 +40,14 @@ function roads(id: string, highway: string, road: string, edge: number): LayerSp
   };
 }
 
-export function groundLayers(palette: MapPalette): LayerSpecification[] {
+export function landLayers(palette: MapPalette): LayerSpecification[] {
+  return [
+    { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+    { id: 'urban', type: 'fill', ...detail('urban'), paint: { 'fill-color': palette.urban } },
+  ];
+}
+
+export function waterLayers(palette: MapPalette): LayerSpecification[] {
   const water = (id: string, from: ReturnType<typeof world | typeof detail>): LayerSpecification[] => [
     {
       id: `${id}-shore`,
@@ -59,55 +60,70 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
     { id, type: 'fill', ...from, paint: { 'fill-color': palette.water } },
   ];
   return [
-    { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
-    { id: 'urban', type: 'fill', ...detail('urban'), paint: { 'fill-color': palette.urban } },
     {
       id: 'rivers',
       type: 'line',
       ...detail('rivers'),
       layout: ROUND,
-      paint: { 'line-color': palette.water, 'line-width': byZoom([5, 0.6], [11, 3]) },
+      paint: { 'line-color': palette.water, 'line-width': byZoom([5, 0.6], [11, 3]), ...FROM_AFAR },
     },
     ...water('ocean', world('ocean')),
     ...water('lakes', detail('lakes')),
+  ];
+}
+
+export function roadLayers(palette: MapPalette, font: string): LayerSpecification[] {
+  return [
+    roads('road-edges', palette.highwayEdge, palette.roadEdge, 1.2),
+    roads('roads', palette.highway, palette.road, 0),
+    { id: 'road-numbers', ...detail('roads'), ...routeNumbers(palette, font) },
+  ];
+}
+
+export function borderLayers(palette: MapPalette): LayerSpecification[] {
+  const paint = { 'line-color': palette.border, ...FROM_AFAR };
+  return [
     {
       id: 'states',
       type: 'line',
       ...world('states'),
-      paint: {
-        'line-color': palette.border,
-        'line-width': byZoom([2, 0.4], [8, 1]),
-        'line-dasharray': [4, 2],
-      },
+      paint: { ...paint, 'line-width': byZoom([2, 0.4], [8, 1]), 'line-dasharray': [4, 2] },
     },
-    { id: 'countries', type: 'line', ...world('countries'), paint: { 'line-color': palette.border } },
-    roads('road-edges', palette.highwayEdge, palette.roadEdge, 1.2),
-    roads('roads', palette.highway, palette.road, 0),
+    { id: 'countries', type: 'line', ...world('countries'), paint },
   ];
+}
+
+export function inked(
+  color: string | ExpressionSpecification,
+  halo: string,
+): SymbolLayerSpecification['paint'] {
+  return { 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.4 };
+}
+
+export function routeNumbers(
+  palette: MapPalette,
+  font: string,
+): Omit<SymbolLayerSpecification, 'id' | 'source'> {
+  return {
+    type: 'symbol',
+    minzoom: 9.5,
+    layout: {
+      'text-field': ['get', 'number'],
+      'text-font': [font],
+      'text-size': 10,
+      'text-padding': 24,
+      'text-rotation-alignment': 'viewport',
+      'symbol-placement': 'line',
+      'symbol-spacing': 320,
+    },
+    paint: inked(palette.minorName, palette.land),
+  };
 }
 
 /** Where names collide, a later layer's wins. */
 export function nameLayers(palette: MapPalette, font: string): LayerSpecification[] {
-  const ink = (color: string | ExpressionSpecification, halo = palette.land) =>
-    ({ 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.4 }) as const;
   const named = { 'text-field': ['get', 'name'] as ExpressionSpecification, 'text-font': [font] };
   return [
-    {
-      id: 'road-numbers',
-      type: 'symbol',
-      ...detail('roads'),
-      minzoom: 9.5,
-      layout: {
-        'text-field': ['get', 'number'],
-        'text-font': [font],
-        'text-size': 10,
-        'text-padding': 24,
-        'text-rotation-alignment': 'viewport',
-        'symbol-placement': 'line',
-        'symbol-spacing': 320,
-      },
-      paint: ink(palette.minorName),
-    },
     {
       id: 'state-names',
       type: 'symbol',
@@ -120,7 +136,7 @@ export function nameLayers(palette: MapPalette, font: string): LayerSpecificatio
         'text-letter-spacing': 0.12,
         'text-max-width': 7,
       },
-      paint: ink(palette.minorName),
+      paint: inked(palette.minorName, palette.land),
     },
     {
       id: 'towns',
@@ -135,7 +151,7 @@ export function nameLayers(palette: MapPalette, font: string): LayerSpecificatio
         'text-radial-offset': 1.2,
         'symbol-sort-key': ['get', 'order'],
       },
-      paint: ink(byRank(7, palette.townName, palette.minorName)),
+      paint: inked(byRank(7, palette.townName, palette.minorName), palette.land),
     },
     {
       id: 'lake-names',
@@ -148,7 +164,7 @@ export function nameLayers(palette: MapPalette, font: string): LayerSpecificatio
         'text-rotate': ['get', 'angle'],
         'text-max-width': 20,
       },
-      paint: ink(palette.waterName, palette.water),
+      paint: inked(palette.waterName, palette.water),
     },
   ];
 }

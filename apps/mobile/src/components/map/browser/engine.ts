@@ -1,23 +1,21 @@
-// The only module that imports MapLibre and pmtiles. It is loaded on demand, so others import just its types.
+// The only module that imports MapLibre. It is loaded on demand, so others import just its types.
 import { Map as LibreMap, Marker, addProtocol, setWorkerUrl } from 'maplibre-gl';
-import { PMTiles, Protocol } from 'pmtiles';
 import { CLOSEST_ZOOM, WHOLE_COUNTRY } from '../projection';
 import type { MoveCamera } from '../useCamera';
-import { basemapSources } from './basemap';
+import { tileAt } from './sources';
+import { keepTiles, loadTile } from './tiles';
 
-const ARCHIVE_URL = `${location.origin}/basemap.pmtiles`;
 const GLIDE_MS = 500;
 
-const protocol = new Protocol();
 setWorkerUrl('/maplibre-gl-worker.mjs');
-addProtocol('pmtiles', protocol.tile);
+addProtocol('ground', async ({ url }, { signal }) => ({ data: await loadTile(tileAt(url), signal) }));
 
 export interface Engine {
   map: LibreMap;
-  sources: ReturnType<typeof basemapSources>;
+  keepTiles: typeof keepTiles;
   move: MoveCamera;
   newMarker(element: HTMLElement): Marker;
-  /** Asks again for the basemap if any of it failed to load. */
+  /** Asks again for the ground if any of it failed to load. */
   mendTiles(): void;
 }
 
@@ -28,11 +26,10 @@ export async function startEngine(
   signal: AbortSignal,
 ): Promise<Engine> {
   signal.throwIfAborted();
-  const sources = basemapSources(ARCHIVE_URL);
   const map = new LibreMap({
     container,
     ...WHOLE_COUNTRY,
-    style: { version: 8, sources, layers: [] },
+    style: { version: 8, sources: {}, layers: [] },
     maxZoom: CLOSEST_ZOOM,
     attributionControl: false,
     dragRotate: false,
@@ -53,14 +50,12 @@ export async function startEngine(
   map.on('error', (event) => {
     if (!('sourceId' in event)) return console.error(event.error);
     tilesFailed = true;
-    // An archive remembers a failed read of its directory, so a fresh one takes its place.
-    protocol.add(new PMTiles(ARCHIVE_URL));
   });
   await map.once('style.load');
 
   return {
     map,
-    sources,
+    keepTiles,
     move(to, animated) {
       map.resize();
       map.easeTo({ center: to.center, zoom: to.zoom ?? map.getZoom(), duration: animated ? GLIDE_MS : 0 });

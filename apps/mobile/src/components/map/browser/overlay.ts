@@ -1,10 +1,12 @@
-import type { Point } from '@winery-guide/schemas';
+import type { Point, TileIndex } from '@winery-guide/schemas';
 import type { GeoJSONSourceSpecification, StyleSpecification } from 'maplibre-gl';
 import { typeface, type Colors } from '@/lib/theme';
 import { LINE_WIDTH, type MapPalette } from '../palette';
 import { unwrapped } from '../projection';
 import type { MapLine, MapMarker } from '../types';
-import { ROUND, groundLayers, nameLayers } from './basemap';
+import { ROUND } from './basemap';
+import { groundLayers, groundNames } from './ground';
+import { styleSources } from './sources';
 
 interface Content {
   markers: readonly MapMarker[];
@@ -25,7 +27,7 @@ function points(places: readonly (Point & { caption?: string })[]): GeoJSONSourc
 
 /** The whole drawing but for the markers, which are buttons above it. */
 export function mapStyle(
-  basemap: StyleSpecification['sources'],
+  index: TileIndex | undefined,
   { markers, lines, here }: Content,
   palette: MapPalette,
   colors: Colors,
@@ -43,16 +45,16 @@ export function mapStyle(
     version: 8,
     transition: { duration: 0 },
     sources: {
-      ...basemap,
+      ...styleSources(index),
       line: { type: 'geojson', data: { type: 'MultiLineString', coordinates } },
       pins: points(markers),
       here: points(here ? [here] : []),
     },
     layers: [
-      ...groundLayers(palette),
+      ...groundLayers(index, palette, typeface.body),
       stroke('line-casing', colors.surface, LINE_WIDTH.casing),
       stroke('line', colors.primary, LINE_WIDTH.core),
-      ...nameLayers(palette, typeface.body),
+      ...groundNames(index, palette, typeface.body),
       {
         id: 'here',
         type: 'circle',
