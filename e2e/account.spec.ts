@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD, publishWinery, registerVisitor } from '@winery-guide/client/testing';
-import { box, button, expect, inspect, link, test, text, visit } from './testing/fixtures';
+import { box, button, expect, inspect, link, passAgeGate, test, text, visit } from './testing/fixtures';
 
 async function signIn(page: Page, email: string, password: string) {
   await box(page, 'E-mail').fill(email);
@@ -36,7 +36,6 @@ test('a guest taps Favourite, registers, comes back, and finds the favourite und
 
   await box(page, 'Year').fill('1985');
   await button(page, 'Create account').click();
-  await button(page, 'Add to favourites').click();
   await expect(button(page, 'Remove from favourites')).toBeEnabled();
   await page.goto('/');
   await button(page, 'Account').click();
@@ -102,4 +101,26 @@ test('an administrator finds both consoles, until a 401 signs them out', async (
   await page.reload();
   await expect(text(page, 'You have been signed out.')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('a store’s links open in a new browser, and one leads to deleting an account', async ({
+  page,
+  guide,
+}) => {
+  await guide.admin.api.guide.update({ name: 'Heron Lake', contactEmail: 'office@example.com' });
+  const visitor = await registerVisitor(guide.connect);
+  const titles = { privacy: 'Privacy', terms: 'Terms of use', 'delete-account': 'Delete your account' };
+  for (const [path, name] of Object.entries(titles)) {
+    expect((await page.goto(`/${path}`))?.status()).toBe(200);
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expect(button(page, 'Write to office@example.com')).toBeVisible();
+  }
+  await inspect(page, 'policy');
+  await button(page, 'Continue to the guide').click();
+  await passAgeGate(page);
+  await button(page, 'Sign in').click();
+  await signIn(page, visitor.email, visitor.password);
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Your account has been deleted.')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { isAdmin, manages, type Caller } from '@winery-guide/rules';
 import type { UserProfile } from '@winery-guide/schemas';
-import { flag, type Database, type PhotoRow } from '../database/tables';
+import { flag, type Database } from '../database/tables';
 import { write } from '../database/write';
 import { found, invalid, notFound } from '../refusal';
 import type { Services } from '../services';

@@ -1,20 +1,20 @@
 import { ADMIN_NOT_SUSPENDED } from '@winery-guide/rules';
-import { memberSchema, type Member, type Page } from '@winery-guide/schemas';
+import type { Member, Page } from '@winery-guide/schemas';
 import type { Database } from '../database/tables';
 import { stamp, write } from '../database/write';
 import { conflict, found, invalid } from '../refusal';
 import type { Services } from '../services';
-import { loadUser, userWithEmail } from './accounts';
-import { NO_SUCH_ACCOUNT } from './people';
+import { userWithEmail } from './accounts';
+import { memberOf, NO_SUCH_ACCOUNT } from './people';
 
 export async function listSuspended(db: Database): Promise<Page<Member>> {
   const users = await db
     .selectFrom('user')
-    .select(['id', 'email', 'name'])
+    .selectAll()
     .where('suspendedAt', 'is not', null)
     .orderBy('email')
     .execute();
-  return { items: users.map(({ name, ...user }) => ({ ...user, displayName: name || null })) };
+  return { items: users.map(memberOf) };
 }
 
 /** Signs the person out everywhere and keeps them out. All that they wrote or keep stays. */
@@ -25,7 +25,7 @@ export function suspend(services: Services, email: string): Promise<Member> {
     if (user.role === 'admin') throw conflict(ADMIN_NOT_SUSPENDED);
     await db.updateTable('user').set('suspendedAt', stamp()).where('id', '=', user.id).execute();
     await db.deleteFrom('session').where('userId', '=', user.id).execute();
-    return memberSchema.parse(await loadUser(db, user.id));
+    return memberOf(user);
   });
 }
 

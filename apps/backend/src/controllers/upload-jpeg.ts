@@ -20,17 +20,15 @@ async function redraw(upload: Buffer): Promise<Picture> {
   sharp.cache(false);
   sharp.concurrency(1);
   const edge = LIMITS.photoEdgePixels;
-  const { data: pixels, info } = await sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true })
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => {
-      throw invalid('data', `This photo is damaged, or has more than ${MOST_PIXELS / 1e6} megapixels`);
-    });
-  const { width, height, channels } = info;
   for (const quality of QUALITIES) {
-    const jpeg = await sharp(pixels, { raw: { width, height, channels } }).jpeg({ quality }).toBuffer();
-    if (jpeg.length <= LIMITS.photoBytes) return { jpeg, width, height };
+    const { data, info } = await sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true })
+      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality })
+      .toBuffer({ resolveWithObject: true })
+      .catch(() => {
+        throw invalid('data', `This photo is damaged, or has more than ${MOST_PIXELS / 1e6} megapixels`);
+      });
+    if (data.length <= LIMITS.photoBytes) return { jpeg: data, width: info.width, height: info.height };
   }
   throw invalid('data', `A photo can be at most ${LIMITS.photoBytes / 1024} KB`);
 }

@@ -15,6 +15,8 @@ export interface Older {
 export interface WithOlder<T> {
   items: T[];
   older: Older | undefined;
+  /** For a change to an item that polling may no longer reach. */
+  replace(item: T): void;
 }
 
 function followedBy<T extends Item>({ items }: Page<T>, rest: Page<T>): Page<T> {
@@ -45,5 +47,10 @@ export function useWithOlder<T extends Item>(
     onSuccess: (page, cursor) => setShown((now) => (now.nextCursor === cursor ? followedBy(now, page) : now)),
   });
   const { items, nextCursor } = shown;
-  return { items, older: nextCursor ? { load: () => mutate(nextCursor), loading: isPending } : undefined };
+  return {
+    items,
+    older: nextCursor ? { load: () => mutate(nextCursor), loading: isPending } : undefined,
+    replace: (item) =>
+      setShown((now) => ({ ...now, items: now.items.map((old) => (old.id === item.id ? item : old)) })),
+  };
 }

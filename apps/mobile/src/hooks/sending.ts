@@ -24,6 +24,9 @@ async function post(threadId: string, { clientId, body, photo }: Draft): Promise
   } catch (error) {
     // The server drops an upload that stays unused for a day.
     if (hasStatus(error, 422) && error.fields.photoId) rememberUpload(undefined);
+    if (hasStatus(error, 429) && error.waitMs) {
+      useDrafts.setState({ sendAgainAt: Math.ceil((Date.now() + error.waitMs) / MINUTE_MS) * MINUTE_MS });
+    }
     throw error;
   }
 }
@@ -42,9 +45,6 @@ export function useSendDraft(threadId: string): UseMutationResult<Message, Error
     },
     onError(error) {
       if (hasStatus(error, 403)) void reloadConversation(threadId);
-      if (hasStatus(error, 429) && error.waitMs) {
-        useDrafts.setState({ sendAgainAt: Math.ceil((Date.now() + error.waitMs) / MINUTE_MS) * MINUTE_MS });
-      }
     },
   });
 }

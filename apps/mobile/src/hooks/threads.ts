@@ -43,10 +43,6 @@ export function useThreadList(latest: Page<Thread>, wineryId?: string): WithOlde
   return useWithOlder(latest, (cursor) => api().threads.list({ wineryId, cursor }));
 }
 
-export const useThreads = (wineryId: string): { data?: Thread[] } => ({
-  data: useLatestThreads(wineryId).data?.items,
-});
-
 export function useUnreadCount(wineryId?: string): number {
   return useLatestThreads(wineryId).data?.items.filter(isUnread).length ?? 0;
 }

@@ -18,14 +18,14 @@ const suspension = (email: string): Question => ({
   destructive: true,
 });
 
-/** Suspends an account, or ends its suspension. */
+/** Suspends a reported message's sender, or ends an account's suspension. */
 export function SuspendAction({ id, email }: { id: string; email: string }): ReactElement {
   return useSuspended().data?.some((member) => member.id === id) ? (
     <WriteAction label="Reinstate" spokenAs={`Reinstate ${email}`} write={() => reinstate(id)} />
   ) : (
     <WriteAction
-      label="Suspend"
-      spokenAs={`Suspend ${email}`}
+      label="Suspend sender"
+      spokenAs={`Suspend sender ${email}`}
       emphasis="danger"
       question={suspension(email)}
       write={() => suspend(email)}

@@ -17,8 +17,14 @@ import { PrivatePhoto } from './PrivatePhoto';
 
 const PHOTO_SIDE = 220;
 
-function HideButton({ message }: { message: Message }): ReactElement {
+interface Props {
+  message: Message;
+  onChanged(message: Message): void;
+}
+
+function HideButton({ message, onChanged }: Props): ReactElement {
   const hiding = useHideMessage(message);
+  const hidden = !message.hidden;
   const label = message.hidden ? 'Restore' : 'Hide';
   return (
     <Action
@@ -26,7 +32,7 @@ function HideButton({ message }: { message: Message }): ReactElement {
       spokenAs={`${label} message`}
       disabled={!useOnline()}
       busy={hiding.isPending}
-      onPress={() => hiding.mutate(!message.hidden)}
+      onPress={() => hiding.mutate(hidden, { onSuccess: () => onChanged({ ...message, hidden }) })}
     />
   );
 }
@@ -42,7 +48,7 @@ function ReportButton({ messageId }: { messageId: string }): ReactElement {
 }
 
 /** A message. Those from the reader's `own` side stand on the right. */
-export function Bubble({ message, own }: { message: Message; own: boolean }): ReactElement {
+export function Bubble({ message, own, onChanged }: Props & { own: boolean }): ReactElement {
   const colors = useColors();
   const user = useUser();
   const { body, photoId, hidden, senderId, senderName, sentAt } = message;
@@ -64,7 +70,7 @@ export function Bubble({ message, own }: { message: Message; own: boolean }): Re
       <View style={layout.wrap}>
         <Muted variant="bodySmall">{dotted(senderId === user?.id ? 'You' : senderName, moment)}</Muted>
         {!own && !hidden && <ReportButton messageId={message.id} />}
-        {user?.role === 'admin' && <HideButton message={message} />}
+        {user?.role === 'admin' && <HideButton message={message} onChanged={onChanged} />}
       </View>
     </View>
   );

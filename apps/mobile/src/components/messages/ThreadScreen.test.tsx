@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '@winery-guide/client';
 import { TINY_JPEG, inviteStaff, publishWinery, registerVisitor } from '@winery-guide/client/testing';
 import { api } from '@/stores/api';
@@ -217,6 +218,13 @@ test('a long conversation opens at its end, and keeps older messages in place as
   await pass(5000);
   expect(shown()).toEqual(range(1, 57));
   expect(screen.queryByText('Show older')).toBeNull();
+
+  await launch(path, { as: admin });
+  await press('Show older');
+  fireEvent.press(screen.getAllByLabelText('Hide message')[0]);
+  await pass();
+  await pass();
+  expect(screen.getByText('Hidden by an administrator')).toBeOnTheScreen();
 });
 
 test('a block stops the other side from writing until it is lifted', async () => {
@@ -236,7 +244,7 @@ test('a block stops the other side from writing until it is lifted', async () =>
   expect(await postedWords()).toEqual(['Hello', 'Hello again']);
 });
 
-test('the other side’s message can be reported', async () => {
+test('the other side’s message can be reported, and its sender suspended from the queue', async () => {
   await visitor.api.threads.send(threadId, { body: 'Rude words' });
   await launch(path, { as: staff });
   await send('Please stop');
@@ -246,6 +254,13 @@ test('the other side’s message can be reported', async () => {
   expect((await admin.api.reports.list()).items).toMatchObject([
     { reason: 'Abuse', message: { body: 'Rude words' } },
   ]);
+
+  await launch('/admin/reports', { as: admin });
+  await press(`Suspend sender ${visitor.email}`);
+  await press('Suspend');
+  await expect(connect(null).auth.login(visitor)).rejects.toThrow(/suspended/);
+  await press(`Reinstate ${visitor.email}`);
+  await expect(connect(null).auth.login(visitor)).resolves.toBeDefined();
 });
 
 test('only an administrator can hide a message, and restore it', async () => {
@@ -272,6 +287,18 @@ test('staff keep the words of a deleted user, and cannot answer them', async () 
   expect(screen.getByRole('heading', { name: 'Deleted user' })).toBeOnTheScreen();
   expect(screen.getByText('Goodbye')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('the list of threads that 0.1.0 stored opens with no network', async () => {
+  await visitor.api.threads.send(threadId, { body: 'Stored words' });
+  const { items } = await visitor.api.threads.list();
+  await AsyncStorage.multiSet([
+    ['cache:v1/personal/threads/all/', '1'],
+    ['cache:v1/personal/threads/all/#0', JSON.stringify({ savedAt: Date.now(), data: items })],
+  ]);
+  await setNetwork(false);
+  await launch('/messages', { as: visitor });
+  expect(screen.getByText('Stored words')).toBeOnTheScreen();
 });
 
 test('a guest is asked to sign in, and a stranger finds nothing', async () => {

@@ -13,7 +13,7 @@ import { useReadingPlace } from './useReadingPlace';
 
 export function Transcript({ conversation }: { conversation: Conversation }): ReactElement {
   const { side, wineryId, wineryName } = conversation.thread;
-  const { items, older } = useTranscript(conversation);
+  const { items, older, replace } = useTranscript(conversation);
   const { scrollProps, missed, showNewest } = useReadingPlace(items);
   return (
     <View style={layout.fill}>
@@ -28,7 +28,7 @@ export function Transcript({ conversation }: { conversation: Conversation }): Re
         {side === 'winery' && <Muted style={layout.centered}>{`You answer as ${wineryName}.`}</Muted>}
         {older && <OlderButton older={older} />}
         {items.map((message) => (
-          <Bubble key={message.id} message={message} own={message.side === side} />
+          <Bubble key={message.id} message={message} own={message.side === side} onChanged={replace} />
         ))}
         {side === 'visitor' && conversation.unstaffed && <UnstaffedNote wineryId={wineryId} />}
       </ScrollView>

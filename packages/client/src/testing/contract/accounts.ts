@@ -115,8 +115,11 @@ export function accounts(it: It): void {
     expect((await guest.auth.login(staff)).user).toEqual(staff.user);
   });
 
-  it('never has a suspended administrator', async ({ admin }) => {
+  it('never has a suspended administrator', async ({ guest, admin, visitor }) => {
     await refused(admin.auth.suspend((await admin.account.get()).email), 409);
+    await admin.auth.suspend(visitor.email);
+    await admin.people.addAdmin(visitor.email);
+    expect((await guest.auth.login(visitor)).user.role).toBe('admin');
   });
 
   it('deletes an account at once, with its favourites', async ({ connect, guest, visitor, home }) => {

@@ -29,6 +29,14 @@ export function wholeThreads(it: It): void {
     expect((await visitor.api.threads.messages(id)).items).toHaveLength(3);
   });
 
+  it('expects no answer from a winery in a blocked thread', async ({ staff, visitor, home }) => {
+    const id = await write(visitor, home, 'Rude words');
+    const needs = async () => (await staff.api.wineries.managed()).items[0]?.needs;
+    expect(await needs()).toContain('unansweredMessages');
+    await staff.api.threads.setBlocking(id, true);
+    expect(await needs()).not.toContain('unansweredMessages');
+  });
+
   it('pages the list of threads', async ({ admin, visitor }) => {
     for (const body of ['a', 'b', 'c']) await write(visitor, (await publishWinery(admin)).id, body);
     const whole = await visitor.api.threads.list();
