@@ -8,6 +8,7 @@ export const START_ID = 'start';
 export const drivesQuerySchema = z.object({
   wineryIds: z
     .string('Required')
+    .min(1, 'Required')
     .transform((ids) => ids.split(','))
     .pipe(listOf(identifier, LIMITS.stopsPerTrail, 'wineries')),
   /** With `lng`, adds a last row and column for `START_ID`. */

@@ -50,7 +50,7 @@ test('every pair of stops on a sample trail has a drive of under an hour', async
   const { items } = await guide.guest.trails.list();
   expect(items).toHaveLength(SAMPLE_TRAILS.length);
   for (const { stops } of items) {
-    const { minutes, kinds } = await guide.guest.drives.between(stops.map(({ wineryId }) => wineryId));
+    const { minutes } = await guide.guest.drives.between(stops.map(({ wineryId }) => wineryId));
     expect(minutes.flat().filter((drive) => drive === null || drive > 60)).toEqual([]);
   }
 });

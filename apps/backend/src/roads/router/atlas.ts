@@ -1,6 +1,6 @@
 import type { Point } from '@winery-guide/schemas';
 import { LRUCache } from 'lru-cache';
-import { boxAround, boxOf, cornersOf, kmToBox } from '../tiles/box';
+import { boxAround, boxOf, cornersOf, kmToBox, type Box } from '../tiles/box';
 import type { BoxIndex } from '../tiles/box-index';
 import type { Layer, StreetLayer } from '../tiles/features';
 import { featuresOf, type StoredTile, type TileSource } from '../tiles/tile';
@@ -22,11 +22,16 @@ export interface Scale {
 }
 
 export type Loaded<T> = StoredTile & { index: BoxIndex<T> };
+export type RoadTile = Loaded<Road> & { inReach: Road[] };
 
 const held = new LRUCache<string, Loaded<unknown>>({
   maxSize: FEATURES_HELD,
   sizeCalculation: ({ count }) => count,
 });
+
+function boxAroundAll(stops: readonly Point[], km: number): Box {
+  return boxOf(stops.flatMap((stop) => cornersOf(boxAround(stop, Math.min(km, WIDEST_MARGIN_KM)))));
+}
 
 /** Loads the part of a map that lies around some stops. */
 export class Atlas {
@@ -36,14 +41,16 @@ export class Atlas {
     this.source = source;
   }
 
-  async roadsAround(stops: readonly Point[], { reaches, mostRoads }: Scale): Promise<Loaded<Road>[]> {
+  async roadsAround(stops: readonly Point[], { reaches, mostRoads }: Scale): Promise<RoadTile[]> {
     const layers = reaches.map(async ({ layer, km, worth }) =>
       (await this.tilesAround(stops, layer, km)).map(({ tile, awayKm }) => ({ tile, rank: awayKm / worth })),
     );
     const ranked = (await Promise.all(layers)).flat().sort((a, b) => a.rank - b.rank);
     let roads = 0;
     const chosen = ranked.map(({ tile }) => tile).filter(({ count }) => (roads += count) <= mostRoads);
-    return this.load(chosen, indexRoads);
+    const boxes = new Map<Layer, Box>(reaches.map(({ layer, km }) => [layer, boxAroundAll(stops, km)]));
+    const tiles = await this.load(chosen, indexRoads);
+    return tiles.map((tile) => ({ ...tile, inReach: tile.index.within(boxes.get(tile.layer)!) }));
   }
 
   async shoresAround(stops: readonly Point[], km: number): Promise<Shores> {
@@ -65,8 +72,7 @@ export class Atlas {
     layer: Layer,
     km: number,
   ): Promise<{ tile: StoredTile; awayKm: number }[]> {
-    const box = boxOf(stops.flatMap((stop) => cornersOf(boxAround(stop, Math.min(km, WIDEST_MARGIN_KM)))));
-    return (await this.source.tilesIn(layer, box))
+    return (await this.source.tilesIn(layer, boxAroundAll(stops, km)))
       .map((tile) => ({
         tile,
         awayKm: stops.reduce((least, stop) => Math.min(least, kmToBox(stop, tile)), Infinity),

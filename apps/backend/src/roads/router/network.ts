@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- an ambient declaration cannot be imported
 /// <reference path="./strongly-connected-components.d.ts" />
 import stronglyConnected from 'strongly-connected-components';
 import { edgeOf, isBackwards } from './chains';

@@ -37,6 +37,7 @@ test.each([
   ['over the Columbia by a bridge', [45.7, -121.29], [45.68, -121.39], 'road', 15, 35],
   ['over the Hudson by a bridge', [41.6, -73.97], [41.6, -73.92], 'road', 18, 35],
   ['round Canandaigua Lake', [42.763, -77.336], [42.75, -77.28], 'road', 25, 45],
+  ['round Lake Michigan', [44.1, -87.75], [43.96, -86.35], 'road', 360, 560],
   ['across a state', LODI, [42.65, -73.76], 'road', 160, 240],
   ['across the continent', LODI, NAPA, 'road', 38 * 60, 48 * 60],
   ['down a peninsula that has no main road', [44.93, -85.5], [44.93, -85.64], 'estimate', 35, 60],

@@ -1,7 +1,7 @@
 import type { Point } from '@winery-guide/schemas';
 import { boxAround, overlap } from '../tiles/box';
 import { approachesOf, cutAt, type Foot } from '../tiles/geometry';
-import type { Loaded } from './atlas';
+import type { RoadTile } from './atlas';
 import { RoadGraph } from './graph';
 import { doorKeys, Network } from './network';
 import { lineOf, roadAlong, type Road } from './road';
@@ -15,15 +15,15 @@ export interface Entrance extends Foot {
 
 /** The roads around some stops, to which the stops are then joined. */
 export class RoadMap {
-  private readonly tiles: Loaded<Road>[];
+  private readonly tiles: RoadTile[];
   private readonly network: Network;
   private readonly isConnected: (road: Road) => boolean;
   private readonly cuts = new Map<Road, Foot[]>();
 
-  constructor(tiles: Loaded<Road>[], stops: number, fewestJunctions: number) {
+  constructor(tiles: RoadTile[], stops: number, fewestJunctions: number) {
     this.tiles = tiles;
     this.network = new Network(doorKeys(stops));
-    for (const { index } of tiles) this.network.add(index.items);
+    for (const { inReach } of tiles) this.network.add(inReach);
     this.isConnected = this.network.connectedPart(fewestJunctions);
   }
 

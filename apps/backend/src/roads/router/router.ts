@@ -61,10 +61,11 @@ export async function findDrives(
       legs.filter(({ drive, straightKm }) => !drive && straightKm <= NEAR_KM),
       stops.length,
     );
-  const far = legs.filter(({ straightKm }) => straightKm > NEAR_KM);
 
   if (region) for (const district of nearDistricts()) await driveOnRegion(job, region, district);
   for (const district of nearDistricts()) await driveNear(job, bundle, district);
+  // A short leg is among these if it must go round a great lake.
+  const far = legs.filter(({ drive, noLanes }) => !drive && !noLanes);
   if (far.length > 0) await driveFar(job, bundle, far);
   return { drives: legs.map(({ drive }) => drive ?? NO_DRIVE), lines: job.lines };
 }
