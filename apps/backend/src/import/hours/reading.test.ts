@@ -51,6 +51,7 @@ it.each([
   ['Days,Hours', 'By Appointment,10-4', 'Daily by appointment 10 AM – 4 PM'],
   ['Days,Visits', 'Mon-Sat,Appointment', 'Mon–Sat by appointment'],
   ['Hours,Closed', '11-5,"Mon, Tue"', 'Wed–Sun 11 AM – 5 PM'],
+  ['Days,Hours,Visits', 'Mon-Sat,Varies 10-4,Appointment', 'Mon–Sat by appointment'],
   ['Hours,Closed Days', '11-5,None', 'Daily 11 AM – 5 PM'],
   ['Hours,Fri,Sat,Sun', '11-5,no,x,x', 'Sat–Sun 11 AM – 5 PM'],
   ['Weekday Hours,Weekend Hours', '12-4,10-6', 'Mon–Fri 12 PM – 4 PM; Sat–Sun 10 AM – 6 PM'],

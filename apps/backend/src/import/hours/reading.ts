@@ -76,11 +76,16 @@ function readText(
   };
 }
 
+function appointmentsOn(days: string | undefined): Schedule {
+  const reading = days ? readHours(`${days} by appointment`) : undefined;
+  return reading && 'schedule' in reading ? onlyByAppointment.memo(reading.schedule) : BY_APPOINTMENT;
+}
+
 /** A row's hours: exactly, or else as a note. A wrong "Open now" is worse than none. */
 export function readRowHours(hours: WrittenHours, country: string | undefined): RowHours {
   const { text, access, advice } = hours;
   if (access === 'none') return { schedule: NO_HOURS, note: 'No tastings' };
-  const otherwise = access === 'appointment' ? BY_APPOINTMENT : NO_HOURS;
+  const otherwise = access === 'appointment' ? appointmentsOn(hours.days) : NO_HOURS;
   const read = text ? readText(hours, country) : { schedule: otherwise };
   const result: RowHours =
     typeof read === 'string' ? { schedule: otherwise, note: text, unread: read } : read;

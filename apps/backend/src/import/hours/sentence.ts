@@ -35,14 +35,17 @@ function rangeOf(open = '', close = ''): string {
   return `${clockOf(open)}-${clockOf(close)}`;
 }
 
+const firstWord = (text: string): string => /^(?:open )?(\p{L}*)/iu.exec(text)![1]!.toLowerCase();
+
 function onDays(days: string | undefined, times: string): string {
   if (!days || days.toLowerCase() === times.toLowerCase()) return times;
   if (mentionsBooking(days) && !wordsOf(days).some(isDayWord)) return `${times}; by appointment only`;
-  const [first = ''] = wordsOf(times.replace(/^open /i, ''));
+  const first = firstWord(times);
   return isDayWord(first) && first !== 'daily' ? times : `${days} ${times.replace(/^daily:? /i, '')}`;
 }
 
-const lacksDays = (times: string): boolean => /\d|noon/i.test(times) && !readHours(times).namesDays;
+const lacksDays = (times: string): boolean =>
+  /\d|noon/i.test(times) && !isDayWord(firstWord(times)) && !readHours(times).namesDays;
 
 /** `periods` are the cells under headings such as "Weekend Hours", each with its heading's days or season. */
 export function sentenceOf(cells: Cells, periods: [period: string, cell: string][]): Sentence {
