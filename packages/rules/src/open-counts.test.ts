@@ -20,6 +20,16 @@ it.each([
     '2 open now · 1 closed · 1 by appointment · 1 with no hours listed',
   ],
   [[EVENING, ...Array(31).fill(SILENT)], '1 closed now · 31 with no hours listed'],
+  [
+    [
+      SILENT,
+      {
+        ...SILENT,
+        rooms: [{ hours: [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, inDoubt: true })), closedDates: [] }],
+      },
+    ],
+    '2 to call ahead',
+  ],
   [[SILENT, SILENT], '2 with no hours listed'],
   [[BOOKED], '1 by appointment'],
 ])('counts each state apart, and only the closed as closed (%#)', (wineries, words) => {

@@ -1,5 +1,5 @@
 import type { OpeningState } from '@winery-guide/schemas';
-import { openingAt, type Tense, type WineryHours } from './opening';
+import { hoursListed, openingAt, type Tense, type WineryHours } from './opening';
 
 export type ByOpening<W> = Record<OpeningState, W[]>;
 
@@ -23,17 +23,18 @@ const WORDS: Record<OpeningState, string> = {
 };
 
 /** "3 by appointment". */
-export function describeOpenCount(state: OpeningState, count: number): string {
-  return `${count} ${WORDS[state]}`;
+export function describeOpenCount(state: OpeningState, wineries: readonly WineryHours[]): string {
+  // A day in doubt is unknown too, though its winery lists hours.
+  return `${wineries.length} ${state === 'unknown' && wineries.some(hoursListed) ? 'to call ahead' : WORDS[state]}`;
 }
 
 /** "2 open now · 1 closed · 3 by appointment · 31 with no hours listed", without the states that none is in. */
-export function describeOpenCounts(groups: Partial<ByOpening<unknown>>, tense: Tense = 'now'): string {
+export function describeOpenCounts(groups: Partial<ByOpening<WineryHours>>, tense: Tense = 'now'): string {
   const timed: OpeningState = groups.open?.length ? 'open' : 'closed';
   return (Object.keys(WORDS) as OpeningState[])
     .flatMap((state) => {
-      const count = groups[state]?.length;
-      return count ? describeOpenCount(state, count) + (state === timed ? ` ${tense}` : '') : [];
+      const group = groups[state];
+      return group?.length ? describeOpenCount(state, group) + (state === timed ? ` ${tense}` : '') : [];
     })
     .join(' · ');
 }

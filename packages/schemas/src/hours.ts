@@ -80,6 +80,8 @@ export const monthlyDaySchema = z
   .object({
     nth: z.literal([1, 2, 3, 4, 5, LAST], 'From 1 to 5, or -1 for the last'),
     weekday: weekdayNumber,
+    /** `nth` then counts Saturdays, and this is the weekday nearest to that one. */
+    ofWeekend: z.boolean().nullish(),
     months: listOf(monthNumber, 12, 'months').min(1, 'Choose a month').nullish(),
     ...hoursFields.shape,
   })

@@ -16,7 +16,7 @@ export function aboutAppointments(tokens: Token[], text: string): Token[] | unde
     return phrases.flatMap(({ words, mark }) => (words.some(isProse) ? [] : words).concat(mark ?? []));
   }
   const kept = tokens.filter((token) => !isProse(token) && !isA('room', 'doubt')(token));
-  return kept.some(isA('days', 'monthly', 'closed'))
+  return kept.some(isA('days', 'monthly', 'weekends', 'closed'))
     ? kept
     : [{ ...offer, kind: 'appointment', always: true }];
 }

@@ -21,6 +21,7 @@ import * as words from './vocabulary';
 import {
   EVERY_DAY,
   NTH_WEEKDAYS,
+  NTH_WEEKENDS,
   OSM_NTH_WEEKDAYS,
   readNthWeekdays,
   readWeekdays,
@@ -82,6 +83,10 @@ const LEXICON: [pattern: string, meaning: Meaning | Read][] = [
   [
     `${NTH_WEEKDAYS}|${OSM_NTH_WEEKDAYS}`,
     ([text = '']) => ({ kind: 'monthly', days: readNthWeekdays(text) }),
+  ],
+  [
+    NTH_WEEKENDS,
+    ([text = '']) => ({ kind: 'weekends', counts: readNthWeekdays(text).map(({ nth }) => nth) }),
   ],
   [anyOf('holiday mondays?, monday holidays'), { kind: 'holidays', which: 'mondays' }],
   [WEEKDAY_RANGE, ([text = '']) => days(readWeekdays(text))],

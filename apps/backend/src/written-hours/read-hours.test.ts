@@ -29,7 +29,8 @@ function inBrief(typed) {
       (season) => `${named(season.from)}..${named(season.to)} ${weekInBrief(season.hours)}`,
     ),
     ...monthlyDays.map(
-      (day) => `${WEEKDAYS[day.weekday]}[${day.nth}]${day.months ?? ''} ${dayInBrief(day) || 'closed'}`,
+      (day) =>
+        `${WEEKDAYS[day.weekday]}[${day.nth}${day.ofWeekend ? ' weekend' : ''}]${day.months ?? ''} ${dayInBrief(day) || 'closed'}`,
     ),
     ...holidays.map((day) => `${named(day.on)} ${dayInBrief(day) || 'closed'}`),
   ].join(' | ');
@@ -111,6 +112,15 @@ describe('hours as people write them', () => {
       'Sa 13:00-16:00 | 11-01..03-09 closed | 03-10..03-20 daily ? | 10-20..10-31 daily ?',
     ],
     ['Sat, 1-4; Bistro open Fri, 5-9', 'Sa 13:00-16:00'],
+    [
+      '2nd & 4th weekends of the month 1-4',
+      'closed | Sa[2 weekend] 13:00-16:00 | Su[2 weekend] 13:00-16:00 | Sa[4 weekend] 13:00-16:00 | Su[4 weekend] 13:00-16:00',
+    ],
+    [
+      'Second weekend every month: Fri 5-8, Sun 1-4',
+      'closed | Fr[2 weekend] 17:00-20:00 | Su[2 weekend] 13:00-16:00',
+    ],
+    ['Sat 1-4; Sunday of the last weekend of each month 1-3', 'Sa 13:00-16:00 | Su[-1 weekend] 13:00-15:00'],
   ])('reads %j', (typed, expected) => {
     expect(inBrief(typed)).toBe(expected);
   });
@@ -155,6 +165,9 @@ describe('hours as people write them', () => {
     ['Apr-Oct 1-4 Sat-Sun by appointment all year', 'need an appointment'],
     ['Daily 10-5, seated flights by appointment', 'seated flights'],
     ['1-4, Sat-Sun. Closed August', 'which days'],
+    ['Sat & Sun 1-4, second weekend of the month', 'no times'],
+    ['Sat & Sun of the second weekend 1-4', 'that weekend'],
+    ['Sat & Sun, second weekend of the month, 1-4', 'that weekend'],
     ['By appointment for club members', 'club members'],
     ['By appointment, drop-ins on sunny days', 'drop-ins'],
     ['Sat 10-5 at the Bistro', 'Bistro'],

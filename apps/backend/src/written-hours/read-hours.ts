@@ -6,6 +6,7 @@ import { partsOfMonthsIn } from './dates';
 import { everyday } from './everyday';
 import { groupsOf } from './grouping';
 import { plainSpelling, tokensOf } from './lexicon';
+import { spellOutWeekends } from './nth-weekends';
 import { doubtOpenHolidays } from './open-holidays';
 import { isOsmSyntax, osm } from './osm';
 import { setRemarksAside } from './remarks';
@@ -16,7 +17,7 @@ import { EVERY_DAY } from './weekdays';
 
 // text    = (clause | remark | "or by appointment")*                 remarks.ts
 // clause  = when* what when* ("except" when+)?                       grouping.ts, clauses.ts
-// when    = weekdays | nth weekday | date | holidays | season        lexicon.ts
+// when    = weekdays | nth weekday or weekend | date | holidays | season        lexicon.ts
 // what    = times+ | "until" time | "closed" | "by appointment" | "call ahead"
 //
 // everyday.ts and osm.ts say how clauses combine, and schedule.ts makes a room's hours of them.
@@ -43,7 +44,7 @@ function daysOf({ hours, seasons, movingSeasons, monthlyDays, holidays }: Schedu
 const onOneLine = (text: string): string => text.replace(/([:;,.])?\n/g, (_, mark = ';') => `${mark} `);
 
 function readTokens(tokens: Token[], text: string, country: string): Read {
-  const { hours, note: remarks } = setRemarksAside(tokens, text);
+  const { hours, note: remarks } = setRemarksAside(spellOutWeekends(tokens), text);
   const groups = groupsOf(doubtOpenHolidays(hours));
   const dialect = isOsmSyntax(text, groups) ? osm : everyday;
   const clauses = dialect.settle(clausesOf(groups, dialect.readSpan), text);
@@ -76,7 +77,7 @@ function attempt(tokens: Token[], text: string, country: string): Read | { unrea
 function read(typed: string, country: string): HoursReading {
   const text = plainSpelling(typed);
   const tokens = tokensOf(text, country);
-  const namesDays = tokens.some(isA('days', 'monthly')) || text.includes('24/7');
+  const namesDays = tokens.some(isA('days', 'monthly', 'weekends')) || text.includes('24/7');
   const exact = attempt(tokens, text, country);
   const gist = 'unread' in exact && aboutAppointments(tokens, text);
   const rough = gist && attempt(gist, text, country);

@@ -25,6 +25,7 @@ type What =
 export type Meaning =
   | When
   | What
+  | { kind: 'weekends'; counts: NthWeekday['nth'][] }
   | { kind: 'gap'; strength: number }
   | { kind: 'except' | 'only' | 'otherwise' | 'room' | 'open' | 'filler' }
   | { kind: 'subject' | 'amenity' | 'advice' | 'unknown' };

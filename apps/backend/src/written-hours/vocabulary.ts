@@ -19,7 +19,7 @@ export const OR_BY_APPOINTMENT = anyOf(String.raw`
 
 export const CLOSED = anyOf('closed, off(?![- ]season), not open');
 export const IN_DOUBT = anyOf(`
-  (?:please )?(?:call|ring|phone)(?: us)?(?: ahead| first)?, (?:may )?vary, varies, unknown`);
+  (?:please )?(?:call|ring|phone)(?: us)?(?: ahead| first| in advance)?, (?:may )?vary, varies, unknown`);
 export const EXCEPT = anyOf('except(?:ing)?, excluding, but not(?! required| necessary)');
 
 export const DAILY = anyOf('daily, every ?day, all week, (?:7|seven) days(?:(?: a | per |/)week)?');
@@ -39,7 +39,7 @@ const ROOMS = anyOf(`
   tasting ?rooms?, tap ?rooms?, tap ?house, cellar door, winery, brewery, cidery, (?:wine |tasting )?bar, (?:brew)?pub,
   (?:wine )?tastings?, visits?`);
 const WALK_INS = anyOf(`
-  walk[- ]?ins?(?: ${IS}(?:welcomed?|accepted))?, no ${BOOKING} ${IS}${NEEDED}, ${BOOKING} ${IS}not ${NEEDED}`);
+  (?:accept(?:s|ing)? )?walk[- ]?ins?(?: ${IS}(?:welcomed?|accepted))?, no ${BOOKING} ${IS}${NEEDED}, ${BOOKING} ${IS}not ${NEEDED}`);
 
 /** What the hours are hours of. */
 export const THE_ROOM = String.raw`${ACTIVITIES}${AND}${ROOMS}|${ROOMS}(?: ?(?:and|&|/) ?${ACTIVITIES})?|${WALK_INS}(?=:? (?:\d|${WEEKDAY}|week|daily|from|on ))`;

@@ -4,7 +4,7 @@ import { AND, anyOf, TO } from './patterns';
 export const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-export type NthWeekday = Pick<MonthlyDay, 'nth' | 'weekday'>;
+export type NthWeekday = Pick<MonthlyDay, 'nth' | 'weekday' | 'ofWeekend'>;
 
 // "T" alone is Tuesday only where Wednesday or Thursday follows.
 export const WEEKDAY = String.raw`(?:${anyOf("(?:sun|mon|tues|wednes|thurs|fri|satur)day(?:'?s)?")}|${anyOf(`
@@ -15,7 +15,10 @@ const ORDINALS = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th', 'fifth|5
 const ORDINAL = anyOf([...ORDINALS, 'last'].join(', '));
 
 export const WEEKDAY_RANGE = `${WEEKDAY}(?:${TO}${WEEKDAY})*`;
-export const NTH_WEEKDAYS = `${ORDINAL}(?:${AND}${ORDINAL}){0,4} ${WEEKDAY}(?: (?:of |in )?(?:the|each|every) month| monthly)?`;
+const nthOf = (what: string): string =>
+  `${ORDINAL}(?:${AND}${ORDINAL}){0,4} ${what}(?: (?:of |in )?(?:the|each|every) month| monthly)?`;
+export const NTH_WEEKDAYS = nthOf(WEEKDAY);
+export const NTH_WEEKENDS = nthOf(`(?:(?<!last )full )?${anyOf('weekends?')}`);
 export const OSM_NTH_WEEKDAYS = String.raw`${WEEKDAY}\[(?:-1|[1-5])(?:,(?:-1|[1-5]))*\]`;
 
 const EACH_WEEKDAY = new RegExp(`(?<![a-z\\d'])${WEEKDAY}`, 'g');

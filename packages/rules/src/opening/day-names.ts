@@ -32,11 +32,12 @@ function nameMonths(months: number[], reader: Reader): string {
 
 /** "Second Saturday of each month", "Last Monday of May". */
 export function nameMonthlyDay(
-  { nth, weekday, months }: Pick<MonthlyDay, 'nth' | 'weekday' | 'months'>,
+  { nth, weekday, ofWeekend, months }: Pick<MonthlyDay, 'nth' | 'weekday' | 'ofWeekend' | 'months'>,
   reader: Reader,
 ): string {
   const when = nameMonths(months ?? [], reader) || 'each month';
-  return `${NTH_NAMES.get(nth)} ${formatWeekday(weekday, 'longWeekday', reader)} of ${when}`;
+  const [which = '', day] = [NTH_NAMES.get(nth), formatWeekday(weekday, 'longWeekday', reader)];
+  return ofWeekend ? `${day} of the ${which.toLowerCase()} weekend of ${when}` : `${which} ${day} of ${when}`;
 }
 
 function nameRule(day: YearlyDay, reader: Reader): string {

@@ -67,9 +67,13 @@ function hoursOn(room, date) {
     season &&
     (lengthOf(season) === 1 ||
       (season.hours.every(isShut) && lengthOf(season) < 28 * (months?.length ?? 12)));
-  const monthly = room.monthlyDays.filter(
-    (day) => isNth(day, date) && (day.months?.includes(monthOf(date)) ?? true) && !seasonBeats(day),
-  );
+  const monthly = room.monthlyDays.filter((day) => {
+    const counted = day.ofWeekend
+      ? [-3, -2, -1, 0, 1, 2, 3].map((days) => shift(date, days)).find((near) => weekdayOf(near) === 6)
+      : date;
+    const falls = weekdayOf(date) === day.weekday && isNth({ ...day, weekday: weekdayOf(counted) }, counted);
+    return falls && (day.months?.includes(monthOf(counted)) ?? true) && !seasonBeats(day);
+  });
   return (
     room.dateHours.find((day) => day.date === date) ??
     mostCautious(room.holidays.filter(({ on }) => isDay(on, date))) ??
@@ -153,6 +157,7 @@ function roomAround(first) {
   const monthly = date.chain((day) =>
     fc.record({
       nth: fc.constantFrom(nthOf(day), -1),
+      ofWeekend: fc.boolean(),
       weekday: fc.constant(weekdayOf(day)),
       months: fc.constantFrom(undefined, [monthOf(day)], [6, 7]),
     }),

@@ -6,6 +6,8 @@ import type { Almanac, RoomTimetable, SeasonPlan } from './room-timetable';
 
 /** From last week, to past the year in which the next opening is sought. */
 const [DAYS_BACK, DAYS_AHEAD] = [7, 400];
+/** From each weekday to the nearest. */
+const DAYS_TO_SATURDAY = [-1, -2, -3, 3, 2, 1, 0];
 const SHORTEST_MONTH_DAYS = 28;
 
 function drawUp({ holidays = [], seasons = [] }: RoomTimetable, first: number, last: number): Almanac {
@@ -46,8 +48,14 @@ function beatsMonthly({ days, week }: SeasonPlan, { months }: MonthlyDay): boole
   return days.length === 1 || (narrower && week.every((plan) => plan === CLOSED));
 }
 
-const isMonthlyDay = (on: MonthlyDay, day: number): boolean =>
-  isNthWeekday(on, day) && (on.months?.includes(partsOfDay(day).month) ?? true);
+function isMonthlyDay({ nth, weekday, ofWeekend, months }: MonthlyDay, day: number): boolean {
+  if (weekdayOf(day) !== weekday) return false;
+  const counted = ofWeekend ? day + DAYS_TO_SATURDAY[weekday]! : day;
+  return (
+    isNthWeekday({ nth, weekday: weekdayOf(counted) }, counted) &&
+    (months?.includes(partsOfDay(counted).month) ?? true)
+  );
+}
 
 /** A closed date beats a date's hours, which beat a holiday, a day of the month, a season and the week. */
 export function planOn(room: RoomTimetable, day: number): DayPlan {

@@ -1,4 +1,4 @@
-import { describeOpenCount, type ByOpening } from '@winery-guide/rules';
+import { describeOpenCount, type ByOpening, type WineryHours } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { toggleState, useChoices } from '@/stores/choices';
@@ -7,7 +7,7 @@ const STATES = ['appointment', 'unknown'] as const;
 const NAMES = { appointment: 'By appointment', unknown: 'Hours not listed' };
 
 interface Props {
-  groups: ByOpening<unknown>;
+  groups: ByOpening<WineryHours>;
   /** For the Map, where a count would be of the whole guide and not of what is in view. */
   uncounted?: boolean;
 }
@@ -21,7 +21,7 @@ export function WorthACall({ groups, uncounted }: Props): ReactElement | null {
       {STATES.filter((state) => groups[state].length > 0 || state === chosen).map((state) => (
         <Chip
           key={state}
-          label={uncounted ? NAMES[state] : describeOpenCount(state, groups[state].length)}
+          label={uncounted ? NAMES[state] : describeOpenCount(state, groups[state])}
           selected={state === chosen}
           onPress={() => toggleState(state)}
         />

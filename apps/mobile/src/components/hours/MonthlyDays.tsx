@@ -10,7 +10,7 @@ import { HoursSheet } from './HoursSheet';
 import { MONTHS, NthWeekday } from './NthWeekday';
 import { SpecialDays } from './SpecialDays';
 
-type When = Pick<MonthlyDay, 'nth' | 'weekday' | 'months'>;
+type When = Pick<MonthlyDay, 'nth' | 'weekday' | 'ofWeekend' | 'months'>;
 const FIRST_SATURDAY: When = { nth: 1, weekday: 6 };
 
 function Months({ when, onChange }: { when: When; onChange(when: When): void }): ReactElement {
@@ -43,17 +43,29 @@ function Months({ when, onChange }: { when: When; onChange(when: When): void }):
 function MonthlySheet({ day, onDone }: { day?: MonthlyDay; onDone(day?: MonthlyDay): void }): ReactElement {
   const first = day ?? FIRST_SATURDAY;
   const [when, setWhen] = useState<When>(first);
-  const { nth, weekday, months } = when;
+  const { nth, weekday, ofWeekend, months } = when;
   return (
     <HoursSheet
       title={nameMonthlyDay(when, useReader())}
       hours={day}
       days={{
-        above: () => <NthWeekday day={when} onChange={setWhen} />,
+        above: () => (
+          <>
+            <NthWeekday day={when} onChange={(counted) => setWhen({ ...when, ...counted })} />
+            <ChipRow>
+              <Chip
+                label="Count by weekends"
+                icon="plus"
+                selected={Boolean(ofWeekend)}
+                onPress={() => setWhen({ ...when, ofWeekend: !ofWeekend })}
+              />
+            </ChipRow>
+          </>
+        ),
         below: <Months when={when} onChange={setWhen} />,
         changed: when !== first,
       }}
-      onDone={(hours) => onDone(hours && { nth, weekday, months, ...hours })}
+      onDone={(hours) => onDone(hours && { nth, weekday, ofWeekend, months, ...hours })}
     />
   );
 }
