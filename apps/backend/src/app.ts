@@ -19,6 +19,7 @@ import { addReference } from './routes/reference';
 import { reminderRoutes } from './routes/reminders';
 import { routesOn, type Routes } from './routes/route';
 import { sectionRoutes } from './routes/sections';
+import { suspensionRoutes } from './routes/suspensions';
 import { threadRoutes } from './routes/threads';
 import { tileRoutes } from './routes/tiles';
 import { trailRoutes } from './routes/trails';

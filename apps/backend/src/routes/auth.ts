@@ -17,7 +17,6 @@ import { signIn, signOut } from '../controllers/sessions';
 import { clientAddress, RateLimit } from '../middleware/rate-limit';
 import { Refusal } from '../refusal';
 import type { Routes } from './route';
-import { suspensionRoutes } from './suspensions';
 
 export const authRoutes: Routes = (route, services) => {
   const wrongPasswords = new RateLimit(
@@ -125,6 +124,4 @@ export const authRoutes: Routes = (route, services) => {
   route('DELETE /account', { summary: 'Delete the account at once', access: 'signedIn' }, ({ caller }) =>
     deleteAccount(services, caller.id),
   );
-
-  suspensionRoutes(route, services);
 };

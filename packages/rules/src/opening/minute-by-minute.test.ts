@@ -47,11 +47,13 @@ function inSeason({ from, to }, date) {
 }
 
 function lengthOf({ from, to }) {
-  const [first, last] = [from, to].map(
-    (end) =>
-      LEAP_YEAR.findIndex((date) => (end.kind ? isDay({ ...end, offset: 0 }, date) : date.endsWith(end))) +
-      (end.offset ?? 0),
-  );
+  const [first, last] = [from, to].map((end) => {
+    if (!end.kind) return LEAP_YEAR.findIndex((date) => date.endsWith(end));
+    // From its own date, since a weekday from late December may fall in the next year.
+    let index = end.date ? LEAP_YEAR.findIndex((date) => date.endsWith(end.date)) : 0;
+    while (!isDay({ ...end, offset: 0 }, shift(LEAP_YEAR[0], index))) index++;
+    return index + (end.offset ?? 0);
+  });
   return last - first + (last < first ? 367 : 1);
 }
 

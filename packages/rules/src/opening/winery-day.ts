@@ -1,10 +1,7 @@
-import { MINUTES_A_DAY } from '@winery-guide/schemas';
-import { DAY_MS, MINUTE_MS, addDays, dayOfDate } from '../time/calendar';
-import { localDate, localTime, zoneClock } from '../time/zone-clock';
-import type { Span } from './day-plan';
-import { isOpenAt, type WineryHours } from './opening';
+import { DAY_MS, addDays, dayOfDate } from '../time/calendar';
+import { instantAt, localDate, localTime, zoneClock } from '../time/zone-clock';
+import { isOpenAt, openingAt, type WineryHours } from './opening';
 import { planOn } from './plan-on';
-import type { RoomTimetable } from './room-timetable';
 import { hoursOn, timetableOf } from './timetable';
 
 export interface WineryDay {
@@ -14,41 +11,26 @@ export interface WineryDay {
   otherwise: 'closed' | 'appointment' | 'inDoubt' | 'unlisted';
 }
 
-function roomSpans(room: RoomTimetable, day: number): Span[] {
-  if (room.closedDays?.has(day)) return [];
-  const latest = room.closedDays?.has(day + 1) ? MINUTES_A_DAY : Infinity;
-  return [
-    ...planOn(room, day - 1).spans.map(({ start, end }) => ({
-      start: Math.max(0, start - MINUTES_A_DAY),
-      end: end - MINUTES_A_DAY,
-    })),
-    ...planOn(room, day).spans.map(({ start, end }) => ({ start, end: Math.min(end, latest) })),
-  ].filter(({ start, end }) => start < end);
-}
-
-function joined(spans: Span[]): Span[] {
-  const apart: Span[] = [];
-  for (const span of spans.sort((a, b) => a.start - b.start)) {
-    const last = apart.at(-1);
-    if (last && span.start <= last.end) last.end = Math.max(last.end, span.end);
-    else apart.push(span);
+/** Stepped through with `openingAt`, so that the two agree also on a night when the clocks change. */
+function spansOn(winery: WineryHours, date: string): WineryDay['spans'] {
+  const midnight = (days: number): number => instantAt(winery.timezone, addDays(date, days), '00:00');
+  const spans: WineryDay['spans'] = [];
+  for (let at = midnight(0), end = midnight(1); at < end;) {
+    const { state, changesAt } = openingAt(winery, at);
+    const until = Math.min(changesAt ?? Infinity, end + DAY_MS);
+    if (state === 'open') spans.push({ opensAt: at, closesAt: until });
+    at = until;
   }
-  return apart;
+  return spans;
 }
 
 /** A winery's hours on one date of its own calendar, with what is left of the night before. */
 export function wineryDay({ timezone, rooms: schedules }: WineryHours, date: string): WineryDay {
   const { rooms, hasHours } = timetableOf(schedules);
   if (!hasHours) return { spans: [], otherwise: 'unlisted' };
-  const clock = zoneClock(timezone);
-  if (!clock.isKnown) return { spans: [], otherwise: 'inDoubt' };
-  const day = dayOfDate(date);
-  const instant = (minute: number): number => clock.instantOf(day * DAY_MS + minute * MINUTE_MS);
-  const spans = joined(rooms.flatMap((room) => roomSpans(room, day))).map(({ start, end }) => ({
-    opensAt: instant(start),
-    closesAt: instant(end),
-  }));
-  const days = rooms.map((room) => planOn(room, day).hours);
+  if (!zoneClock(timezone).isKnown) return { spans: [], otherwise: 'inDoubt' };
+  const spans = spansOn({ timezone, rooms: schedules }, date);
+  const days = rooms.map((room) => planOn(room, dayOfDate(date)).hours);
   if (days.some(({ byAppointment }) => byAppointment)) return { spans, otherwise: 'appointment' };
   return { spans, otherwise: days.some(({ inDoubt }) => inDoubt) ? 'inDoubt' : 'closed' };
 }

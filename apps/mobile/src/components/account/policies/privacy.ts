@@ -32,7 +32,8 @@ export const PRIVACY: Policy = {
     ...DELETION.topics,
     'Data credits': [
       'Towns and postal codes come from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (CC BY 4.0).',
-      'The browser’s map is made with Natural Earth (naturalearthdata.com), which is in the public domain.',
+      'Main roads, lakes and the browser’s map come from Natural Earth (naturalearthdata.com), counties from the US Census Bureau, and wine regions from the UC Davis Library. All are in the public domain.',
+      'Public holidays come from date-holidays, under CC BY-SA 4.0.',
       'Time zone boundaries, and any local streets and addresses that this guide has added, are © OpenStreetMap contributors, under the Open Database License.',
     ],
   },
