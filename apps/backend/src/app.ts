@@ -36,7 +36,7 @@ const ROUTES_BY_TAG: Record<string, Routes[]> = {
   Favourites: [favoriteRoutes],
   Messages: [threadRoutes],
   Photos: [photoRoutes],
-  People: [peopleRoutes, inviteRoutes, reminderRoutes],
+  People: [peopleRoutes, suspensionRoutes, inviteRoutes, reminderRoutes],
   Hours: [hoursRoutes],
   'Member lists': [memberListRoutes],
   Drives: [driveRoutes],
