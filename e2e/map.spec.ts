@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
-import { WATKINS_GLEN, everyDay, publishWinery } from '@winery-guide/client/testing';
+import { WATKINS_GLEN, everyDay, publishTrail, publishWinery } from '@winery-guide/client/testing';
+import { join } from 'node:path';
+import { PNG } from 'pngjs';
 import { button, expect, inspect, link, readyForOffline, test, text, visit } from './testing/fixtures';
+import type { Guide } from './testing/server';
 
+const YATES = join(import.meta.dirname, '../apps/backend/src/roads/testing/yates.osm.pbf');
+const DARK = { water: 0x193748, road: 0x4a4446 };
 const SATURDAY_AFTERNOON = new Date('2027-06-05T14:00:00-04:00');
 const rooms = (open: string, close: string) => [{ name: 'Tasting room', hours: everyDay(open, close) }];
 const heron = (page: Page) => button(page, /^Heron Bend, Open now/);
@@ -89,6 +94,82 @@ test('offline, pins are drawn without the basemap, which returns with the networ
   const tiles = page.waitForResponse((reply) => reply.url().endsWith('.pmtiles') && reply.ok());
   await context.setOffline(false);
   await tiles;
+});
+
+test.describe('the ground under an opened trail', () => {
+  const SENECA_WEST_SHORE = [
+    { name: 'Shale Point', lat: 42.53, lng: -76.925 },
+    { name: 'Long Pier', lat: 42.684, lng: -76.956 },
+  ];
+  const trailMap = (page: Page) => page.getByRole('region', { name: /^Map of/ });
+
+  /** The share of the map that is painted in a colour. */
+  async function shareOf(page: Page, colour: number) {
+    const { data } = PNG.sync.read(
+      await trailMap(page).screenshot({ style: 'button, [role=button] { opacity: 0 }' }),
+    );
+    let count = 0;
+    for (let at = 0; at < data.length; at += 4) if (data.readUIntBE(at, 3) === colour) count++;
+    return count / (data.length / 4);
+  }
+
+  /** The names of the stored tiles, after adding an old one of some size. */
+  const storedTiles = (page: Page, oldBytes = 0) =>
+    page.evaluate(async (bytes) => {
+      const resultOf = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const opening = indexedDB.open('map-ground');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('tiles');
+      await resultOf(opening);
+      const tiles = opening.result.transaction('tiles', 'readwrite').objectStore('tiles');
+      if (bytes) tiles.put({ data: new Blob([new Uint8Array(bytes)]), keptAt: 0 }, 'old');
+      const names = resultOf(tiles.getAllKeys());
+      await new Promise((resolve) => (tiles.transaction.oncomplete = resolve));
+      return names;
+    }, oldBytes);
+
+  async function openThenGoOffline(page: Page, guide: Guide, extract?: string) {
+    const stops = [];
+    for (const stop of SENECA_WEST_SHORE) stops.push(await publishWinery(guide.admin.api, stop));
+    const trail = await publishTrail(guide.admin.api, stops);
+    if (extract) await guide.run(['region', extract]);
+    // In the dark, nothing but a road has a road's colour.
+    await page.emulateMedia({ colorScheme: 'dark', reducedMotion: 'reduce' });
+    let lastRequest = Date.now();
+    page.on('requestfinished', () => (lastRequest = Date.now()));
+    await visit(page, `/trails/${trail.id}`);
+    await expect(button(page, /^Stop 2/)).toBeVisible();
+    await readyForOffline(page);
+    await expect.poll(() => Date.now() - lastRequest, { timeout: 60_000 }).toBeGreaterThan(4000);
+
+    await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+    await page.context().setOffline(true);
+    await page.reload();
+    await expect.poll(() => shareOf(page, DARK.water)).toBeGreaterThan(0.03);
+    await text(page, 'Note for Long Pier').click();
+    await expect.poll(() => shareOf(page, DARK.water)).toBeGreaterThan(0.2);
+  }
+
+  test('is there offline, with no region, in place of older ground when storage is full', async ({
+    page,
+    guide,
+  }) => {
+    await page.goto('/api/health');
+    expect(await storedTiles(page, 39_990_000)).toEqual(['old']);
+    await openThenGoOffline(page, guide);
+    expect(await storedTiles(page)).not.toContain('old');
+    expect(await shareOf(page, DARK.road)).toBeGreaterThan(0.003);
+    await expect(text(page, /OpenStreetMap/)).toBeHidden();
+  });
+
+  test('has a region’s streets offline, closer in than it was ever seen', async ({ page, guide }) => {
+    await openThenGoOffline(page, guide, YATES);
+    // The basemap has no road in the village of Dresden.
+    for (let step = 0; step < 4; step++) await button(page, 'Zoom in').click();
+    await expect.poll(() => shareOf(page, DARK.road)).toBeGreaterThan(0.06);
+    await expect(trailMap(page).getByRole('link', { name: '© OpenStreetMap contributors' })).toBeVisible();
+    await inspect(page, 'map-streets-offline');
+  });
 });
 
 test('without WebGL, the tab says so and leads to Explore', async ({ page }) => {
