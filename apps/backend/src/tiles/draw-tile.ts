@@ -1,10 +1,10 @@
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { gzipSync } from 'node:zlib';
 import type { TileSource } from '../roads/tiles/tile';
-import { boxOfTile, EXTENT, moved, spotsOf, type Spot, type TileId } from './frame';
+import { boxOfTile, EXTENT, moved, type Spot, type TileId } from './frame';
 import { areasOf, cellAt, centreOf, spread } from './grid';
 import { besideCoast, SEA_LEVEL } from './sea';
-import { BUFFER, cutArea, type Shape, type Tags } from './shapes';
+import { BUFFER, cutArea, outlineOf, type Shape, type Tags } from './shapes';
 import { batchesIn } from './stored';
 import { streetShapes } from './streets';
 import type { Survey } from './survey';
@@ -27,7 +27,7 @@ async function waterShapes(source: TileSource, tile: TileId, surveys: Survey[]):
   const shapes: Shape[][] = [];
   for (const survey of surveys) shapes.push(await seaShapes(source, tile, survey));
   for await (const lakes of batchesIn(source, 'water', boxOfTile(tile, BUFFER)))
-    shapes.push(lakes.flatMap(({ rings }) => cutArea(rings, (ring) => spotsOf(ring, tile), tile)));
+    shapes.push(lakes.flatMap(({ rings }) => cutArea(rings, (ring) => outlineOf(ring, tile), tile)));
   return shapes.flat();
 }
 

@@ -7,6 +7,11 @@ export const MAX_ZOOM = 12;
 /** Units across a tile. At `MAX_ZOOM`, one is about a metre. */
 export const EXTENT = 8192;
 
+/** In an encoded polyline, a character from `?` to `^` ends a number. */
+const THOUSAND_POINTS = /(?:[_-~]*[?-^]){2,2000}/g;
+
+type Degrees = [lat: number, lng: number];
+
 export interface TileId {
   z: number;
   x: number;
@@ -15,6 +20,9 @@ export interface TileId {
 
 /** In a tile's units, from its north-west corner. */
 export type Spot = [x: number, y: number];
+
+/** The same number for the same spot. */
+export const keyOf = ([x, y]: Spot): number => Math.round(x * 64) * 2 ** 26 + Math.round(y * 64);
 
 /** A tile's ground, and `margin` units more on each side. */
 export function boxOfTile({ z, x, y }: TileId, margin: number): Box {
@@ -29,16 +37,25 @@ export function boxOfTile({ z, x, y }: TileId, margin: number): Box {
   };
 }
 
-/** An encoded polyline's points. They are changed in place, since a Great Lake has hundreds of thousands. */
-export function spotsOf(line: string, { z, x, y }: TileId): Spot[] {
-  const spots = polyline.decode(line);
-  const across = 2 ** z;
-  for (const spot of spots) {
-    const [lat, lng] = spot;
-    spot[0] = ((lng / 360 + 0.5) * across - x) * EXTENT;
-    spot[1] = ((0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)) * across - y) * EXTENT;
+function spotAt([lat, lng]: Degrees, { z, x, y }: TileId): Spot {
+  const south = 0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI);
+  return [((lng / 360 + 0.5) * (1 << z) - x) * EXTENT, (south * (1 << z) - y) * EXTENT];
+}
+
+/** An encoded polyline's points. */
+export function spotsOf(line: string, tile: TileId): Spot[] {
+  return polyline.decode(line).map((point) => spotAt(point, tile));
+}
+
+/** The same in runs that share their ends, since a Great Lake's outline is too large to hold whole. */
+export function* runsOf(line: string, tile: TileId): Generator<Spot[]> {
+  // Each point is written as a step from the one before.
+  let start = '';
+  for (const [steps] of line.matchAll(THOUSAND_POINTS)) {
+    const points = polyline.decode(start + steps);
+    start = polyline.encode(points.slice(-1));
+    yield points.map((point) => spotAt(point, tile));
   }
-  return spots;
 }
 
 /** The same place in another tile's units. */

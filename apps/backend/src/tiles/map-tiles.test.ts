@@ -14,7 +14,8 @@ function square(west, south, side) {
   const first = at(west, south);
   return [first, at(west + side, south), at(west + side, south + side), at(west, south + side), first];
 }
-const RING_ROAD = road(square(0, 0, 12), { highway: 'primary', name: 'Ring Road', ref: 'D 1;D 2' });
+const RING_ROAD = road(square(0, 0, 12));
+const coast = (nodes) => ({ nodes, tags: { natural: 'coastline' } });
 const POND = { nodes: square(1, 1, 0.5), tags: { natural: 'water' } };
 
 async function guideWith(drawing) {
@@ -102,8 +103,18 @@ test('the basemap gives way within the streets, to a lake with its island, and s
     ]);
 });
 
+test('a lake of thousands of points keeps its shape', async () => {
+  const nodes = Array.from({ length: 4500 }, (_, step) => (step / 4500) * 2 * Math.PI).map((angle) =>
+    at(6 + 5 * Math.cos(angle), 6 + 5 * Math.sin(angle)),
+  );
+  const guide = await guideWith({
+    ways: [RING_ROAD, { nodes: [...nodes, nodes[0]], tags: { natural: 'water' } }],
+  });
+  const grounds = await groundsAt(guide, 12, at(6, 6), at(6, 1.01), at(6, 0.99), at(1.01, 6), at(0.99, 6));
+  expect(grounds).toEqual(['water', 'water', 'land', 'water', 'land']);
+});
+
 test('the sea lies to the right of a coastline that closes no outline', async () => {
-  const coast = (nodes) => ({ nodes, tags: { natural: 'coastline' } });
   const mainland = coast([at(13, -5), at(13, 5), at(15, 5.5), at(13, 6), at(13, 17)]);
   const guide = await guideWith({ ways: [RING_ROAD, mainland, coast(square(14, 9, 1.5))] });
   for (const zoom of ZOOMS)
@@ -115,6 +126,11 @@ test('the sea lies to the right of a coastline that closes no outline', async ()
     'water',
     'land',
   ]);
+});
+
+test('no sea is drawn past the end of a coastline', async () => {
+  const guide = await guideWith({ ways: [RING_ROAD, coast([at(13, -5), at(13, 5)])] });
+  expect(await groundsAt(guide, 10, at(14, 3), at(14, 8))).toEqual(['water', 'basemap']);
 });
 
 test('a lake that the extract cuts is left to the basemap', async () => {

@@ -1,10 +1,12 @@
 import type { TileSource } from '../roads/tiles/tile';
-import { boxOfTile, spotsOf, type Spot, type TileId } from './frame';
+import { boxOfTile, keyOf, spotsOf, type Spot, type TileId } from './frame';
 import { centreOf, emptyGrid, MARGIN, visitAlong, type Grid } from './grid';
 import { batchesIn } from './stored';
 
 /** Any cell above zero is at sea. */
 export const SEA_LEVEL = 1e-9;
+/** Cells on each side of the coast. */
+const REACH = 2;
 /** Segments are taken as this much shorter, so that at a corner the one that faces a cell is nearer. */
 const SHORT_OF_END = 0.001;
 
@@ -20,7 +22,7 @@ export async function besideCoast(source: TileSource, tile: TileId): Promise<Gri
     const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
     if (length === 0) return;
     const [east, south] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
-    visitAlong(from, to, 2, (cell) => {
+    visitAlong(from, to, REACH, (cell) => {
       const centre = centreOf(cell);
       const x = centre[0] - from[0];
       const y = centre[1] - from[1];
@@ -34,10 +36,16 @@ export async function besideCoast(source: TileSource, tile: TileId): Promise<Gri
     });
   }
 
+  const [starts, ends] = [new Map<number, Spot>(), new Map<number, Spot>()];
   for await (const shores of batchesIn(source, 'shores', boxOfTile(tile, MARGIN)))
     for (const { line } of shores.filter(({ kind }) => kind === 'coast')) {
       const spots = spotsOf(line, tile);
       spots.slice(1).forEach((spot, index) => measure(spots[index]!, spot));
+      starts.set(keyOf(spots[0]!), spots[0]!);
+      ends.set(keyOf(spots.at(-1)!), spots.at(-1)!);
     }
+  // Past a loose end the coast may turn either way, so the sea is stopped there.
+  for (const [key, spot] of [...starts, ...ends])
+    if (starts.has(key) !== ends.has(key)) visitAlong(spot, spot, REACH, (cell) => (sea[cell] = -1));
   return sea;
 }

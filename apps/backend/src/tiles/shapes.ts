@@ -1,7 +1,7 @@
 import { polygonArea } from 'd3-polygon';
 import { clipPolygon, clipPolyline, type BoundingBox } from 'lineclip';
 import simplify from 'simplify-js';
-import { EXTENT, MAX_ZOOM, type Spot, type TileId } from './frame';
+import { EXTENT, MAX_ZOOM, runsOf, type Spot, type TileId } from './frame';
 
 /** Shapes run this far past a tile's edge, so that no seam shows. */
 export const BUFFER = 128;
@@ -27,6 +27,15 @@ function plain(spots: Spot[], tile: TileId): Spot[] {
 /** The parts of a line that lie in a tile. */
 export function cutLine(line: Spot[], tile: TileId): Spot[][] {
   return clipPolyline(line, FRAME).map((part) => plain(part, tile));
+}
+
+/** An encoded outline with only the points that make a difference to a tile. */
+export function outlineOf(line: string, tile: TileId): Spot[] {
+  const isAside = (run: Spot[], axis: 0 | 1): boolean =>
+    run.every((spot) => spot[axis] < -BUFFER) || run.every((spot) => spot[axis] > EXTENT + BUFFER);
+  return Array.from(runsOf(line, tile), (run) =>
+    isAside(run, 0) || isAside(run, 1) ? [run[0]!, run.at(-1)!] : plain(run, tile),
+  ).flat();
 }
 
 function cutRing(ring: Spot[], tile: TileId, isHole: boolean): Spot[] | undefined {

@@ -1,6 +1,6 @@
 import { STREET_LAYERS, type Street, type StreetLayer } from '../roads/tiles/features';
 import type { TileSource } from '../roads/tiles/tile';
-import { boxOfTile, spotsOf, type Spot, type TileId } from './frame';
+import { boxOfTile, keyOf, spotsOf, type Spot, type TileId } from './frame';
 import { BUFFER, cutLine, type Shape, type Tags } from './shapes';
 import { batchesIn } from './stored';
 
@@ -32,7 +32,6 @@ function rankOf(layer: StreetLayer, { kind }: Street): number {
 
 /** Joins pieces that follow one another, so that a name has room along its street. */
 function joined(pieces: Spot[][]): Spot[][] {
-  const keyOf = ([x, y]: Spot): number => Math.round(x * 64) * 2 ** 26 + Math.round(y * 64);
   const byStart = new Map(pieces.map((piece) => [keyOf(piece[0]!), piece]));
   const ends = new Set(pieces.map((piece) => keyOf(piece.at(-1)!)));
   // A ring has no first piece, so the others follow.

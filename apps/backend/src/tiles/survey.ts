@@ -1,5 +1,5 @@
 import type { TileSource } from '../roads/tiles/tile';
-import { boxOfTile, spotsOf, type Spot, type TileId } from './frame';
+import { boxOfTile, runsOf, type Spot, type TileId } from './frame';
 import { areasOf, emptyGrid, isOnRim, MARGIN, spread, trace, type Grid } from './grid';
 import { besideCoast } from './sea';
 import { batchesIn } from './stored';
@@ -31,7 +31,7 @@ async function traced<T>(
   grid = emptyGrid(),
 ): Promise<Grid> {
   for await (const batch of batches)
-    for (const line of batch.flatMap(lineOf)) trace(grid, spotsOf(line, tile));
+    for (const line of batch.flatMap(lineOf)) for (const run of runsOf(line, tile)) trace(grid, run);
   return grid;
 }
 
