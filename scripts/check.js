@@ -1,4 +1,5 @@
 // Lints, type-checks and tests what has changed since a commit: HEAD, unless another is given.
+import { Buffer } from 'node:buffer';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as letOthersArrive, setTimeout as sleep } from 'node:timers/promises';
 
 const LONGEST_REST_MS = 200;
 
@@ -15,6 +15,8 @@ export class Turns {
     this.lines.set(caller, line);
     line.length++;
     const release = await line.turn.acquire();
+    // Work that never waits would otherwise end before the caller's next request is even read.
+    await letOthersArrive();
     const began = performance.now();
     try {
       return await work();
