@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { Heading } from '@/components/ui/Words';
 import { space } from '@/lib/theme';
 import { useSettings, type Appearance } from '@/stores/settings';
@@ -16,19 +16,13 @@ export function ThemeChoice(): ReactElement {
   return (
     <View style={styles.section}>
       <Heading>Theme</Heading>
-      <View role="radiogroup" aria-label="Theme">
-        <ChipRow>
-          {CHOICES.map(([appearance, label]) => (
-            <Chip
-              key={appearance}
-              role="radio"
-              label={label}
-              selected={appearance === chosen}
-              onPress={() => useSettings.setState({ appearance })}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <ChipChoice
+        labelHidden
+        label="Theme"
+        options={CHOICES}
+        chosen={chosen}
+        onChoose={(appearance) => useSettings.setState({ appearance })}
+      />
     </View>
   );
 }

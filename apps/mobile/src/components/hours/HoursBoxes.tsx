@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/Layout';
 import { Muted } from '@/components/ui/Words';
 import { useReader } from '@/stores/clock';
-import { ChipChoice } from './ChipChoice';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { DAY_KINDS, readDay, type DayDraft, type DayKind, type TimeKey } from './day-draft';
 
 const HINTS: Partial<Record<DayKind, string>> = {

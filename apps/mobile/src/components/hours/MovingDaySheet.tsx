@@ -7,7 +7,7 @@ import { layout } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAnnouncement } from '@/lib/device/announce';
 import { useReader } from '@/stores/clock';
-import { ChipChoice } from './ChipChoice';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { HolidayList } from './HolidayList';
 import { MONTHS, NthWeekday } from './NthWeekday';
 

@@ -1,7 +1,7 @@
 import { NTH_NAMES, formatWeekday } from '@winery-guide/rules';
 import type { ReactElement } from 'react';
 import { useReader } from '@/stores/clock';
-import { ChipChoice } from './ChipChoice';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { MONDAY_FIRST } from './describe-week';
 
 export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { Problem } from '@/components/ui/Words';
 import type { Field } from './field';
 
@@ -11,21 +10,8 @@ export function choiceField(name: string, label: string, choices: Record<string,
     toDraft: (record) => String(record[name] ?? ''),
     toRecord: (draft) => ({ [name]: draft }),
     render: ({ draft, error, onChange }) => (
-      <View role="radiogroup" aria-label={label}>
-        <Text aria-hidden variant="labelLarge">
-          {label}
-        </Text>
-        <ChipRow>
-          {Object.entries(choices).map(([value, text]) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={text}
-              selected={draft === value}
-              onPress={() => onChange(value)}
-            />
-          ))}
-        </ChipRow>
+      <View>
+        <ChipChoice label={label} options={Object.entries(choices)} chosen={draft} onChoose={onChange} />
         <Problem>{error}</Problem>
       </View>
     ),

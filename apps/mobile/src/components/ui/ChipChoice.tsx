@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip, ChipRow } from './Chip';
 
 interface Props<T> {
   label: string;
   labelHidden?: boolean;
-  options: (readonly [value: T, label: string])[];
+  options: readonly (readonly [value: T, label: string])[];
   chosen: T | undefined;
   onChoose(value: T): void;
 }
