@@ -6,9 +6,20 @@ import { LOOSE_UPLOADS_KEPT } from './uploads';
 
 const guide = guideForFile();
 
+async function greyJpeg(edge, progressive) {
+  const picture = sharp({ create: { width: edge, height: edge, channels: 3, background: 'grey' } });
+  return (await picture.jpeg({ progressive }).toBuffer()).toString('base64');
+}
+
+it('takes a huge photo only if it can be read a little at a time', async () => {
+  expect(await guide.admin.photos.upload(await greyJpeg(4990, false))).toMatchObject({ width: 1280 });
+  await expect(guide.admin.photos.upload(await greyJpeg(4990, true))).rejects.toThrow(
+    'A progressive JPEG can have at most 4 megapixels',
+  );
+});
+
 it('reads one photo at a time, and lets another person’s pass a queue of many', async () => {
-  const picture = sharp({ create: { width: 3000, height: 3000, channels: 3, background: 'grey' } });
-  const large = (await picture.jpeg({ progressive: true }).toBuffer()).toString('base64');
+  const large = await greyJpeg(2000, true);
   const [first, second, other] = await Promise.all([1, 2, 3].map(() => guide.newVisitor()));
   let mostAtOnce = 0;
   const watch = setInterval(() => (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process)), 1);

@@ -125,8 +125,7 @@ export class TextIndex {
 export function refill<T extends object>(fresh: T, stored: object): T {
   for (const [name, value] of Object.entries(stored)) {
     if (value.constructor === Object) refill(Reflect.get(fresh, name) as object, value);
-    // A view would keep the whole file in memory.
-    else Reflect.set(fresh, name, ArrayBuffer.isView(value) ? Uint8Array.prototype.slice.call(value) : value);
+    else Reflect.set(fresh, name, value);
   }
   return fresh;
 }

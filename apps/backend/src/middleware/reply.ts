@@ -28,8 +28,8 @@ export function shareWithOtherSites(context: Context): void {
   (context.env as HttpBindings | undefined)?.outgoing.setHeader('access-control-allow-origin', '*');
 }
 
-export function reply(body: Buffer | null, status: number, headers?: HeaderMap): Response {
-  return new Response(body as Uint8Array<ArrayBuffer> | null, {
+export function reply(body: Buffer | ReadableStream | null, status: number, headers?: HeaderMap): Response {
+  return new Response(body as Uint8Array<ArrayBuffer> | ReadableStream | null, {
     status,
     headers: { ...API_HEADERS, ...headers },
   });

@@ -1,6 +1,6 @@
 import { pinSetSchema } from '@winery-guide/schemas';
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import { readyPins } from '../catalog/pins';
 import { acceptsGzip, JSON_HEADERS, reply } from '../middleware/reply';
 import type { Routes } from './route';
@@ -15,7 +15,7 @@ export const pinRoutes: Routes = (route, { catalog }) => {
       if (context.req.header('if-none-match')?.includes(etag)) return reply(null, 304, headers);
       return acceptsGzip(context)
         ? reply(gzipped, 200, { ...headers, 'content-encoding': 'gzip' })
-        : reply(await promisify(gunzip)(gzipped), 200, headers);
+        : reply(Readable.toWeb(createGunzip().end(gzipped)) as ReadableStream, 200, headers);
     },
   );
 };
