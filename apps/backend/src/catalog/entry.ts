@@ -1,19 +1,6 @@
-import { allSeasons, isUpcoming, nextMidnight, openingAt, openingJson } from '@winery-guide/rules';
-import type { DayHours, WinerySummary } from '@winery-guide/schemas';
-import { LRUCache } from 'lru-cache';
+import { isUpcoming, nextMidnight, openingAt, openingJson } from '@winery-guide/rules';
+import type { WinerySummary } from '@winery-guide/schemas';
 import { sortNameOf } from '../database/sort-name';
-
-const days = new LRUCache<string, DayHours>({
-  max: 5000,
-  memoMethod: (json) => JSON.parse(json) as DayHours,
-});
-
-/** Days are most of a winery's objects, and most wineries keep the same ones. */
-function shareDays({ rooms }: WinerySummary): void {
-  for (const part of rooms.flatMap((room) => [room, ...allSeasons(room)])) {
-    part.hours = part.hours.map((day) => days.memo(JSON.stringify(day)));
-  }
-}
 
 /** A published winery, with its listing kept as JSON for as long as that stays true. */
 export class Entry {
@@ -31,17 +18,10 @@ export class Entry {
     this.lng = winery.lng;
     this.sortName = sortNameOf(winery.name);
     this.winery = winery;
-    shareDays(winery);
   }
 
   summary(now: number): WinerySummary {
-    const { rooms, eventTimes } = this.winery;
-    // A new list of rooms, since the timetable made from a list is kept for as long as that lives.
-    return {
-      ...this.winery,
-      rooms: [...rooms],
-      eventTimes: eventTimes.filter((event) => isUpcoming(event, now)),
-    };
+    return { ...this.winery, eventTimes: this.winery.eventTimes.filter((event) => isUpcoming(event, now)) };
   }
 
   /** The listing's JSON, without its distance and closing brace. */
