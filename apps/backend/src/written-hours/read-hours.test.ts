@@ -121,6 +121,10 @@ describe('hours as people write them', () => {
       'closed | Fr[2 weekend] 17:00-20:00 | Su[2 weekend] 13:00-16:00',
     ],
     ['Sat 1-4; Sunday of the last weekend of each month 1-3', 'Sa 13:00-16:00 | Su[-1 weekend] 13:00-15:00'],
+    [
+      'Sat 11-5 except the first weekend of the month, Sun 12-4',
+      'Su 12:00-16:00, Sa 11:00-17:00 | Sa[1 weekend] closed | Su[1 weekend] closed',
+    ],
   ])('reads %j', (typed, expected) => {
     expect(inBrief(typed)).toBe(expected);
   });
@@ -168,6 +172,7 @@ describe('hours as people write them', () => {
     ['Sat & Sun 1-4, second weekend of the month', 'no times'],
     ['Sat & Sun of the second weekend 1-4', 'that weekend'],
     ['Sat & Sun, second weekend of the month, 1-4', 'that weekend'],
+    ['Third weekend: Sat 11-5. Fridays 4-8', 'that weekend'],
     ['By appointment for club members', 'club members'],
     ['By appointment, drop-ins on sunny days', 'drop-ins'],
     ['Sat 10-5 at the Bistro', 'Bistro'],

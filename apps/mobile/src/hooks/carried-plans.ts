@@ -42,7 +42,7 @@ function daysOf({ choices, ticks }: TrailProgress, trailOrder: string[], timezon
 }
 
 /** Once the days are loaded, makes days of any plans and ticks that release 0.1.0 stored. */
-export async function loadDays(): Promise<void> {
+export async function carryOverPlans(): Promise<void> {
   const stored = await AsyncStorage.getItem(PLANS_KEY);
   if (!stored) return;
   const { state } = JSON.parse(stored) as { state: { byTrail: Record<string, TrailProgress> } };

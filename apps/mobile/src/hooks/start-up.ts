@@ -12,7 +12,7 @@ import { useSettings } from '@/stores/settings';
 import { api } from '@/stores/api';
 import { queryClient } from '@/lib/query-client';
 import { carryCacheOver } from './carried-cache';
-import { loadDays } from './carried-plans';
+import { carryOverPlans } from './carried-plans';
 import { followHolidays } from './holidays';
 
 const PROBE_EVERY_MS = 5000;
@@ -29,7 +29,7 @@ export async function loadDeviceState(): Promise<void> {
   ]);
   // An unreadable cache must not keep the person from their session.
   if (!restored) await carryCacheOver().catch(() => undefined);
-  await Promise.allSettled([resumeSession(), loadDays()]);
+  await Promise.allSettled([resumeSession(), carryOverPlans()]);
 }
 
 function watchConnectivity(): () => void {
