@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasDrivesFor, type Pinned } from '@winery-guide/rules';
+import { lacksDrives, type Pinned } from '@winery-guide/rules';
 import { START_ID, type Drives } from '@winery-guide/schemas';
 import { useEffect } from 'react';
 import { forget, storedQuery } from '@/lib/stored-query';
@@ -22,8 +22,7 @@ export function useDayDrives(
   enabled: boolean,
 ): { drives: Drives | undefined; finding: boolean } {
   const pins = from ? [...stops, { ...from, id: START_ID }] : stops;
-  const lacks = (table: Drives | undefined): boolean =>
-    pins.length > 1 && !(table && pins.every((pin) => hasDrivesFor(table, pin)));
+  const lacks = (table: Drives | undefined): boolean => lacksDrives(table, pins);
   const wanted = enabled && lacks(trailDrives);
   const ids = stops.map((stop) => stop.id);
   const { data, isFetching, refetch } = useQuery({

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { allPages } from '@winery-guide/client';
-import { coarsePoint, hasDrivesFor, type Pinned } from '@winery-guide/rules';
+import { coarsePoint, lacksDrives, type Pinned } from '@winery-guide/rules';
 import type { Drives, Point, Trail, TrailInput, TrailListing, WineryListing } from '@winery-guide/schemas';
 import { api } from '@/stores/api';
 import { CONSOLE } from './console';
@@ -31,7 +31,7 @@ export function useDrivesToEdit(
   stops: readonly Pinned[],
   saved: Drives | undefined,
 ): { drives: Drives | undefined; finding: boolean } {
-  const lacking = stops.length > 1 && !(saved && stops.every((stop) => hasDrivesFor(saved, stop)));
+  const lacking = lacksDrives(saved, stops);
   const ids = stops.map(({ id }) => id).sort();
   const { data = saved, isFetching } = useQuery({
     queryKey: [...CONSOLE, 'drives', ids],

@@ -24,3 +24,8 @@ export function hasDrivesFor(drives: Drives, { id, lat, lng }: Point & { id: str
   const point = drives.points[drives.wineryIds.indexOf(id)];
   return point?.lat === lat && point.lng === lng;
 }
+
+/** Whether these stops need a drive that the table does not have. */
+export function lacksDrives(drives: Drives | undefined, stops: readonly (Point & { id: string })[]): boolean {
+  return stops.length > 1 && !(drives && stops.every((stop) => hasDrivesFor(drives, stop)));
+}

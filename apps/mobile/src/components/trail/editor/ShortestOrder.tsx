@@ -1,6 +1,6 @@
 import {
   formatDuration,
-  hasDrivesFor,
+  lacksDrives,
   minutesAtTheWheel,
   shortestOrder,
   withLeftOut,
@@ -47,12 +47,11 @@ export function ShortestOrder({ stops, drives, legs, onChange }: Props): ReactEl
     }
   }
 
-  const ready = drives && shown.every((stop) => hasDrivesFor(drives, stop));
   return (
     <Action
       label="Shortest order"
       icon="map-marker-path"
-      disabled={!ready}
+      disabled={lacksDrives(drives, shown)}
       onPress={() => drives && void offer(drives)}
     />
   );
